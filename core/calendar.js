@@ -1,0 +1,27 @@
+// The zone rules ship with moment-timezone because phones cannot be relied on to have `Intl`.
+import moment from "moment-timezone";
+import { addDays } from "date-fns/addDays";
+import { lightFormat } from "date-fns/lightFormat";
+import { parseISO } from "date-fns/parseISO";
+
+export const DEFAULT_TIME_ZONE = "America/Sao_Paulo";
+
+export const timeZoneNames = () => moment.tz.names();
+
+export const isTimeZone = (name) => Boolean(moment.tz.zone(name));
+
+/** The wall-clock time of an instant in a zone, as `YYYY-MM-DDTHH:mm:ss`. */
+export function wallTime(instant, timeZone = DEFAULT_TIME_ZONE) {
+  const time = new Date(instant).getTime();
+  const minutesBehind = moment.tz.zone(timeZone).utcOffset(time);
+  return new Date(time - minutesBehind * 60_000).toISOString().slice(0, 19);
+}
+
+/** The instant, in ISO form, at which a zone's clocks show `wall`. */
+export const instantOf = (wall, timeZone = DEFAULT_TIME_ZONE) =>
+  moment.tz(wall, timeZone).toISOString();
+
+/** The calendar day of an instant in a zone, as `YYYY-MM-DD`. */
+export const dayOf = (instant, timeZone) => wallTime(instant, timeZone).slice(0, 10);
+
+export const plusDays = (day, days) => lightFormat(addDays(parseISO(day), days), "yyyy-MM-dd");

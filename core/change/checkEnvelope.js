@@ -1,0 +1,31 @@
+import { ENTITIES } from "../entities/index.js";
+import { ID_PATTERN } from "../ids.js";
+import { LIMITS } from "../limits.js";
+import { invalid } from "./rejection.js";
+
+const OPERATIONS = ["create", "update", "delete"];
+
+// A NUL or half a surrogate pair: PostgreSQL cannot index JSON that holds one.
+const UNSTORABLE = /\0|[\ud800-\udbff](?![\udc00-\udfff])|(?:^|[^\ud800-\udbff])[\udc00-\udfff]/;
+
+function checkValue(value, depth) {
+  if (typeof value === "string" && UNSTORABLE.test(value)) {
+    throw invalid("The text holds a character that cannot be stored");
+  }
+  if (!value || typeof value !== "object") return;
+  if (depth > LIMITS.payloadDepth) throw invalid("The change is nested too deeply");
+  for (const item of Object.values(value)) checkValue(item, depth + 1);
+}
+
+/** Rejects a change whose outer shape is wrong, before any rule reads it. */
+export function checkEnvelope({ entity, entityId, op, payload }) {
+  if (typeof entity !== "string" || !Object.hasOwn(ENTITIES, entity))
+    throw invalid("Unknown kind of record");
+  if (!OPERATIONS.includes(op)) throw invalid("Unknown operation");
+  if (typeof entityId !== "string" || !ID_PATTERN.test(entityId))
+    throw invalid("The record's id must be a UUID");
+  if (payload != null && (typeof payload !== "object" || Array.isArray(payload))) {
+    throw invalid("The payload must be an object");
+  }
+  checkValue(payload, 1);
+}

@@ -1,0 +1,22 @@
+/**
+ * Declares a kind of synced record.
+ *
+ * - `name`: its name on the wire. `label`: what people call it.
+ * - `schema`: the fields that a payload may write. Anything else in a payload is ignored.
+ * - `itemLists`: list field → the key of an item, for lists that merge by item.
+ * - `indexes`: text fields that rules `find` by, on the server and on phones.
+ * - `listIndexes`: lists of fields that screens filter and sort by, on phones only.
+ * - `audience(record)`: the groups that see it (see access.js).
+ * - `requesterView(record)`: the part of it that a requester receives.
+ * - `searchText(record)`: the texts that a list's search box looks in.
+ * - `create`, `update`, `delete`: its rules. An operation with no rule is forbidden.
+ * - `salvage`: a rule that keeps something of a rejected change.
+ */
+export const defineEntity = (definition) => ({
+  itemLists: {},
+  indexes: [],
+  listIndexes: [],
+  ...definition,
+});
+
+export const byValue = (item) => item;

@@ -1,0 +1,3 @@
+import { defineEntity } from "../change/defineEntity.js";
+
+export default defineEntity({ name: "NonConformity", audience: () => [] });

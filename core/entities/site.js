@@ -1,0 +1,52 @@
+import { ADMINS, everyoneAt, requireRole } from "../access.js";
+import { defineEntity } from "../change/defineEntity.js";
+import { forbidden } from "../change/rejection.js";
+import { line, list, phone, shape } from "../fields.js";
+import { phrase } from "../text.js";
+
+export const siteSchema = shape({
+  name: line().required(),
+  city: line(),
+  sectors: list(line()),
+  onCallPhone: phone(),
+});
+
+const SITE_FIELDS = {
+  User: ["siteIds"],
+  Implementation: ["siteIds"],
+  Equipment: ["siteId"],
+  Document: ["siteId"],
+  NonConformity: ["siteId"],
+  Movement: ["fromSiteId", "toSiteId"],
+  Ticket: ["siteId"],
+  WorkOrder: ["siteId"],
+  ProcedureRun: ["siteId"],
+  ThermalReport: ["siteId"],
+};
+
+export default defineEntity({
+  name: "Site",
+  label: phrase("Site"),
+  schema: siteSchema,
+  audience: (site) => everyoneAt(site.id),
+  searchText: (site) => [site.name, site.city],
+
+  create(rule) {
+    requireRole(rule.actor, ADMINS);
+    rule.put("Site", rule.created());
+  },
+
+  update(rule) {
+    requireRole(rule.actor, ADMINS);
+    rule.put("Site", rule.merged());
+  },
+
+  async delete(rule) {
+    requireRole(rule.actor, ADMINS);
+    for (const [entity, fields] of Object.entries(SITE_FIELDS)) {
+      const namesSite = (record) => fields.flatMap((field) => record[field]).includes(rule.id);
+      if ((await rule.find(entity)).some(namesSite)) throw forbidden("This site is in use");
+    }
+    rule.remove("Site", rule.id);
+  },
+});

@@ -1,0 +1,13 @@
+const MB = 1024 * 1024;
+
+export const LIMITS = {
+  changesPerBatch: 1000,
+  bodyBytes: 16 * MB,
+  fileBytes: 25 * MB,
+  payloadDepth: 8,
+  lineLength: 200,
+  textLength: 10_000,
+  listItems: 500,
+  photos: 10,
+  photoEdge: 2048,
+};

@@ -1,0 +1,16 @@
+/** Marks English text for translation where it is declared, away from the screen that shows it. */
+export const phrase = (text) => text;
+
+/** Fills the `{{name}}` slots of a phrase. */
+export const fillPhrase = (text, params = {}) =>
+  text.replace(/\{\{(\w+)\}\}/g, (_, name) => String(params[name] ?? ""));
+
+/** Lower case without accents, so that "Dräger" and "DRAGER" compare equal. */
+export const fold = (text) =>
+  String(text ?? "")
+    .normalize("NFD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .toLowerCase();
+
+/** The folded words of a text, without punctuation. */
+export const wordsOf = (text) => fold(text).match(/[a-z0-9\u00df-\u1fff\u3040-\ud7ff]+/g) ?? [];

@@ -1,0 +1,89 @@
+import { randomUUID } from "node:crypto";
+import { hash, verify } from "@node-rs/argon2";
+import { sql } from "kysely";
+import { validate } from "../../core/change/validate.js";
+import { organizationSchema } from "../../core/entities/organization.js";
+import { invitationSchema } from "../../core/entities/user.js";
+import { password as passwordField } from "../../core/fields.js";
+import { badRequest, conflict } from "../errors.js";
+import { transactIn } from "../sync/transact.js";
+import { newSecret } from "./secrets.js";
+
+export const hashPassword = (password) => hash(validate(passwordField(), password, "password"));
+
+export const accountByEmail = (db, email) =>
+  db.selectFrom("accounts").selectAll().where("email", "=", email).executeTakeFirst();
+
+/** Takes as long for an unknown address as for a wrong password. */
+export async function passwordMatches(account, password) {
+  if (account?.password_hash) return verify(account.password_hash, password);
+  await hash(password);
+  return false;
+}
+
+/** Sets a password and ends every session that the account had. */
+export async function setPasswordHash(db, accountId, passwordHash) {
+  await db
+    .updateTable("accounts")
+    .set({ password_hash: passwordHash, token_version: sql`token_version + 1` })
+    .where("id", "=", accountId)
+    .execute();
+  await db.deleteFrom("refresh_tokens").where("account_id", "=", accountId).execute();
+}
+
+export async function addUser(
+  { trx, orgId, now, records, logEvent },
+  fields,
+  { actorId, passwordHash = null } = {},
+) {
+  const user = {
+    id: randomUUID(),
+    orgId,
+    ...validate(invitationSchema, fields),
+    active: true,
+    createdAt: now,
+  };
+  for (const siteId of user.siteIds) {
+    if (!(await records.get("Site", siteId))) throw badRequest("siteIds: unknown site");
+  }
+  const inserted = await trx
+    .insertInto("accounts")
+    .values({
+      id: user.id,
+      org_id: orgId,
+      email: user.email,
+      password_hash: passwordHash,
+      token_version: 0,
+    })
+    .onConflict((onEmail) => onEmail.doNothing())
+    .returning("id")
+    .executeTakeFirst();
+  if (!inserted) throw conflict("This e-mail address already has an account");
+  records.put("User", user);
+  logEvent({ actorId, entity: "User", entityId: user.id, op: "create", payload: user });
+  return user;
+}
+
+export const hasOrganization = async (db) =>
+  Boolean(await db.selectFrom("organizations").select("id").limit(1).executeTakeFirst());
+
+/** Creates an organization and returns its admin. The first organization's admins are the operators. */
+export async function createOrganization(trx, services, { organization, admin, passwordHash }) {
+  const id = randomUUID();
+  const fields = validate(organizationSchema, organization);
+  const isOperator = (await hasOrganization(trx)) ? 0 : 1;
+  await trx
+    .insertInto("organizations")
+    .values({ id, counter: 0, epoch: newSecret().slice(0, 12), is_operator: isOperator })
+    .execute();
+  await trx.deleteFrom("links").where("purpose", "=", "setup").execute();
+  return transactIn(trx, services, id, (batch) => {
+    batch.records.put("Organization", {
+      id,
+      ...fields,
+      isOperator: isOperator === 1,
+      createdAt: batch.now,
+    });
+    return addUser(batch, { ...admin, role: "admin", siteIds: [] }, { passwordHash });
+  });
+}

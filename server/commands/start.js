@@ -1,0 +1,19 @@
+import { readConfig } from "../config.js";
+import { startServer } from "../server.js";
+
+export function closeOnSignal(close) {
+  let closing;
+  for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => (closing ??= close()));
+}
+
+export default (program) =>
+  program
+    .command("start")
+    .description("serve the API and the web app")
+    .action(async () => {
+      const server = await startServer(readConfig());
+      closeOnSignal(server.close);
+      console.log(`Medical Equipment Maintenance is at ${server.url}`);
+      if (server.setupUrl)
+        console.log(`Create your organization with this one-time link: ${server.setupUrl}`);
+    });

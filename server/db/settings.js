@@ -1,0 +1,28 @@
+export async function readSetting(db, name) {
+  const row = await db
+    .selectFrom("settings")
+    .select("value")
+    .where("name", "=", name)
+    .executeTakeFirst();
+  return row ? JSON.parse(row.value) : undefined;
+}
+
+export async function writeSetting(db, name, value) {
+  const row = { name, value: JSON.stringify(value) };
+  await db
+    .insertInto("settings")
+    .values(row)
+    .onConflict((c) => c.column("name").doUpdateSet(row))
+    .execute();
+}
+
+/** Stores `value` unless the setting exists, and returns the one that every process agrees on. */
+export async function settleSetting(db, name, value) {
+  const row = { name, value: JSON.stringify(value) };
+  await db
+    .insertInto("settings")
+    .values(row)
+    .onConflict((c) => c.doNothing())
+    .execute();
+  return readSetting(db, name);
+}

@@ -1,0 +1,1 @@
+export default { name: "closeResolvedTickets", everyMs: 60_000, async run() {} };

@@ -1,0 +1,32 @@
+import closeResolvedTickets from "./closeResolvedTickets.js";
+import downloadOpenData from "./downloadOpenData.js";
+import matchAlerts from "./matchAlerts.js";
+import refreshAlerts from "./refreshAlerts.js";
+
+const JOBS = [closeResolvedTickets, refreshAlerts, matchAlerts, downloadOpenData];
+
+/**
+ * Runs each job at once and then every `everyMs`, never overlapping itself. A job has to be safe
+ * when several processes run it. Returns a function that stops them and waits for those under way.
+ */
+export function startJobs(services, log) {
+  const stopping = new AbortController();
+  const running = new Map();
+  const timers = JOBS.map((job) => {
+    const tick = () => {
+      if (running.has(job)) return;
+      const run = job
+        .run(services, { log, signal: stopping.signal })
+        .catch((error) => log.error({ err: error, job: job.name }, "job failed"))
+        .finally(() => running.delete(job));
+      running.set(job, run);
+    };
+    tick();
+    return setInterval(tick, job.everyMs);
+  });
+  return async () => {
+    stopping.abort();
+    timers.forEach(clearInterval);
+    await Promise.all(running.values());
+  };
+}

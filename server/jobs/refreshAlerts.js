@@ -1,0 +1,1 @@
+export default { name: "refreshAlerts", everyMs: 60_000, async run() {} };

@@ -1,0 +1,57 @@
+import { audienceTest } from "../../core/access.js";
+import { forbidden, invalid } from "../../core/change/rejection.js";
+import { ENTITIES } from "../../core/entities/index.js";
+import { mediaHash, mediaUrlsIn } from "../../core/media.js";
+
+const ofFile = (db, table, orgId, url) =>
+  db
+    .selectFrom(table)
+    .selectAll()
+    .where("org_id", "=", orgId)
+    .where("hash", "=", mediaHash(url))
+    .execute();
+
+export const uploadsOf = (db, orgId, url) => ofFile(db, "uploads", orgId, url);
+
+function showsFile(user, entity, record, url) {
+  const { audience, requesterView } = ENTITIES[entity];
+  if (!record || !audienceTest(user)(audience(record))) return false;
+  const view = user.role === "requester" && requesterView ? requesterView(record) : record;
+  return mediaUrlsIn(view).has(url);
+}
+
+/** Whether the user uploaded the file, or sees a record that names it. */
+export async function maySeeFile(db, reader, user, url, uploads) {
+  if (uploads.some((upload) => upload.user_id === user.id)) return true;
+  for (const { entity, record_id: id } of await ofFile(db, "file_mentions", user.orgId, url)) {
+    if (showsFile(user, entity, await reader.get(entity, id), url)) return true;
+  }
+  return false;
+}
+
+async function newlyNamed(records, writes) {
+  const urls = new Set();
+  for (const { entity, id, data } of writes) {
+    const named = mediaUrlsIn(data);
+    if (named.size === 0) continue;
+    const before = mediaUrlsIn(await records.get(entity, id));
+    for (const url of named) if (!before.has(url)) urls.add(url);
+  }
+  return urls;
+}
+
+/**
+ * Why a rule's outcome may not be stored, if it lacks a required file or names someone else's. A
+ * photo that nobody has uploaded yet is fine: text never waits for photos.
+ */
+export async function fileRejection({ trx, orgId, records }, actor, { writes, requiredFiles }) {
+  for (const url of new Set([...requiredFiles, ...(await newlyNamed(records, writes))])) {
+    const uploads = await uploadsOf(trx, orgId, url);
+    if (uploads.length === 0) {
+      if (requiredFiles.includes(url))
+        return invalid("Its file has not been uploaded", { needsFile: url });
+    } else if (!(await maySeeFile(trx, records, actor, url, uploads))) {
+      return forbidden("It names a file that you have no access to", { needsFile: url });
+    }
+  }
+}

@@ -1,0 +1,24 @@
+import { randomUUID } from "node:crypto";
+import { validate } from "../../core/change/validate.js";
+import { leadSchema } from "../../core/lead.js";
+import { insertAll } from "../db/chunks.js";
+import { object } from "../http/schemas.js";
+
+export default async function leadRoutes(app, { services: { db, clock } }) {
+  app.post(
+    "/public/leads",
+    { schema: { summary: "Ask for a quote or a demonstration", body: object({}) } },
+    async ({ body }) => {
+      const now = new Date(clock()).toISOString();
+      const fields = validate(leadSchema, body);
+      const lead = {
+        ...fields,
+        id: fields.id ?? randomUUID(),
+        createdAt: fields.createdAt ?? now,
+        sent: true,
+      };
+      await insertAll(db, "leads", [{ id: lead.id, received_at: now, data: JSON.stringify(lead) }]);
+      return { id: lead.id, sent: true };
+    },
+  );
+}

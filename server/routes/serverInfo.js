@@ -1,0 +1,28 @@
+import { timeZoneNames } from "../../core/calendar.js";
+import { hasOrganization } from "../accounts/accounts.js";
+
+export default async function serverInfoRoutes(app, { services }) {
+  const { db } = services;
+
+  app.get("/health", { schema: { summary: "Answers 200 when ready" } }, async () => {
+    await hasOrganization(db);
+    return { status: "ok" };
+  });
+
+  app.get(
+    "/public/server",
+    { schema: { summary: "Whether the server awaits set-up, or is a demo" } },
+    async () => ({
+      needsSetup: !(await hasOrganization(db)),
+      demo: services.demo,
+    }),
+  );
+
+  app.get(
+    "/public/time-zones",
+    { schema: { summary: "The time zones that an organization can use" } },
+    async () => ({
+      timeZones: timeZoneNames(),
+    }),
+  );
+}

@@ -1,0 +1,70 @@
+import { ADMINS, requireRole } from "../../core/access.js";
+import {
+  accountByEmail,
+  addUser,
+  hashPassword,
+  passwordMatches,
+  setPasswordHash,
+} from "../accounts/accounts.js";
+import { issueLink } from "../accounts/links.js";
+import { badRequest, notFound } from "../errors.js";
+import { object, text } from "../http/schemas.js";
+import { transact } from "../sync/transact.js";
+
+export default async function userRoutes(app, { services }) {
+  const { db, clock } = services;
+
+  /** Runs `findUser` for an admin, and answers with a link that lets that user choose a password. */
+  function linkFor({ user: admin }, findUser) {
+    requireRole(admin, ADMINS);
+    return transact(services, admin.orgId, async (batch) => {
+      const user = await findUser(batch);
+      if (!user) throw notFound();
+      const inviteToken = await issueLink(batch.trx, {
+        purpose: "password",
+        accountId: user.id,
+        time: clock(),
+      });
+      return { user, inviteToken, inviteUrl: `${app.publicUrl()}/invite/${inviteToken}` };
+    });
+  }
+
+  app.post(
+    "/users/invite",
+    {
+      schema: {
+        summary: "Invite a user",
+        body: object({ name: text(), email: text(), role: text(), siteIds: { type: "array" } }, [
+          "name",
+          "email",
+          "role",
+        ]),
+      },
+    },
+    ({ caller, body }) =>
+      linkFor(caller, (batch) => addUser(batch, body, { actorId: caller.user.id })),
+  );
+
+  app.post(
+    "/users/:id/reset-link",
+    { schema: { summary: "Make a link with which a user chooses a new password" } },
+    ({ caller, params }) => linkFor(caller, ({ records }) => records.get("User", params.id)),
+  );
+
+  app.post(
+    "/users/me/password",
+    {
+      schema: {
+        summary: "Change one's own password",
+        body: object({ currentPassword: text(), password: text() }),
+      },
+    },
+    async ({ caller: { user }, body }) => {
+      const account = await accountByEmail(db, user.email);
+      if (!(await passwordMatches(account, body.currentPassword)))
+        throw badRequest("The current password is wrong");
+      await setPasswordHash(db, user.id, await hashPassword(body.password));
+      return app.sessions.open(user.id);
+    },
+  );
+}

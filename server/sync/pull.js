@@ -1,0 +1,73 @@
+import { audienceTest } from "../../core/access.js";
+import { ENTITIES } from "../../core/entities/index.js";
+import { hashContent } from "../../core/hash.js";
+import { recordsAfter } from "../db/records.js";
+
+const PAGE_RECORDS = 5000;
+const PAGE_CHARACTERS = 4_000_000;
+const ROWS_PER_READ = 1000;
+
+/** Turns a stored row into the JSON that this user gets, or nothing. Stored JSON passes through unparsed. */
+function rowPresenter(user, since) {
+  const inAudience = audienceTest(user);
+  const verdicts = new Map();
+  const isIn = (groups) => {
+    if (!verdicts.has(groups)) verdicts.set(groups, inAudience(groups.split(" ")));
+    return verdicts.get(groups);
+  };
+  return ({ entity, id, data, audience, past_audience: pastAudience }) => {
+    const isVisible = data !== null && isIn(audience);
+    if (!isVisible && (since === 0 || !isIn(pastAudience))) return undefined;
+    const view = user.role === "requester" && ENTITIES[entity].requesterView;
+    const json = isVisible && view ? JSON.stringify(view(JSON.parse(data))) : data;
+    return `{"entity":"${entity}","id":"${id}","data":${isVisible ? json : null}}`;
+  };
+}
+
+async function readPage(db, user, since, counter) {
+  const present = rowPresenter(user, since);
+  const records = [];
+  let cursor = since;
+  let characters = 0;
+  for (;;) {
+    const rows = await recordsAfter(db, user.orgId, cursor, ROWS_PER_READ);
+    for (const row of rows) {
+      if (records.length >= PAGE_RECORDS || characters >= PAGE_CHARACTERS)
+        return { records, cursor, hasMore: true };
+      const json = present(row);
+      cursor = row.seq;
+      if (!json) continue;
+      records.push(json);
+      characters += json.length;
+    }
+    if (rows.length < ROWS_PER_READ)
+      return { records, cursor: Math.max(cursor, counter), hasMore: false };
+  }
+}
+
+async function appliedChangeIds(db, user, { since, cursor, deviceId }) {
+  const rows = await db
+    .selectFrom("events")
+    .select("change_id")
+    .where("org_id", "=", user.orgId)
+    .where("actor_id", "=", user.id)
+    .where("seq", ">", since)
+    .where("seq", "<=", cursor)
+    .$if(Boolean(deviceId), (query) => query.where("device_id", "=", deviceId))
+    .execute();
+  return rows.map((row) => row.change_id);
+}
+
+/** The JSON text of one page of what changed for a caller after `since`. */
+export async function pullChanges({ db, clock }, { user, counter, epoch }, { since, deviceId }) {
+  const serverTime = new Date(clock()).toISOString();
+  const { records, cursor, hasMore } =
+    since >= counter
+      ? { records: [], cursor: since, hasMore: false }
+      : await readPage(db, user, since, counter);
+  const applied =
+    cursor > since ? await appliedChangeIds(db, user, { since, cursor, deviceId }) : [];
+  const scope = hashContent([epoch, user.role, [...user.siteIds].sort()]).slice(0, 16);
+  const rest = JSON.stringify({ cursor, hasMore, scope, epoch, applied, serverTime });
+  return `{"records":[${records.join(",")}],${rest.slice(1)}`;
+}

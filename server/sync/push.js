@@ -1,0 +1,75 @@
+import { applyChange } from "../../core/change/applyChange.js";
+import { createHoldBack } from "../../core/change/holdBack.js";
+import { ENTITIES } from "../../core/entities/index.js";
+import { ID_PATTERN } from "../../core/ids.js";
+import { selectIn } from "../db/chunks.js";
+import { unauthorized } from "../errors.js";
+import { fileRejection } from "../media/access.js";
+import { changeClock } from "./changeClock.js";
+import { transact } from "./transact.js";
+
+async function acceptedEarlier({ trx, orgId }, changes) {
+  const query = trx.selectFrom("events").select(["change_id", "seq"]).where("org_id", "=", orgId);
+  const rows = await selectIn(
+    query,
+    "change_id",
+    changes.map((change) => change.id),
+  );
+  return new Map(rows.map((row) => [row.change_id, row.seq]));
+}
+
+async function preloadTargets({ reader, records }, changes) {
+  for (const entity of Object.keys(ENTITIES)) {
+    const ids = changes
+      .filter((change) => change.entity === entity && typeof change.entityId === "string")
+      .map((change) => change.entityId)
+      .filter((id) => ID_PATTERN.test(id));
+    for (const id of ids) records.preload(entity, id, null);
+    for (const record of await reader.getMany(entity, ids))
+      records.preload(entity, record.id, record);
+  }
+}
+
+/** Applies a batch in order, in one transaction, and answers each change. */
+export const pushChanges = (services, user, { changes, sentAt, deviceId }) =>
+  transact(services, user.orgId, async (batch) => {
+    const { records, now, seq } = batch;
+    const accepted = await acceptedEarlier(batch, changes);
+    const clock = await changeClock(batch, { userId: user.id, deviceId, sentAt });
+    const holdBack = createHoldBack();
+    await preloadTargets(batch, changes);
+
+    async function judge(change) {
+      const actor = await records.get("User", user.id);
+      const at = clock.date(change);
+      const heldBy = change.heldBy ?? holdBack.holderOf(change);
+      const outcome = await applyChange({
+        change: { ...change, heldBy },
+        actor,
+        at,
+        now,
+        reader: records,
+      });
+      const fileFault = await fileRejection(batch, actor, outcome);
+      if (!fileFault) records.absorb(outcome.writes);
+      const rejection = fileFault ?? outcome.rejection;
+      if (!rejection) batch.logEvent({ ...change, actorId: actor.id, deviceId, at });
+      return rejection;
+    }
+
+    if (!(await records.get("User", user.id)).active) throw unauthorized();
+    const results = [];
+    for (const change of changes) {
+      const { id } = change;
+      const rejection = accepted.has(id) ? undefined : await judge(change);
+      if (rejection) {
+        holdBack.hold(change);
+        results.push({ id, status: "rejected", ...rejection.toJSON() });
+      } else {
+        if (!accepted.has(id)) accepted.set(id, seq);
+        results.push({ id, status: "accepted", cursor: accepted.get(id) });
+      }
+    }
+    await clock.save();
+    return results;
+  });

@@ -1,0 +1,11 @@
+import { createHash, randomUUID } from "node:crypto";
+import { mediaUrl } from "../../../core/media.js";
+
+const ONE_PIXEL =
+  "iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNkYPj/HwADBwIAMCbHYQAAAABJRU5ErkJggg==";
+
+/** A PNG whose hash no other test shares. Decoders ignore bytes after the image's end. */
+export const uniquePng = () =>
+  Buffer.concat([Buffer.from(ONE_PIXEL, "base64"), Buffer.from(randomUUID())]);
+
+export const urlOf = (bytes) => mediaUrl(createHash("sha256").update(bytes).digest("hex"));
