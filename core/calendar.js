@@ -1,8 +1,8 @@
 // The zone rules ship with moment-timezone because phones cannot be relied on to have `Intl`.
-import moment from "moment-timezone";
 import { addDays } from "date-fns/addDays";
 import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
+import moment from "moment-timezone";
 
 export const DEFAULT_TIME_ZONE = "America/Sao_Paulo";
 

@@ -7,10 +7,10 @@ export async function openServices(config, clock = Date.now) {
   return { config, clock, db, alerts: await openAlertCatalog({ db, clock }) };
 }
 
-export async function withServices(config, use) {
+export async function withServices(config, work) {
   const services = await openServices(config);
   try {
-    return await use(services);
+    return await work(services);
   } finally {
     await services.db.destroy();
   }

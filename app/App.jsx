@@ -1,0 +1,44 @@
+import { useFonts } from "expo-font";
+import { StatusBar } from "expo-status-bar";
+import { useEffect } from "react";
+import { useColorScheme } from "react-native";
+import { PaperProvider } from "react-native-paper";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import Icon from "./components/common/Icon";
+import { DARK_THEME, FONTS, LIGHT_THEME } from "./constants/theme.js";
+import FeedbackProvider from "./contexts/FeedbackProvider";
+import useObserved from "./hooks/useObserved.js";
+import SignedInEntry from "./navigation/SignedInEntry";
+import VisitorNavigator from "./navigation/VisitorNavigator";
+import { launch } from "./utils/launch.js";
+import { connection } from "./utils/sessionService.js";
+
+const FONT_FILES = {
+  [FONTS.regular]: require("@expo-google-fonts/poppins/400Regular/Poppins_400Regular.ttf"),
+  [FONTS.medium]: require("@expo-google-fonts/poppins/500Medium/Poppins_500Medium.ttf"),
+  [FONTS.bold]: require("@expo-google-fonts/poppins/600SemiBold/Poppins_600SemiBold.ttf"),
+};
+const PAPER_SETTINGS = { icon: (props) => <Icon {...props} /> };
+
+export default function App() {
+  const theme = useColorScheme() === "dark" ? DARK_THEME : LIGHT_THEME;
+  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  const { isLoaded, session } = useObserved(connection);
+  useEffect(launch, []);
+  if (!isLoaded || !(areFontsLoaded || fontError)) return null;
+
+  return (
+    <SafeAreaProvider>
+      <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+        <FeedbackProvider>
+          <StatusBar style="auto" />
+          {session ? (
+            <SignedInEntry key={session.user.id} user={session.user} />
+          ) : (
+            <VisitorNavigator />
+          )}
+        </FeedbackProvider>
+      </PaperProvider>
+    </SafeAreaProvider>
+  );
+}

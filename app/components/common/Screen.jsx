@@ -1,0 +1,77 @@
+import { useContext } from "react";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { useTheme } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { PaneContext } from "../../contexts/RouterContext.js";
+import useWording from "../../hooks/useWording.js";
+import Button from "./Button";
+import Text from "./Text";
+
+/**
+ * The frame of every screen: a header, a scrolling body, and a `footer` that stays above the
+ * keyboard. The title comes from the route unless given. Pass `scroll={false}` around a list.
+ */
+export default function Screen({ title, actions, footer, scroll = true, children }) {
+  const { t } = useWording();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const pane = useContext(PaneContext);
+  const bar = { backgroundColor: colors.card, borderColor: colors.border };
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: colors.page }]}
+    >
+      <View
+        style={[
+          styles.header,
+          bar,
+          { paddingTop: insets.top + 6, paddingLeft: pane.onBack ? 4 : 16 },
+        ]}
+      >
+        {pane.onBack && (
+          <Button label={t("Back")} icon="arrow-back" kind="plain" iconOnly onPress={pane.onBack} />
+        )}
+        <Text kind="title" numberOfLines={1} style={styles.fill}>
+          {title ?? t(pane.title)}
+        </Text>
+        {actions}
+        {pane.accessory}
+      </View>
+      {scroll ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.column, styles.body]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.fill, styles.column]}>{children}</View>
+      )}
+      {footer ? (
+        <View style={[styles.footer, bar]}>
+          <View style={[styles.column, styles.footerBody]}>{footer}</View>
+        </View>
+      ) : null}
+      {!pane.isAboveTabs && <View style={[{ height: insets.bottom }, footer && bar]} />}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 2,
+    minHeight: 57,
+    paddingBottom: 6,
+    paddingRight: 8,
+    borderBottomWidth: 1,
+  },
+  column: { width: "100%", maxWidth: 920, alignSelf: "center" },
+  body: { gap: 12, padding: 16, paddingBottom: 32 },
+  footer: { borderTopWidth: 1 },
+  footerBody: { gap: 8, paddingHorizontal: 16, paddingVertical: 10 },
+});

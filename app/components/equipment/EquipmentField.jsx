@@ -1,0 +1,18 @@
+import { equipmentTitle } from "../../../core/entities/equipment.js";
+import useWording from "../../hooks/useWording.js";
+import RecordField from "../records/RecordField";
+
+export const EQUIPMENT_CHOICES = {
+  entity: "Equipment",
+  where: { status: { not: "retired" } },
+  orderBy: ["tagKey"],
+  titleOf: equipmentTitle,
+  linesOf: (device) => [[device.model, device.sector].filter(Boolean).join(" · ")],
+};
+
+export default function EquipmentField(props) {
+  const { t } = useWording();
+  return (
+    <RecordField name="equipmentId" label={t("Equipment")} {...EQUIPMENT_CHOICES} {...props} />
+  );
+}

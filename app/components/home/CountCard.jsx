@@ -1,0 +1,43 @@
+import { StyleSheet } from "react-native";
+import { useTheme } from "react-native-paper";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useGo from "../../hooks/useGo.js";
+import { useCount } from "../../hooks/useLive.js";
+import useObserved from "../../hooks/useObserved.js";
+import useWording from "../../hooks/useWording.js";
+import Card from "../common/Card";
+import IconTile from "../common/IconTile";
+import Text from "../common/Text";
+
+/** A route's `homeCount`: how many records match `where(workplace)`, opening the list that shows them. */
+export default function CountCard({ route, params, label, icon, entity, where, Caveat }) {
+  const { t } = useWording();
+  const { colors } = useTheme();
+  const go = useGo();
+  const workplace = useWorkplace();
+  const { isComplete } = useObserved(workplace.engine.status);
+  const count = useCount(entity, { where: where(workplace) });
+  const figure = isComplete && count !== undefined ? count : "…";
+
+  return (
+    <Card
+      aria-label={`${t(label)}: ${figure}`}
+      onPress={() => go(route, params)}
+      style={styles.card}
+    >
+      <IconTile name={icon} />
+      <Text kind="small" muted style={styles.label}>
+        {t(label)}
+      </Text>
+      <Text kind="figure" style={{ color: colors.primary }}>
+        {figure}
+      </Text>
+      {Caveat && <Caveat />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: 4, padding: 14 },
+  label: { flexGrow: 1, marginTop: 6 },
+});

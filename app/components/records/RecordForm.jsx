@@ -1,0 +1,116 @@
+import { useCallback, useState } from "react";
+import { diffFields } from "../../../core/change/mergeFields.js";
+import { ENTITIES } from "../../../core/entities/index.js";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import { useDraftSaving, useStoredDraft } from "../../hooks/useDraft.js";
+import useGo from "../../hooks/useGo.js";
+import useSchemaForm from "../../hooks/useSchemaForm.js";
+import useWording from "../../hooks/useWording.js";
+import Button from "../common/Button";
+import Loading from "../common/Loading";
+import Notice from "../common/Notice";
+import Screen from "../common/Screen";
+import SubmitButton from "../form/SubmitButton";
+import WithRecord from "./WithRecord";
+
+function Editor({
+  entity,
+  record,
+  schema = ENTITIES[entity].schema,
+  initial,
+  draftName,
+  draft,
+  onDiscard,
+  title,
+  actions,
+  action,
+  prepare,
+  onSaved,
+  children,
+}) {
+  const { t } = useWording();
+  const { store } = useWorkplace();
+  const go = useGo();
+  // Only what differs from the record as it was first shown is sent, so others' edits survive.
+  const [before] = useState(
+    () =>
+      draft?.before ?? (record ? schema.cast(record, { stripUnknown: true, assert: false }) : null),
+  );
+  const [isRestored] = useState(Boolean(draft));
+
+  const form = useSchemaForm(schema, {
+    initial: draft?.values ?? { ...before, ...initial },
+    async onSubmit(values) {
+      const changed = record ? diffFields(ENTITIES[entity], before, values) : values;
+      const payload = prepare ? await prepare(changed, values) : changed;
+      if (!payload) return;
+      let id = record?.id;
+      if (Object.keys(payload).length === 0) await store.drafts.remove(draftName);
+      else
+        id = await store.submit(
+          { entity, op: record ? "update" : "create", entityId: id, payload },
+          { draft: draftName },
+        );
+      await (onSaved ? onSaved(id) : go.back());
+    },
+  });
+  useDraftSaving(
+    form,
+    draftName,
+    useCallback((values) => ({ before, values }), [before]),
+  );
+
+  return (
+    <Screen
+      title={title}
+      actions={actions}
+      footer={<SubmitButton form={form} label={action ?? t("Save")} />}
+    >
+      {isRestored && (
+        <Notice message={t("What you typed earlier was kept.")}>
+          <Button label={t("Start again")} kind="outline" onPress={onDiscard} />
+        </Notice>
+      )}
+      {children(form, record)}
+    </Screen>
+  );
+}
+
+function DraftLoader(props) {
+  const { store } = useWorkplace();
+  const [discards, setDiscards] = useState(0);
+  const draftName =
+    props.draftName ?? `${props.entity}/${props.record?.id ?? JSON.stringify(props.initial ?? {})}`;
+  const draft = useStoredDraft(draftName);
+  if (draft === undefined)
+    return (
+      <Screen title={props.title}>
+        <Loading />
+      </Screen>
+    );
+  const discard = () =>
+    store.drafts.remove(draftName).then(() => setDiscards((count) => count + 1));
+  return (
+    <Editor
+      key={`${draftName}${discards}`}
+      {...props}
+      draftName={draftName}
+      draft={discards > 0 ? null : draft}
+      onDiscard={discard}
+    />
+  );
+}
+
+/**
+ * A screen that creates a record, or edits the one with `id`, as one pending change. What is typed
+ * is kept as a draft. `children(form, record)` draws the fields. `prepare(payload, values)` may
+ * alter the payload, or return nothing to stop. `onSaved(id)` replaces going back.
+ */
+export default function RecordForm({ id, ...props }) {
+  if (!id) return <DraftLoader {...props} />;
+  return (
+    <WithRecord entity={props.entity} id={id}>
+      {(record) => <DraftLoader {...props} record={record} />}
+    </WithRecord>
+  );
+}

@@ -1,0 +1,38 @@
+import { StyleSheet } from "react-native";
+import { useTheme } from "react-native-paper";
+import useGo from "../../hooks/useGo.js";
+import useSyncSummary from "../../hooks/useSyncSummary.js";
+import useWording from "../../hooks/useWording.js";
+import Icon from "../common/Icon";
+import Text from "../common/Text";
+import Touchable from "../common/Touchable";
+
+export default function SyncIndicator() {
+  const { t } = useWording();
+  const go = useGo();
+  const { label, icon, tone, count } = useSyncSummary();
+  return (
+    <Touchable
+      aria-label={`${t("Sync Status")}: ${label}`}
+      onPress={() => go("SyncStatus")}
+      style={styles.indicator}
+    >
+      <Icon name={icon} color={useTheme().tones[tone].text} />
+      {count > 0 && (
+        <Text kind="label" tone={tone}>
+          {count}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  indicator: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 2,
+    paddingHorizontal: 4,
+  },
+});

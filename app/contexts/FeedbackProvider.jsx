@@ -1,0 +1,55 @@
+import { useMemo, useState } from "react";
+import { StyleSheet } from "react-native";
+import { Portal, Snackbar } from "react-native-paper";
+import Button from "../components/common/Button";
+import Sheet from "../components/common/Sheet";
+import Text from "../components/common/Text";
+import useWording from "../hooks/useWording.js";
+import { describeError } from "../utils/language.js";
+import { FeedbackContext } from "./FeedbackContext.js";
+
+export default function FeedbackProvider({ children }) {
+  const { t } = useWording();
+  const [toast, setToast] = useState(null);
+  const [question, setQuestion] = useState(null);
+  const feedback = useMemo(
+    () => ({
+      notify: (text) => setToast({ text, duration: 3000 }),
+      fail: (error) => setToast({ text: describeError(error), duration: 9000 }),
+      confirm: (asked) => new Promise((resolve) => setQuestion({ ...asked, resolve })),
+    }),
+    [],
+  );
+
+  function answer(isYes) {
+    setQuestion(null);
+    question.resolve(isYes);
+  }
+
+  return (
+    <FeedbackContext.Provider value={feedback}>
+      <Portal.Host>{children}</Portal.Host>
+      {question && (
+        <Sheet title={question.title} onClose={() => answer(false)}>
+          {question.message && <Text>{question.message}</Text>}
+          <Button label={question.action} danger={question.danger} onPress={() => answer(true)} />
+          <Button label={t("Cancel")} kind="plain" onPress={() => answer(false)} />
+        </Sheet>
+      )}
+      {toast && (
+        <Snackbar
+          visible
+          duration={toast.duration}
+          onDismiss={() => setToast(null)}
+          wrapperStyle={styles.toast}
+        >
+          {toast.text}
+        </Snackbar>
+      )}
+    </FeedbackContext.Provider>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: { top: 56, bottom: undefined, maxWidth: 520, alignSelf: "center", pointerEvents: "none" },
+});

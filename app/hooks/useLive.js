@@ -1,0 +1,79 @@
+import { useContext, useEffect, useEffectEvent, useState } from "react";
+import { PaneContext } from "../contexts/RouterContext.js";
+import { useWorkplace } from "../contexts/WorkplaceContext.js";
+import { ANYTHING } from "../utils/store/localStore.js";
+
+/** Runs `read` now and after each relevant announcement, one run at a time. Returns how to stop. */
+export function watchStore(store, topics, read, onResult) {
+  let isStopped = false;
+  let isReading = false;
+  let isStale = false;
+
+  async function refresh() {
+    isStale = true;
+    if (isReading) return;
+    isReading = true;
+    while (isStale && !isStopped) {
+      isStale = false;
+      const result = await read().then(
+        (data) => ({ data }),
+        (error) => ({ error }),
+      );
+      if (!isStopped) onResult(result);
+    }
+    isReading = false;
+  }
+
+  const unsubscribe = store.subscribe(
+    (heard) => (heard.has(ANYTHING) || topics.some((topic) => heard.has(topic))) && refresh(),
+  );
+  refresh();
+  return () => {
+    isStopped = true;
+    unsubscribe();
+  };
+}
+
+/**
+ * The one query hook. `read(store)` runs again when `key` changes or any of `entities` does, while
+ * the screen is on top. Returns `{data, error, isLoading}`; while loading, `data` is the last key's.
+ */
+export default function useLive(entities, read, key) {
+  const { store } = useWorkplace();
+  const { isFocused } = useContext(PaneContext);
+  const identity = JSON.stringify([entities, key]);
+  const [result, setResult] = useState({});
+  const watch = useEffectEvent(() =>
+    watchStore(
+      store,
+      entities,
+      async () => read(store),
+      (next) => setResult({ ...next, identity }),
+    ),
+  );
+
+  useEffect(() => (isFocused ? watch() : undefined), [identity, isFocused]);
+  return { data: result.data, error: result.error, isLoading: result.identity !== identity };
+}
+
+/** One record: undefined while it loads, null when this device does not have it. */
+export function useRecord(entity, id) {
+  const { data, isLoading } = useLive([entity], (store) => store.get(entity, id), id);
+  return isLoading ? undefined : (data ?? null);
+}
+
+const NONE = [];
+
+/** The records that match `{where, search, orderBy, limit}`; empty until they load. */
+export const useRecords = (entity, query) =>
+  useLive([entity], (store) => store.list(entity, query), query).data ?? NONE;
+
+export const useCount = (entity, filter) =>
+  useLive([entity], (store) => store.count(entity, filter), filter).data;
+
+/** Records with a name, as `{value, label}` choices. */
+export const useOptions = (entity, where) =>
+  useRecords(entity, { where, orderBy: ["name"] }).map(({ id, name }) => ({
+    value: id,
+    label: name,
+  }));

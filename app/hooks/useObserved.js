@@ -1,0 +1,5 @@
+import { useSyncExternalStore } from "react";
+
+export default function useObserved({ subscribe, read }) {
+  return useSyncExternalStore(subscribe, read);
+}

@@ -1,0 +1,28 @@
+import { useWorkplace } from "../contexts/WorkplaceContext.js";
+import { connectivity } from "../utils/connectivity.js";
+import useObserved from "./useObserved.js";
+import useWording from "./useWording.js";
+
+/** The state of sync in a few words, most pressing first. */
+export default function useSyncSummary() {
+  const { t } = useWording();
+  const { pending, rejected, files, error, isComplete } = useObserved(useWorkplace().engine.status);
+  const { isOnline } = useObserved(connectivity);
+  const count = pending || files;
+
+  if (rejected > 0)
+    return {
+      label: t("Needs your attention"),
+      icon: "alert-circle",
+      tone: "danger",
+      count: rejected,
+    };
+  if (!isOnline)
+    return { label: t("Offline"), icon: "cloud-offline-outline", tone: "warning", count };
+  if (error)
+    return { label: t("Not syncing"), icon: "cloud-offline-outline", tone: "warning", count };
+  if (!isComplete)
+    return { label: t("Still downloading"), icon: "cloud-download-outline", tone: "info", count };
+  if (count > 0) return { label: t("Sending"), icon: "cloud-upload-outline", tone: "info", count };
+  return { label: t("Up to date"), icon: "cloud-done-outline", tone: "success", count };
+}

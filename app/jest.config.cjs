@@ -1,0 +1,9 @@
+const UNTRANSPILED =
+  "(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@shopify|@noble|uuid|gifted-charts-core";
+
+module.exports = {
+  preset: "jest-expo/ios",
+  testMatch: ["<rootDir>/test/native/**/*.test.{js,jsx}"],
+  transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED}))`],
+  testTimeout: 60_000,
+};

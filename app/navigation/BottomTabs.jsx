@@ -1,0 +1,82 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useContext } from "react";
+import { StyleSheet, View } from "react-native";
+import { useTheme } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Icon from "../components/common/Icon";
+import Text from "../components/common/Text";
+import Touchable from "../components/common/Touchable";
+import { RouterContext } from "../contexts/RouterContext.js";
+import useIsWide from "../hooks/useIsWide.js";
+import useWording from "../hooks/useWording.js";
+import MenuBadge from "./MenuBadge";
+import RoutePane from "./RoutePane";
+
+const Tab = createBottomTabNavigator();
+
+function TabBar({ state }) {
+  const { t } = useWording();
+  const { colors } = useTheme();
+  const { tabs, go } = useContext(RouterContext);
+  const { bottom } = useSafeAreaInsets();
+  if (useIsWide()) return null;
+
+  return (
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        { backgroundColor: colors.card, borderColor: colors.border, paddingBottom: bottom },
+      ]}
+    >
+      {tabs.map((route, index) => {
+        const isCurrent = index === state.index;
+        const color = isCurrent ? colors.primary : colors.muted;
+        const label = t(route.tabLabel ?? route.title);
+        return (
+          <Touchable
+            key={route.name}
+            role="tab"
+            aria-label={label}
+            aria-selected={isCurrent}
+            onPress={() => go(route.name)}
+            style={styles.tab}
+          >
+            <Icon name={isCurrent ? route.icon : `${route.icon}-outline`} size={24} color={color} />
+            <Text
+              kind="caption"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
+              style={[styles.label, { color }]}
+            >
+              {label}
+            </Text>
+            {route.useBadge && <MenuBadge useBadge={route.useBadge} style={styles.badge} />}
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+export default function BottomTabs() {
+  const { tabs } = useContext(RouterContext);
+  return (
+    <Tab.Navigator
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      {tabs.map(({ name }) => (
+        <Tab.Screen key={name} name={name} component={RoutePane} />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: "row", borderTopWidth: 1 },
+  tab: { flex: 1, alignItems: "center", paddingTop: 8, paddingBottom: 6 },
+  label: { fontSize: 11 },
+  badge: { position: "absolute", top: 2, left: "55%" },
+});

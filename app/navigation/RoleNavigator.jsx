@@ -1,0 +1,27 @@
+import { useMemo } from "react";
+import SyncIndicator from "../components/sync/SyncIndicator";
+import { useWorkplace } from "../contexts/WorkplaceContext.js";
+import BottomTabs from "./BottomTabs";
+import RouteNavigator from "./RouteNavigator";
+import { routesFor } from "./routes/index.js";
+import Sidebar from "./Sidebar";
+
+const INDICATOR = <SyncIndicator />;
+
+/** The screens of the signed-in user's role: bottom tabs on a phone, a sidebar on a desk. */
+export default function RoleNavigator() {
+  const { user, organization } = useWorkplace();
+  const { role } = user;
+  const isOperator = role === "admin" && organization?.isOperator !== false;
+  const { routes, tabs } = useMemo(() => routesFor({ role, isOperator }), [role, isOperator]);
+  return (
+    <RouteNavigator
+      key={role}
+      routes={routes}
+      tabs={tabs}
+      Root={BottomTabs}
+      Beside={Sidebar}
+      accessory={INDICATOR}
+    />
+  );
+}

@@ -1,0 +1,107 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  StackActions,
+  createNavigationContainerRef,
+} from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useTheme } from "react-native-paper";
+import { RouterContext } from "../contexts/RouterContext.js";
+import useWording from "../hooks/useWording.js";
+import RoutePane from "./RoutePane";
+
+const Stack = createNativeStackNavigator();
+const ROOT = "Root";
+
+function linkingFor(tabs, stacked) {
+  const paths = (routes) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
+  const root = tabs.length > 1 ? { screens: paths(tabs) } : tabs[0].path;
+  return {
+    prefixes: ["medequip://"],
+    config: { initialRouteName: ROOT, screens: { [ROOT]: root, ...paths(stacked) } },
+  };
+}
+
+function createGo(navigator, tabs) {
+  const isTab = (name) => tabs.some((tab) => tab.name === name);
+  const go = (name, params) =>
+    isTab(name)
+      ? navigator.navigate(ROOT, tabs.length > 1 ? { screen: name, params } : params, { pop: true })
+      : navigator.navigate(name, params);
+  const toRoot = () =>
+    navigator.getRootState().routes.length > 1 && navigator.dispatch(StackActions.popToTop());
+
+  return Object.assign(go, {
+    back: () => (navigator.canGoBack() ? navigator.goBack() : go(tabs[0].name)),
+    replace: (name, params) =>
+      isTab(name) ? go(name, params) : navigator.dispatch(StackActions.replace(name, params)),
+    /** Opens a screen with nothing but the root under it, as a menu does. */
+    afresh(name, params) {
+      toRoot();
+      go(name, params);
+    },
+  });
+}
+
+/**
+ * Turns a route table into a stack with URLs. `tabs` are the routes at its root, drawn by `Root`;
+ * `Beside` is drawn next to the stack, and `accessory` in every header.
+ */
+export default function RouteNavigator({ routes, tabs, Root, Beside, accessory }) {
+  const { t } = useWording();
+  const { dark, colors } = useTheme();
+  const [navigator] = useState(createNavigationContainerRef);
+  const [current, setCurrent] = useState(null);
+  const stacked = useMemo(() => routes.filter((route) => !tabs.includes(route)), [routes, tabs]);
+  const linking = useMemo(() => linkingFor(tabs, stacked), [tabs, stacked]);
+  const router = useMemo(
+    () => ({ routes, tabs, accessory, go: createGo(navigator, tabs) }),
+    [routes, tabs, accessory, navigator],
+  );
+
+  const base = dark ? DarkTheme : DefaultTheme;
+  const theme = {
+    ...base,
+    colors: {
+      ...base.colors,
+      primary: colors.primary,
+      background: colors.page,
+      card: colors.card,
+      text: colors.text,
+      border: colors.border,
+    },
+  };
+  const noteRoute = () => setCurrent(navigator.getCurrentRoute()?.name);
+  const titleOf = (_, route) =>
+    t((routes.find(({ name }) => name === route?.name) ?? tabs[0]).title);
+
+  return (
+    <RouterContext.Provider value={router}>
+      <View style={styles.frame}>
+        {Beside && <Beside current={current} />}
+        <View role="main" style={styles.stack}>
+          <NavigationContainer
+            ref={navigator}
+            linking={linking}
+            theme={theme}
+            documentTitle={{ formatter: titleOf }}
+            onReady={noteRoute}
+            onStateChange={noteRoute}
+          >
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+              <Stack.Screen name={ROOT} component={Root} />
+              {stacked.map(({ name }) => (
+                <Stack.Screen key={name} name={name} component={RoutePane} />
+              ))}
+            </Stack.Navigator>
+          </NavigationContainer>
+        </View>
+      </View>
+    </RouterContext.Provider>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { flex: 1, flexDirection: "row" }, stack: { flex: 1 } });

@@ -1,0 +1,60 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useContext, useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+import { useTheme } from "react-native-paper";
+import { PaneContext, RouterContext } from "../contexts/RouterContext.js";
+import useIsWide from "../hooks/useIsWide.js";
+
+function Pane({ entry, params, onBack, accessory, isAboveTabs, selectedId }) {
+  const isFocused = useIsFocused();
+  const { title, screen: Component } = entry;
+  const pane = useMemo(
+    () => ({ title, isFocused, onBack, accessory, isAboveTabs }),
+    [title, isFocused, onBack, accessory, isAboveTabs],
+  );
+  return (
+    <PaneContext.Provider value={pane}>
+      <Component {...params} {...entry.props} selectedId={selectedId} />
+    </PaneContext.Provider>
+  );
+}
+
+/** A route's screen, with its URL's parameters as props. On a wide screen, a detail has its `list` beside it. */
+export default function RoutePane({ route }) {
+  const { routes, tabs, accessory, go } = useContext(RouterContext);
+  const { colors } = useTheme();
+  const isWide = useIsWide();
+  const isFocused = useIsFocused();
+  const entry = routes.find(({ name }) => name === route.name);
+  const list = isWide && routes.find(({ name }) => name === entry.list);
+  const isTab = tabs.includes(entry);
+  const isTop = isTab || (isWide && entry.menu !== undefined && tabs.length > 1);
+
+  return (
+    <View style={[styles.panes, isTab && !isFocused && styles.covered]}>
+      {list && (
+        <View style={[styles.list, { borderColor: colors.border }]}>
+          <Pane entry={list} selectedId={route.params?.id} />
+        </View>
+      )}
+      <View style={styles.detail}>
+        <Pane
+          key={route.params?.id}
+          entry={entry}
+          params={route.params}
+          onBack={isTop ? undefined : go.back}
+          accessory={accessory}
+          isAboveTabs={isTab && !isWide}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: "row" },
+  // On the web a covered tab stays in the page, where the keyboard would still reach it.
+  covered: process.env.EXPO_OS === "web" ? { visibility: "hidden" } : {},
+  list: { width: "38%", maxWidth: 440, borderRightWidth: 1 },
+  detail: { flex: 1 },
+});

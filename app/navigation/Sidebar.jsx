@@ -1,0 +1,83 @@
+import { useContext } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useTheme } from "react-native-paper";
+import Icon from "../components/common/Icon";
+import IconTile from "../components/common/IconTile";
+import Text from "../components/common/Text";
+import Touchable from "../components/common/Touchable";
+import { ROLE_LABELS } from "../constants/labels.js";
+import { RADIUS } from "../constants/theme.js";
+import { RouterContext } from "../contexts/RouterContext.js";
+import { useWorkplace } from "../contexts/WorkplaceContext.js";
+import useIsWide from "../hooks/useIsWide.js";
+import useWording from "../hooks/useWording.js";
+import MenuBadge from "./MenuBadge";
+
+export default function Sidebar({ current }) {
+  const { t } = useWording();
+  const { colors } = useTheme();
+  const { user, organization } = useWorkplace();
+  const { routes, go } = useContext(RouterContext);
+  if (!useIsWide()) return null;
+  const shown = routes.find(({ name }) => name === current);
+
+  return (
+    <View
+      role="navigation"
+      style={[styles.sidebar, { backgroundColor: colors.card, borderColor: colors.border }]}
+    >
+      <View style={styles.identity}>
+        <IconTile name="pulse" />
+        <View style={styles.label}>
+          <Text kind="strong" numberOfLines={2}>
+            {organization?.name}
+          </Text>
+          <Text
+            kind="caption"
+            muted
+            numberOfLines={2}
+          >{`${user.name} · ${t(ROLE_LABELS[user.role].label)}`}</Text>
+        </View>
+      </View>
+      <ScrollView contentContainerStyle={styles.items}>
+        {routes
+          .filter(({ menu }) => menu !== undefined)
+          .map((route) => {
+            const isCurrent = route.name === (shown?.list ?? current);
+            const color = isCurrent ? colors.onPrimary : colors.text;
+            return (
+              <Touchable
+                key={route.name}
+                role="link"
+                aria-label={t(route.title)}
+                aria-current={isCurrent ? "page" : undefined}
+                onPress={() => go.afresh(route.name)}
+                style={[styles.item, isCurrent && { backgroundColor: colors.primary }]}
+              >
+                <Icon name={`${route.icon}-outline`} size={20} color={color} />
+                <Text kind="label" style={[styles.label, { color }]}>
+                  {t(route.title)}
+                </Text>
+                {route.useBadge && <MenuBadge useBadge={route.useBadge} style={styles.badge} />}
+              </Touchable>
+            );
+          })}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sidebar: { width: 248, borderRightWidth: 1 },
+  identity: { flexDirection: "row", alignItems: "center", gap: 10, padding: 14 },
+  items: { paddingHorizontal: 10, paddingBottom: 16 },
+  item: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    paddingHorizontal: 12,
+    borderRadius: RADIUS.control,
+  },
+  label: { flex: 1 },
+  badge: { alignSelf: "center" },
+});

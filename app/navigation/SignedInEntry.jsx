@@ -1,0 +1,35 @@
+import { lazy, Suspense, useEffect, useState } from "react";
+import { phrase } from "../../core/text.js";
+import Loading from "../components/common/Loading";
+import BlockedScreen from "../screens/visitor/BlockedScreen";
+import { claimDatabase } from "../utils/device/databaseAccess";
+import { launchPath } from "../utils/device/host";
+import VisitorNavigator from "./VisitorNavigator";
+
+// Loaded on demand, so that a visitor never downloads the staff screens or opens SQLite.
+const WorkplaceProvider = lazy(() => import("../contexts/WorkplaceProvider"));
+
+const OBSTACLES = {
+  "other-tab": phrase("The app is open in another tab. Close that tab to continue here."),
+  insecure: phrase(
+    "Signed-in screens need a secure address. Open the app over HTTPS or on localhost.",
+  ),
+};
+
+export default function SignedInEntry({ user }) {
+  const [claim, setClaim] = useState(null);
+  useEffect(() => void claimDatabase().then(setClaim), []);
+
+  if (!claim) return <Loading />;
+  if (claim !== "granted")
+    return launchPath().startsWith("/alerts") ? (
+      <VisitorNavigator />
+    ) : (
+      <BlockedScreen reason={OBSTACLES[claim]} />
+    );
+  return (
+    <Suspense fallback={<Loading />}>
+      <WorkplaceProvider signedIn={user} />
+    </Suspense>
+  );
+}

@@ -1,0 +1,40 @@
+import { MANAGERS, STAFF } from "../../../core/access.js";
+import { phrase } from "../../../core/text.js";
+import EquipmentDetailScreen from "../../screens/equipment/EquipmentDetailScreen";
+import EquipmentEditScreen from "../../screens/equipment/EquipmentEditScreen";
+import EquipmentListScreen from "../../screens/equipment/EquipmentListScreen";
+
+export default [
+  {
+    name: "EquipmentList",
+    path: "equipment",
+    screen: EquipmentListScreen,
+    title: phrase("Equipment list"),
+    tabLabel: phrase("Equipment"),
+    roles: STAFF,
+    icon: "hardware-chip",
+    menu: 30,
+    tabFor: STAFF,
+  },
+  {
+    name: "EquipmentNew",
+    path: "equipment/new",
+    screen: EquipmentEditScreen,
+    title: phrase("Register equipment"),
+    roles: MANAGERS,
+  },
+  {
+    name: "Equipment",
+    path: "equipment/:id",
+    screen: EquipmentDetailScreen,
+    title: phrase("Equipment"),
+    list: "EquipmentList",
+  },
+  {
+    name: "EquipmentEdit",
+    path: "equipment/:id/edit",
+    screen: EquipmentEditScreen,
+    title: phrase("Edit equipment"),
+    roles: MANAGERS,
+  },
+];

@@ -1,0 +1,14 @@
+import EmptyState from "../../components/common/EmptyState";
+import Screen from "../../components/common/Screen";
+import useWording from "../../hooks/useWording.js";
+import { describeError } from "../../utils/language.js";
+
+/** Why the signed-in screens cannot open here. */
+export default function BlockedScreen({ reason }) {
+  const { t } = useWording();
+  return (
+    <Screen title={t("Medical Equipment Maintenance")}>
+      <EmptyState icon="lock-closed-outline" title={describeError(reason)} />
+    </Screen>
+  );
+}

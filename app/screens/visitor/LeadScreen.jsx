@@ -1,0 +1,53 @@
+import { useState } from "react";
+import { leadSchema } from "../../../core/lead.js";
+import Button from "../../components/common/Button";
+import EmptyState from "../../components/common/EmptyState";
+import Screen from "../../components/common/Screen";
+import FormScreen from "../../components/form/FormScreen";
+import TextField from "../../components/form/TextField";
+import useGo from "../../hooks/useGo.js";
+import useWording from "../../hooks/useWording.js";
+import { submitLead } from "../../utils/leadService.js";
+
+export default function LeadScreen({ kind }) {
+  const { t } = useWording();
+  const go = useGo();
+  const [outcome, setOutcome] = useState(null);
+
+  if (outcome) {
+    const confirmation = outcome.wasSent
+      ? {
+          icon: "checkmark-circle",
+          title: t("Request sent"),
+          message: t("Thank you. We will write to {{email}}.", { email: outcome.email }),
+        }
+      : {
+          icon: "cloud-offline-outline",
+          title: t("Request saved, not sent yet"),
+          message: t("It will be sent when the app is open and online."),
+        };
+    return (
+      <Screen>
+        <EmptyState {...confirmation}>
+          <Button label={t("Back to the start")} kind="outline" onPress={() => go("Welcome")} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const submit = async (lead) => setOutcome({ wasSent: await submitLead(lead), email: lead.email });
+  return (
+    <FormScreen schema={leadSchema} initial={{ kind }} action={t("Send request")} onSubmit={submit}>
+      {(form) => (
+        <>
+          <TextField form={form} name="name" label={t("Your name")} autoComplete="name" />
+          <TextField form={form} name="organization" label={t("Organization")} />
+          <TextField form={form} name="email" type="email" label={t("E-mail")} />
+          <TextField form={form} name="phone" type="phone" label={t("Phone")} />
+          <TextField form={form} name="equipmentCount" type="digits" label={t("Equipment count")} />
+          <TextField form={form} name="message" type="paragraph" label={t("Message")} />
+        </>
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,54 @@
+import { useEffect, useState } from "react";
+import { setupSchema } from "../../../core/accounts.js";
+import FormScreen from "../../components/form/FormScreen";
+import SelectField from "../../components/form/SelectField";
+import TextField from "../../components/form/TextField";
+import useWording from "../../hooks/useWording.js";
+import { api, setUpOrganization } from "../../utils/sessionService.js";
+
+const FIRST_ZONE = "America/Sao_Paulo";
+
+export default function SetupScreen({ token }) {
+  const { t } = useWording();
+  const [zones, setZones] = useState([FIRST_ZONE]);
+  useEffect(
+    () =>
+      void api.get("/public/time-zones").then(
+        ({ data }) => setZones(data.timeZones),
+        () => {},
+      ),
+    [],
+  );
+
+  return (
+    <FormScreen
+      schema={setupSchema}
+      initial={{ timeZone: FIRST_ZONE }}
+      action={t("Create organization")}
+      onSubmit={(values) => setUpOrganization({ ...values, setupToken: token })}
+    >
+      {(form) => (
+        <>
+          <TextField form={form} name="organization" label={t("Organization")} />
+          <SelectField
+            form={form}
+            name="timeZone"
+            label={t("Time zone")}
+            hint={t("Due dates follow this zone's calendar.")}
+            options={zones.map((zone) => ({ value: zone, label: zone.replaceAll("_", " ") }))}
+          />
+          <TextField form={form} name="name" label={t("Your name")} autoComplete="name" />
+          <TextField form={form} name="email" type="email" label={t("E-mail")} />
+          <TextField
+            form={form}
+            name="password"
+            type="password"
+            autoComplete="new-password"
+            label={t("Password")}
+            hint={t("At least 8 characters")}
+          />
+        </>
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,61 @@
+import { createHash, randomUUID } from "node:crypto";
+import Database from "better-sqlite3";
+import { createApiClient } from "../../utils/apiClient.js";
+import { openLocalStore } from "../../utils/store/localStore.js";
+import { serialDatabase } from "../../utils/store/serialDatabase.js";
+import { createSyncEngine } from "../../utils/sync/engine.js";
+
+/** A real SQLite behind the interface that the app has over expo-sqlite. */
+export function openNodeDatabase(file = ":memory:") {
+  const sqlite = new Database(file);
+  const connection = {
+    exec: async (sql) => void sqlite.exec(sql),
+    run: async (sql, params = []) => void sqlite.prepare(sql).run(params),
+    all: async (sql, params = []) => sqlite.prepare(sql).all(params),
+    close: async () => void sqlite.close(),
+  };
+  return serialDatabase(connection);
+}
+
+function memoryBlobs() {
+  const files = new Map();
+  return {
+    sha256: async (bytes) => createHash("sha256").update(bytes).digest("hex"),
+    write: async (hash, bytes) => void files.set(hash, bytes),
+    read: async (hash) => files.get(hash),
+    has: async (hash) => files.has(hash),
+    list: async () => [...files.keys()],
+    remove: async (hash) => void files.delete(hash),
+    forUpload: async (hash) =>
+      files.has(hash) && { part: new Blob([files.get(hash)]), size: files.get(hash).length },
+  };
+}
+
+/**
+ * The app's own store and sync engine in Node, signed in with `session`. It syncs only when told
+ * to. Pass another phone's `device` to restart that phone, or to sign a second user in on it.
+ */
+export async function openPhone(server, session, options = {}) {
+  const {
+    device = { db: openNodeDatabase(), blobs: memoryBlobs() },
+    clock = server.clock,
+    newId = randomUUID,
+    adapter,
+  } = options;
+  const phone = { device, session };
+  const tokens = {
+    current: () => phone.session,
+    renewed: (next) => (phone.session = next),
+    refused: () => (phone.session = null),
+  };
+  const api = createApiClient({ serverUrl: () => server.url, tokens, adapter });
+  const store = await openLocalStore({ db: device.db, user: session.user, newId, clock });
+  const engine = createSyncEngine({ store, api, blobs: device.blobs });
+  return Object.assign(phone, {
+    api,
+    store,
+    engine,
+    files: engine.fileStore,
+    sync: engine.syncOnce,
+  });
+}

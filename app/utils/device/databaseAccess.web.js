@@ -1,0 +1,28 @@
+export const DATABASE_SETTINGS =
+  "pragma locking_mode = exclusive; pragma journal_mode = truncate; pragma temp_store = memory; pragma cache_size = -200000;";
+
+/** Long enough for the page that a reload replaces to let go. */
+const PATIENCE_MS = 1500;
+
+let claim;
+
+function requestLock() {
+  return new Promise((resolve) => {
+    let hasGivenUp = false;
+    const timer = setTimeout(() => {
+      hasGivenUp = true;
+      resolve("other-tab");
+    }, PATIENCE_MS);
+    navigator.locks.request("medequip-database", () => {
+      // The other tab has closed. It may have renewed or ended the session, so this one starts afresh.
+      if (hasGivenUp) return window.location.reload();
+      clearTimeout(timer);
+      resolve("granted");
+      return new Promise(() => {});
+    });
+  });
+}
+
+/** Only one tab can open the database, and only over HTTPS or on localhost. */
+export const claimDatabase = () =>
+  (claim ??= window.isSecureContext ? requestLock() : Promise.resolve("insecure"));

@@ -1,0 +1,5 @@
+/** A phone is pointed at its server by a setting, which a build may give a first value. */
+export const DEFAULT_SERVER_URL = process.env.EXPO_PUBLIC_SERVER_URL ?? "";
+export const CAN_CHOOSE_SERVER = true;
+
+export const launchPath = () => "";

@@ -1,0 +1,35 @@
+import { AppState } from "react-native";
+import { connectivity } from "./connectivity.js";
+import blobs from "./device/blobs";
+import { deviceDatabase } from "./device/database.js";
+import { newId } from "./newId.js";
+import { api } from "./sessionService.js";
+import { openLocalStore } from "./store/localStore.js";
+import { createSyncEngine } from "./sync/engine.js";
+
+/** One user's sync ends before the next user's store opens. */
+let previousClosed = Promise.resolve();
+
+/** Opens the user's store, and syncs while the app is online and in the foreground. */
+export async function openWorkplace(user) {
+  await previousClosed;
+  const store = await openLocalStore({ db: await deviceDatabase(), user, newId });
+  const engine = createSyncEngine({ store, api, blobs });
+  await engine.recount();
+
+  const follow = () =>
+    connectivity.read().isOnline && AppState.currentState !== "background"
+      ? engine.start()
+      : engine.stop();
+  const appState = AppState.addEventListener("change", follow);
+  const unsubscribe = connectivity.subscribe(follow);
+  follow();
+
+  function close() {
+    appState.remove();
+    unsubscribe();
+    previousClosed = engine.stop();
+    return previousClosed;
+  }
+  return { store, engine, files: engine.fileStore, listChoices: new Map(), close };
+}

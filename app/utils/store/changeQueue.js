@@ -1,0 +1,89 @@
+// A change is `queued`, then `sent`, then `accepted` or `rejected`. An accepted one stays in the
+// replay until a pull shows its effects; it is then `done`, and kept in case the server is restored.
+export const UNANSWERED = ["queued", "sent"];
+export const REPLAYED = ["queued", "sent", "accepted"];
+
+const IN_LIST = "in (select value from json_each(?))";
+
+const fromRow = ({ body, state, attempts, rejection }) => ({
+  ...JSON.parse(body),
+  state,
+  attempts,
+  rejection: rejection && JSON.parse(rejection),
+});
+
+/** One user's PendingChange rows. No other user's are read or sent. */
+export function changeQueue(db, userId) {
+  const update = (assignments, values, ids) =>
+    db.run(`update changes set ${assignments} where id ${IN_LIST}`, [
+      ...values,
+      JSON.stringify(ids),
+    ]);
+
+  return {
+    async inStates(states, limit = -1) {
+      const rows = await db.all(
+        `select * from changes where user_id = ? and state ${IN_LIST} order by position limit ?`,
+        [userId, JSON.stringify(states), limit],
+      );
+      return rows.map(fromRow);
+    },
+
+    async counts() {
+      const rows = await db.all(
+        `select state, count(*) as total from changes where user_id = ? and state ${IN_LIST} group by state`,
+        [userId, JSON.stringify([...REPLAYED, "rejected"])],
+      );
+      return {
+        queued: 0,
+        sent: 0,
+        accepted: 0,
+        rejected: 0,
+        ...Object.fromEntries(rows.map((row) => [row.state, row.total])),
+      };
+    },
+
+    add: (changes) =>
+      db.run(
+        "insert into changes (id, user_id, state, body) select value ->> 'id', ?, 'queued', value from json_each(?)",
+        [userId, JSON.stringify(changes)],
+      ),
+
+    markSent: (ids) => update("state = 'sent'", [], ids),
+    countAttempt: (ids) => update("attempts = attempts + 1", [], ids),
+    requeue: (ids) => update("state = 'queued', rejection = null", [], ids),
+    reject: (id, rejection) =>
+      update("state = 'rejected', rejection = ?", [JSON.stringify(rejection)], [id]),
+    setPayload: (id, payload) =>
+      update("body = json_set(body, '$.payload', json(?))", [JSON.stringify(payload)], [id]),
+    remove: (ids) => db.run(`delete from changes where id ${IN_LIST}`, [JSON.stringify(ids)]),
+
+    /** `cursor` is where in the server's sequence the changes' effects stand. */
+    accept: (ids, cursor, time) =>
+      db.run(
+        `update changes set state = 'accepted', rejection = null, cursor = ?, accepted_at = ? where state != 'done' and id ${IN_LIST}`,
+        [cursor, time, JSON.stringify(ids)],
+      ),
+
+    /** Ends the replay of changes whose effects a complete pull has brought. Returns whether there were any. */
+    async retireUpTo(cursor) {
+      const rows = await db.all(
+        "update changes set state = 'done' where user_id = ? and state = 'accepted' and cursor <= ? returning id",
+        [userId, cursor],
+      );
+      return rows.length > 0;
+    },
+
+    resendAccepted: () =>
+      db.run(
+        "update changes set state = 'sent' where user_id = ? and state in ('accepted', 'done')",
+        [userId],
+      ),
+
+    forgetDoneBefore: (time) =>
+      db.run("delete from changes where user_id = ? and state = 'done' and accepted_at < ?", [
+        userId,
+        time,
+      ]),
+  };
+}

@@ -1,0 +1,49 @@
+/**
+ * The files that one user made on this device. A file is `local` until a change names it, then
+ * `queued`, then `uploaded`, or `refused` when the server will never take it.
+ */
+export function fileQueue(db, userId) {
+  const move = (from, time) =>
+    `update files set state = 'queued', error = null, changed_at = ${Number(time)} where user_id = ? and state = '${from}'`;
+
+  return {
+    add: (url, time) =>
+      db.run(
+        "insert or ignore into files (user_id, url, state, changed_at) values (?, ?, 'local', ?)",
+        [userId, url, time],
+      ),
+
+    enqueue: (urls, time) =>
+      db.run(`${move("local", time)} and url in (select value from json_each(?))`, [
+        userId,
+        JSON.stringify(urls),
+      ]),
+    resendUploaded: (time) => db.run(move("uploaded", time), [userId]),
+    retryRefused: (time) => db.run(move("refused", time), [userId]),
+
+    /** Files that keep failing go to the back, so that one cannot block the rest. */
+    inState: (state) =>
+      db.all(
+        "select url, attempts, error from files where user_id = ? and state = ? order by attempts, rowid",
+        [userId, state],
+      ),
+
+    record: (url, state, time, error = null) =>
+      db.run(
+        "update files set state = ?, error = ?, changed_at = ?, attempts = attempts + 1 where user_id = ? and url = ?",
+        [state, error, time, userId, url],
+      ),
+
+    /** Forgets old uploads, and files that no change or draft ever named. */
+    forgetBefore: (time) =>
+      db.run(
+        `delete from files where user_id = ? and changed_at < ? and state in ('uploaded', 'local')
+         and not exists (select 1 from drafts where instr(value, url) > 0)
+         and not exists (select 1 from changes where instr(body, url) > 0)`,
+        [userId, time],
+      ),
+
+    /** Every user's, since they share the device's folder. */
+    allUrls: async () => (await db.all("select distinct url from files")).map((row) => row.url),
+  };
+}

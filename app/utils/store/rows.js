@@ -1,0 +1,49 @@
+// `records` holds what screens show: the server's rows with pending changes replayed over them.
+// `confirmed` keeps the server's version of just those rows that a pending change has touched.
+import { searchColumn } from "./query.js";
+
+const keysOf = (writes) => JSON.stringify(writes.map(({ entity, id }) => [entity, id]));
+const KEYS = "select value ->> 0, value ->> 1 from json_each(?)";
+
+/** Stores `{entity, id, data}` rows in `records` or `incoming`, in two statements however many there are. */
+export async function writeRows(tx, table, writes) {
+  const kept = writes.filter(({ data }) => data);
+  const removed = writes.filter(({ data }) => !data);
+  if (kept.length > 0) {
+    const rows = kept.map(({ entity, id, data }) => [entity, id, searchColumn(entity, data), data]);
+    await tx.run(
+      `insert or replace into ${table} select value ->> 0, value ->> 1, value ->> 2, value -> 3 from json_each(?)`,
+      [JSON.stringify(rows)],
+    );
+  }
+  if (removed.length > 0)
+    await tx.run(`delete from ${table} where (entity, id) in (${KEYS})`, [keysOf(removed)]);
+}
+
+/** Shows the effects of pending changes, setting the confirmed rows aside. */
+export async function overlayRows(tx, writes) {
+  if (writes.length === 0) return;
+  await tx.run(
+    `insert or ignore into confirmed
+     select value ->> 0, value ->> 1, records.search, records.data from json_each(?)
+     left join records on records.entity = value ->> 0 and records.id = value ->> 1`,
+    [keysOf(writes)],
+  );
+  await writeRows(tx, "records", writes);
+}
+
+export const overlaidKeys = (tx) => tx.all("select entity, id from confirmed");
+
+/** Takes the effects of pending changes off again. */
+export const restoreRows = (tx) =>
+  tx.exec(`delete from records where (entity, id) in (select entity, id from confirmed where data is null);
+    insert or replace into records select * from confirmed where data is not null;
+    delete from confirmed;`);
+
+export const swapInIncoming = (tx) =>
+  tx.exec("delete from records; insert into records select * from incoming; delete from incoming;");
+
+export const clearIncoming = (tx) => tx.exec("delete from incoming");
+
+export const clearRows = (tx) =>
+  tx.exec("delete from records; delete from confirmed; delete from incoming;");

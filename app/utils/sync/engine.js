@@ -1,0 +1,69 @@
+import { observable } from "../observable.js";
+import { ANYTHING, QUEUE } from "../store/localStore.js";
+import { createFileStore } from "./fileStore.js";
+import { pull } from "./pull.js";
+import { push } from "./push.js";
+import { repeat } from "./repeat.js";
+import { createUploads } from "./uploads.js";
+
+const POLL_MS = 1500;
+const FILE_ROUND_MS = 30_000;
+
+/** Keeps a local store and the server in step. Text and files travel apart, so files never delay text. */
+export function createSyncEngine({ store, api, blobs }) {
+  const uploads = createUploads({ store, api, blobs });
+  const fileStore = createFileStore({ store, api, blobs });
+  const status = observable({
+    pending: 0,
+    rejected: 0,
+    files: 0,
+    received: 0,
+    error: null,
+    isComplete: store.copy.isComplete,
+  });
+
+  async function recount() {
+    const { queued, sent, rejected } = await store.changes.counts();
+    const files = (await store.files.inState("queued")).length;
+    const refusedFiles = (await store.files.inState("refused")).length;
+    status.update({ pending: queued + sent, rejected: rejected + refusedFiles, files });
+    if (queued > 0) recordLoop.nudge();
+    if (files > 0) fileLoop.nudge();
+  }
+
+  /** A push that fails does not stop the pull: others' work still arrives, and a restore is noticed. */
+  async function exchange() {
+    let failure;
+    await push({ store, api, uploads }).catch((error) => (failure = error));
+    const onRecords = (count) =>
+      store.copy.isComplete || status.update({ received: status.read().received + count });
+    await pull({ store, api, onRecords }).catch((error) => (failure = error));
+    status.update({ error: failure ?? null, isComplete: store.copy.isComplete });
+    if (failure) throw failure;
+  }
+
+  const recordLoop = repeat(exchange, POLL_MS);
+  const fileLoop = repeat(uploads.sendAll, FILE_ROUND_MS);
+  const loops = [recordLoop, fileLoop];
+  store.subscribe(
+    (topics) =>
+      (topics.has(QUEUE) || topics.has(ANYTHING)) &&
+      recount().catch((error) => status.update({ error })),
+  );
+
+  return {
+    fileStore,
+    recount,
+    status,
+
+    /** One whole round, for a caller that has not started the engine. */
+    async syncOnce() {
+      await exchange();
+      await uploads.sendAll();
+    },
+
+    start: () => loops.forEach((loop) => loop.start()),
+    syncNow: () => loops.forEach((loop) => loop.now()),
+    stop: () => Promise.all(loops.map((loop) => loop.stop())),
+  };
+}

@@ -1,0 +1,3 @@
+import { buildWebIfStale } from "./lib/webBuild.js";
+
+await buildWebIfStale();

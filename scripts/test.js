@@ -1,0 +1,41 @@
+// `npm test` runs every suite; `npm test -- server browser` runs some.
+import { readdirSync } from "node:fs";
+import { availableParallelism } from "node:os";
+import { browserPath, NO_BROWSER } from "./lib/browserPath.js";
+import { inProject, installWhatIsMissing, runNode } from "./lib/project.js";
+import { buildWebIfStale } from "./lib/webBuild.js";
+
+const testsIn = (folder) =>
+  readdirSync(inProject(folder), { recursive: true })
+    .filter((name) => name.endsWith(".test.js"))
+    .map((name) => inProject(folder, name));
+
+const runTests = (folders, concurrency = availableParallelism()) =>
+  runNode([
+    "--test",
+    "--test-reporter=spec",
+    `--test-concurrency=${concurrency}`,
+    ...folders.flatMap(testsIn),
+  ]);
+
+const SUITES = {
+  core: () => runTests(["core/test", "app/test/node"]),
+  server: () => runTests(["server/test"]),
+  native: () => runNode([inProject("node_modules/jest/bin/jest.js")], { cwd: inProject("app") }),
+  async browser() {
+    await buildWebIfStale();
+    runTests(["test/browser"], Math.max(2, availableParallelism() - 1));
+  },
+};
+
+const chosen = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(SUITES);
+const fault = chosen.some((name) => !SUITES[name])
+  ? `The suites are: ${Object.keys(SUITES).join(", ")}.`
+  : chosen.includes("browser") && !browserPath() && NO_BROWSER;
+if (fault) {
+  console.error(fault);
+  process.exit(1);
+}
+
+installWhatIsMissing();
+for (const name of chosen) await SUITES[name]();
