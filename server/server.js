@@ -10,7 +10,7 @@ export async function startServer(config, { clock, prepare } = {}) {
   const { db } = services;
   const app = await buildApp(services);
   await prepare?.(app, services);
-  await app.listen({ port: config.port, host: config.host });
+  const address = await app.listen({ port: config.port, host: config.host });
   const stopJobs = startJobs(services, app.log);
   const setupToken = (await hasOrganization(db))
     ? null
@@ -19,6 +19,7 @@ export async function startServer(config, { clock, prepare } = {}) {
   return {
     app,
     services,
+    address,
     url: app.publicUrl(),
     setupUrl: setupToken && `${app.publicUrl()}/setup/${setupToken}`,
     async close() {

@@ -13,7 +13,9 @@ export default (program) =>
     .action(async () => {
       const server = await startServer(readConfig());
       closeOnSignal(server.close);
-      console.log(`Medical Equipment Maintenance is at ${server.url}`);
+      console.log(
+        `Medical Equipment Maintenance is at ${server.url} (listening on ${server.address})`,
+      );
       if (server.setupUrl)
         console.log(`Create your organization with this one-time link: ${server.setupUrl}`);
     });

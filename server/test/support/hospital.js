@@ -1,22 +1,29 @@
+import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { createOrganization, hashPassword } from "../../accounts/accounts.js";
 import { apiClient, call } from "./client.js";
+import { runCli } from "./process.js";
 
 export const PASSWORD = "correct horse battery";
 
 const unique = () => randomUUID().slice(0, 8);
 
+async function createInProcess({ services }, organization, admin) {
+  const fields = { organization, admin, passwordHash: await hashPassword(PASSWORD) };
+  await services.db.transaction().execute((trx) => createOrganization(trx, services, fields));
+}
+
+async function createByCommand({ env }, { name }, admin) {
+  const args = ["create-org", "--name", name, "--email", admin.email, "--admin-name", admin.name];
+  const { code, stderr } = await runCli(args, { ...env, ADMIN_PASSWORD: PASSWORD });
+  assert.equal(code, 0, stderr);
+}
+
 /** An organization with nothing in it but its admin, who is returned signed in. */
 export async function createEmptyOrganization(server, organization = {}) {
   const email = `admin-${unique()}@example.com`;
-  const fields = {
-    organization: { name: "Test Hospital", ...organization },
-    admin: { name: "Alice Admin", email },
-    passwordHash: await hashPassword(PASSWORD),
-  };
-  await server.services.db
-    .transaction()
-    .execute((trx) => createOrganization(trx, server.services, fields));
+  const create = server.services ? createInProcess : createByCommand;
+  await create(server, { name: "Test Hospital", ...organization }, { name: "Alice Admin", email });
   const { body } = await call(server.url, "POST", "/auth/login", {
     body: { email, password: PASSWORD },
   });

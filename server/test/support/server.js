@@ -6,31 +6,31 @@ import pg from "pg";
 import { readConfig } from "../../config.js";
 import { startServer } from "../../server.js";
 
-async function onPostgres(statement) {
-  const client = new pg.Client(process.env.TEST_DATABASE_URL);
+async function onPostgres(postgresUrl, statement) {
+  const client = new pg.Client(postgresUrl);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 }
 
 /**
  * The environment of an empty installation: a new folder, and a new PostgreSQL database when
- * TEST_DATABASE_URL names a server.
+ * `postgresUrl` names a server.
  */
-export async function createInstallation() {
+export async function createInstallation(postgresUrl = process.env.TEST_DATABASE_URL) {
   const env = {
     DATA_DIR: await mkdtemp(path.join(tmpdir(), "medequip-")),
     PORT: "0",
     LOG_LEVEL: "error",
   };
-  const database = process.env.TEST_DATABASE_URL && `test_${randomUUID().replaceAll("-", "")}`;
+  const database = postgresUrl && `test_${randomUUID().replaceAll("-", "")}`;
   if (database) {
-    await onPostgres(`create database ${database}`);
-    env.DATABASE_URL = new URL(`/${database}`, process.env.TEST_DATABASE_URL).href;
+    await onPostgres(postgresUrl, `create database ${database}`);
+    env.DATABASE_URL = new URL(`/${database}`, postgresUrl).href;
   }
   return {
     env,
     async remove() {
-      if (database) await onPostgres(`drop database ${database} with (force)`);
+      if (database) await onPostgres(postgresUrl, `drop database ${database} with (force)`);
       await rm(env.DATA_DIR, { recursive: true, force: true });
     },
   };
