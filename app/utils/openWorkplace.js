@@ -2,10 +2,12 @@ import { AppState } from "react-native";
 import { connectivity } from "./connectivity.js";
 import blobs from "./device/blobs";
 import { deviceDatabase } from "./device/database.js";
+import { keepEverything } from "./device/offlineCopy";
 import { newId } from "./newId.js";
 import { api } from "./sessionService.js";
 import { openLocalStore } from "./store/localStore.js";
 import { createSyncEngine } from "./sync/engine.js";
+import { forgetOldWork } from "./sync/upkeep.js";
 
 /** One user's sync ends before the next user's store opens. */
 let previousClosed = Promise.resolve();
@@ -16,6 +18,8 @@ export async function openWorkplace(user) {
   const store = await openLocalStore({ db: await deviceDatabase(), user, newId });
   const engine = createSyncEngine({ store, api, blobs });
   await engine.recount();
+  // Neither is needed to work, and both are tried again at the next start.
+  Promise.allSettled([keepEverything(), forgetOldWork(store, blobs)]);
 
   const follow = () =>
     connectivity.read().isOnline && AppState.currentState !== "background"

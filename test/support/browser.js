@@ -37,7 +37,16 @@ function actionsOn(page, server) {
     choose: (label, option) => control(label, "combobox").selectOption({ label: option }),
     sees: (wanted) => text(wanted).first().waitFor(),
     seesNo: (wanted) => text(wanted).first().waitFor({ state: "detached" }),
-    setOffline: (isOffline) => page.context().setOffline(isOffline),
+
+    /** Someone signed in loses the signal only once the app has stored its screens and tools. */
+    async setOffline(isOffline) {
+      if (isOffline && person.isSignedIn) {
+        await page.waitForFunction(() =>
+          navigator.serviceWorker.controller?.scriptURL.endsWith("/offline-worker.js"),
+        );
+      }
+      await page.context().setOffline(isOffline);
+    },
     synced: () => control(/^(Sync Status: Up to date|Sincronização: Em dia)$/).waitFor(),
 
     async signIn({ email }) {
@@ -46,6 +55,7 @@ function actionsOn(page, server) {
       await page.locator("input[type=password]").fill(PASSWORD);
       await page.keyboard.press("Enter");
       await person.synced();
+      person.isSignedIn = true;
     },
   };
   return person;

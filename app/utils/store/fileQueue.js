@@ -1,6 +1,6 @@
 /**
- * The files that one user made on this device. A file is `local` until a change names it, then
- * `queued`, then `uploaded`, or `refused` when the server will never take it.
+ * One user's files on this device. One made here is `local` until a change names it, then `queued`,
+ * then `uploaded`, or `refused` when the server will never take it. Others' are `downloaded`.
  */
 export function fileQueue(db, userId) {
   const move = (from, time) =>
@@ -9,7 +9,15 @@ export function fileQueue(db, userId) {
   return {
     add: (url, time) =>
       db.run(
-        "insert or ignore into files (user_id, url, state, changed_at) values (?, ?, 'local', ?)",
+        `insert into files (user_id, url, state, changed_at) values (?, ?, 'local', ?)
+         on conflict do update set changed_at = excluded.changed_at,
+           state = case when state in ('downloaded', 'refused') then 'local' else state end`,
+        [userId, url, time],
+      ),
+
+    noteDownload: (url, time) =>
+      db.run(
+        "insert or ignore into files (user_id, url, state, changed_at) values (?, ?, 'downloaded', ?)",
         [userId, url, time],
       ),
 
@@ -20,6 +28,9 @@ export function fileQueue(db, userId) {
       ]),
     resendUploaded: (time) => db.run(move("uploaded", time), [userId]),
     retryRefused: (time) => db.run(move("refused", time), [userId]),
+
+    dismissRefused: () =>
+      db.run("delete from files where user_id = ? and state = 'refused'", [userId]),
 
     /** Files that keep failing go to the back, so that one cannot block the rest. */
     inState: (state) =>
@@ -34,10 +45,10 @@ export function fileQueue(db, userId) {
         [state, error, time, userId, url],
       ),
 
-    /** Forgets old uploads, and files that no change or draft ever named. */
+    /** Forgets old uploads and downloads, and files that no change or draft ever named. */
     forgetBefore: (time) =>
       db.run(
-        `delete from files where user_id = ? and changed_at < ? and state in ('uploaded', 'local')
+        `delete from files where user_id = ? and changed_at < ? and state in ('uploaded', 'local', 'downloaded')
          and not exists (select 1 from drafts where instr(value, url) > 0)
          and not exists (select 1 from changes where instr(body, url) > 0)`,
         [userId, time],

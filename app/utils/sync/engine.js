@@ -4,6 +4,7 @@ import { createFileStore } from "./fileStore.js";
 import { pull } from "./pull.js";
 import { push } from "./push.js";
 import { repeat } from "./repeat.js";
+import { PREFETCH_TOPICS, prefetchFiles } from "./upkeep.js";
 import { createUploads } from "./uploads.js";
 
 const POLL_MS = 1500;
@@ -18,6 +19,7 @@ export function createSyncEngine({ store, api, blobs }) {
     rejected: 0,
     files: 0,
     received: 0,
+    missingFiles: null,
     error: null,
     isComplete: store.copy.isComplete,
   });
@@ -28,7 +30,7 @@ export function createSyncEngine({ store, api, blobs }) {
     const refusedFiles = (await store.files.inState("refused")).length;
     status.update({ pending: queued + sent, rejected: rejected + refusedFiles, files });
     if (queued > 0) recordLoop.nudge();
-    if (files > 0) fileLoop.nudge();
+    if (files > 0) uploadLoop.nudge();
   }
 
   /** A push that fails does not stop the pull: others' work still arrives, and a restore is noticed. */
@@ -42,14 +44,24 @@ export function createSyncEngine({ store, api, blobs }) {
     if (failure) throw failure;
   }
 
+  async function prefetch() {
+    if (!store.copy.isComplete) return;
+    const missingFiles = await prefetchFiles(store, fileStore);
+    status.update({ missingFiles });
+    // Failing brings the next try forward, by the backoff.
+    if (missingFiles > 0) throw new Error("Some files are not on the server yet");
+  }
+
   const recordLoop = repeat(exchange, POLL_MS);
-  const fileLoop = repeat(uploads.sendAll, FILE_ROUND_MS);
-  const loops = [recordLoop, fileLoop];
-  store.subscribe(
-    (topics) =>
-      (topics.has(QUEUE) || topics.has(ANYTHING)) &&
-      recount().catch((error) => status.update({ error })),
-  );
+  const uploadLoop = repeat(uploads.sendAll, FILE_ROUND_MS);
+  const downloadLoop = repeat(prefetch, FILE_ROUND_MS);
+  const loops = [recordLoop, uploadLoop, downloadLoop];
+
+  store.subscribe((topics) => {
+    const heard = (wanted) => [ANYTHING, ...wanted].some((topic) => topics.has(topic));
+    if (heard([QUEUE])) recount().catch((error) => status.update({ error }));
+    if (heard(PREFETCH_TOPICS)) downloadLoop.now();
+  });
 
   return {
     fileStore,
@@ -60,6 +72,7 @@ export function createSyncEngine({ store, api, blobs }) {
     async syncOnce() {
       await exchange();
       await uploads.sendAll();
+      await prefetchFiles(store, fileStore);
     },
 
     start: () => loops.forEach((loop) => loop.start()),

@@ -12,6 +12,7 @@ export function createFileStore({ store, api, blobs }) {
       responseType: "arraybuffer",
       timeout: transferTimeout(LIMITS.fileBytes),
     });
+    await store.files.noteDownload(url, store.clock());
     await blobs.write(mediaHash(url), new Uint8Array(data));
   }
 

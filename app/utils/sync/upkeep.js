@@ -1,0 +1,49 @@
+import { mediaUrl, mediaUrlsIn } from "../../../core/media.js";
+
+const KEEP_MS = 30 * 24 * 3600_000;
+const OPEN_ORDER = ["assigned", "in_progress", "awaiting_signature"];
+
+/** The entities whose changes can give `prefetchFiles` more to do. */
+export const PREFETCH_TOPICS = ["WorkOrder", "Ticket", "Document"];
+
+async function workInHand(store) {
+  const { id, role } = store.user;
+  const mine =
+    role === "requester"
+      ? { status: "awaiting_signature" }
+      : { assigneeId: id, status: OPEN_ORDER };
+  const orders = await store.list("WorkOrder", { where: mine });
+  const tickets = await store.list("Ticket", {
+    where: { id: orders.map((order) => order.ticketId).filter(Boolean) },
+  });
+  const documents = await store.list("Document", { where: { status: { not: "signed" } } });
+  const awaitsMe = ({ signers }) =>
+    signers.some(({ userId, signedAt }) => userId === id && !signedAt);
+  return [orders, tickets, documents.filter(awaitsMe)];
+}
+
+/**
+ * Downloads what the user will need with no signal: the files of their open orders, of those
+ * orders' tickets, and of documents that await their signature. Returns how many are still missing.
+ */
+export async function prefetchFiles(store, fileStore) {
+  let missing = 0;
+  for (const url of mediaUrlsIn(await workInHand(store))) {
+    await fileStore.ensure(url).catch((error) => {
+      // Its sender has not uploaded it yet.
+      if (error.status !== 404) throw error;
+      missing += 1;
+    });
+  }
+  return missing;
+}
+
+/** Lets go of accepted changes and their files, and of downloads, after 30 days. Unsent work is never touched. */
+export async function forgetOldWork(store, blobs) {
+  const before = store.clock() - KEEP_MS;
+  await store.changes.forgetDoneBefore(before);
+  await store.files.forgetBefore(before);
+  const stored = await blobs.list();
+  const known = new Set(await store.files.allUrls());
+  for (const hash of stored) if (!known.has(mediaUrl(hash))) await blobs.remove(hash);
+}
