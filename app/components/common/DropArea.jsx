@@ -1,0 +1,73 @@
+import { useState } from "react";
+import { ActivityIndicator, StyleSheet } from "react-native";
+import { useTheme } from "react-native-paper";
+import { RADIUS } from "../../constants/theme.js";
+import useFileDrop from "../../hooks/useFileDrop";
+import useTask from "../../hooks/useTask.js";
+import { pickFile } from "../../utils/device/pickFile";
+import { describeError } from "../../utils/language.js";
+import { readPickedFile } from "../../utils/pickedFile.js";
+import IconTile from "./IconTile";
+import Notice from "./Notice";
+import Text from "./Text";
+import Touchable from "./Touchable";
+
+/**
+ * A dashed area to tap, or to drop a file on. `onFile({name, bytes})` may be async, and what it
+ * throws is shown below. `type` narrows the picker by MIME type, though any file can be dropped.
+ */
+export default function DropArea({ label, hint, type, onFile }) {
+  const { colors } = useTheme();
+  const [fault, setFault] = useState(null);
+  const [take, isBusy] = useTask(async (read) => {
+    try {
+      const file = await read();
+      if (!file) return;
+      setFault(null);
+      await onFile(file);
+    } catch (error) {
+      setFault(error);
+    }
+  });
+  const { attach, isOver } = useFileDrop((file) => take(() => readPickedFile(file)));
+  const skin = { borderColor: colors.primary, backgroundColor: isOver ? colors.tint : colors.card };
+
+  return (
+    <>
+      <Touchable
+        ref={attach}
+        aria-label={label}
+        aria-busy={isBusy}
+        onPress={() => take(() => pickFile({ type }))}
+        style={[styles.area, skin]}
+      >
+        {isBusy ? (
+          <ActivityIndicator aria-hidden size={44} color={colors.primary} />
+        ) : (
+          <IconTile name="cloud-upload-outline" />
+        )}
+        <Text kind="strong" tone="info" style={styles.centred}>
+          {label}
+        </Text>
+        {hint ? (
+          <Text kind="small" muted style={styles.centred}>
+            {hint}
+          </Text>
+        ) : null}
+      </Touchable>
+      {fault && <Notice tone="danger" message={describeError(fault)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: {
+    alignItems: "center",
+    gap: 6,
+    padding: 24,
+    borderRadius: RADIUS.card,
+    borderWidth: 1.5,
+    borderStyle: "dashed",
+  },
+  centred: { textAlign: "center" },
+});
