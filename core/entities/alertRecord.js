@@ -1,3 +1,16 @@
+import { ALL_STAFF } from "../access.js";
 import { defineEntity } from "../change/defineEntity.js";
+import { phrase } from "../text.js";
 
-export default defineEntity({ name: "AlertRecord", audience: () => [] });
+/** The organization's copy of an alert that matched one of its devices. Only the server writes it. */
+export default defineEntity({
+  name: "AlertRecord",
+  label: phrase("Alert"),
+  audience: () => [ALL_STAFF],
+  searchText: (alert) => [
+    alert.id,
+    alert.product,
+    alert.manufacturer,
+    ...alert.registrationNumbers,
+  ],
+});
