@@ -7,6 +7,7 @@ import LateWork from "./lateWork.js";
 import Movement from "./movement.js";
 import NonConformity from "./nonConformity.js";
 import Organization from "./organization.js";
+import Plan from "./plan.js";
 import ProcedureRun from "./procedureRun.js";
 import ProcedureTemplate from "./procedureTemplate.js";
 import Site from "./site.js";
@@ -29,6 +30,7 @@ export const ENTITIES = {
   AlertMatch,
   ProcedureTemplate,
   ProcedureRun,
+  Plan,
   ThermalReport,
   Movement,
   NonConformity,

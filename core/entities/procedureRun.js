@@ -1,3 +1,111 @@
+import { requireRole, STAFF, staffAt } from "../access.js";
+import { plusDays } from "../calendar.js";
 import { defineEntity } from "../change/defineEntity.js";
+import { invalid } from "../change/rejection.js";
+import { validate } from "../change/validate.js";
+import {
+  count,
+  decimal,
+  flag,
+  instant,
+  line,
+  list,
+  paragraph,
+  reference,
+  shape,
+} from "../fields.js";
+import { happenedAt } from "../procedures/happenedAt.js";
+import { afterRun, newPlan, placedPlan, planIdOf } from "../procedures/plans.js";
+import { overallVerdict, stepVerdict } from "../procedures/verdict.js";
+import { deviceAndSite } from "../procedures/workSite.js";
+import { phrase } from "../text.js";
+import { hasHadSteps, stepsSchema } from "./procedureTemplate.js";
 
-export default defineEntity({ name: "ProcedureRun", audience: () => [] });
+export const runSchema = shape({
+  templateId: reference().required(),
+  equipmentId: reference().required(),
+  workOrderId: reference(),
+  performedAt: instant(),
+  results: list(
+    shape({
+      stepIndex: count().required(),
+      ok: flag().nullable().default(null),
+      measured: decimal(),
+    }),
+  ),
+  standard: line(),
+  notes: paragraph(),
+});
+
+/** The steps that the technician saw. They cannot be ones that no admin wrote. */
+function stepsShown({ payload }, template) {
+  if (payload.steps == null) return template.steps;
+  const steps = validate(stepsSchema, payload.steps, "steps");
+  if (!hasHadSteps(template, steps)) throw invalid("These steps are not from this procedure");
+  return steps;
+}
+
+function judge(steps, answers) {
+  const byStep = new Map(answers.map((answer) => [answer.stepIndex, answer]));
+  if (byStep.size < answers.length || answers.some(({ stepIndex }) => stepIndex >= steps.length))
+    throw invalid("Give exactly one result for each step", { field: "results" });
+  return steps.map((step, stepIndex) => {
+    const answer = byStep.get(stepIndex);
+    const pass = stepVerdict(step, answer);
+    if (pass === null) {
+      const params = { number: stepIndex + 1, label: step.label };
+      throw invalid("Step {{number}} has no result: {{label}}", { params, field: "results" });
+    }
+    return step.type === "check"
+      ? { stepIndex, ok: pass, measured: null, pass }
+      : { stepIndex, ok: null, measured: answer.measured, pass };
+  });
+}
+
+async function orderOf(rule, { workOrderId, equipmentId }) {
+  if (!workOrderId) return null;
+  const order = await rule.need("WorkOrder", workOrderId, "workOrderId");
+  if (order.equipmentId !== equipmentId)
+    throw invalid("That work order is for another device", { field: "workOrderId" });
+  return order;
+}
+
+export default defineEntity({
+  name: "ProcedureRun",
+  label: phrase("Procedure run"),
+  schema: runSchema,
+  listIndexes: [["equipmentId"]],
+  audience: (run) => [staffAt(run.siteId)],
+
+  async create(rule) {
+    requireRole(rule.actor, STAFF);
+    const fields = rule.created();
+    const order = await orderOf(rule, fields);
+    const { device, siteId } = await deviceAndSite(rule, fields.equipmentId, order);
+    const template = await rule.need("ProcedureTemplate", fields.templateId, "templateId");
+    const steps = stepsShown(rule, template);
+    const results = judge(steps, fields.results);
+    const performedAt = happenedAt(rule, { instant: fields.performedAt });
+    const performedOn = rule.dayOf(performedAt);
+    const run = {
+      ...fields,
+      siteId,
+      technicianId: rule.actor.id,
+      technicianName: rule.actor.name,
+      templateName: template.name,
+      kind: template.kind,
+      steps,
+      results,
+      overallPass: overallVerdict(results.map(({ pass }) => pass)),
+      performedAt,
+      performedOn,
+      nextDue: plusDays(performedOn, template.intervalDays),
+    };
+    rule.put("ProcedureRun", run);
+
+    const plan = await rule.get("Plan", planIdOf(device.id, template.id));
+    const next = afterRun(plan ?? newPlan(device, template), device, run);
+    if (next.plan !== plan) rule.put("Plan", placedPlan(next.plan, device));
+    if (JSON.stringify(next.device) !== JSON.stringify(device)) rule.put("Equipment", next.device);
+  },
+});

@@ -1,3 +1,61 @@
+import { hasRole, MANAGERS, requireRole, STAFF, staffAt } from "../access.js";
 import { defineEntity } from "../change/defineEntity.js";
+import { forbidden } from "../change/rejection.js";
+import { decimal, file, line, paragraph, reference, shape } from "../fields.js";
+import { deviceAndSite } from "../procedures/workSite.js";
+import { phrase } from "../text.js";
+import { readingsOf, withIsoTime } from "../thermal/readings.js";
+import { summarize, thinned } from "../thermal/summary.js";
 
-export default defineEntity({ name: "ThermalReport", audience: () => [] });
+/** Every phone pulls the record, so it carries no more. The server keeps them all with the change. */
+const SYNCED_READINGS = 1000;
+
+export const thermalSchema = shape({
+  equipmentId: reference().required(),
+  setpointC: decimal().min(-273).max(2000).required(),
+  allowedDevC: decimal().min(0).max(1000).required(),
+  sourceName: line(),
+  notes: paragraph(),
+  pdfUrl: file(),
+});
+
+const SETTLED_FIELDS = ["equipmentId", "setpointC", "allowedDevC", "readings", "series", "notes"];
+
+export default defineEntity({
+  name: "ThermalReport",
+  label: phrase("Thermal report"),
+  schema: thermalSchema,
+  listIndexes: [["equipmentId"], ["createdAt"]],
+  audience: (report) => [staffAt(report.siteId)],
+  searchText: (report) => [report.equipmentTag, report.sourceName, report.technicianName],
+
+  async create(rule) {
+    requireRole(rule.actor, STAFF);
+    const fields = rule.created();
+    const { device, siteId } = await deviceAndSite(rule, fields.equipmentId);
+    const readings = readingsOf(rule.payload, rule.organization?.timeZone);
+    rule.put("ThermalReport", {
+      ...fields,
+      ...summarize(readings, fields),
+      siteId,
+      equipmentTag: device.tag,
+      technicianId: rule.actor.id,
+      technicianName: rule.actor.name,
+      changeId: rule.change.id,
+      readings: thinned(readings, SYNCED_READINGS).map(withIsoTime),
+    });
+  },
+
+  update(rule) {
+    const { actor, record, payload } = rule;
+    requireRole(actor, STAFF);
+    const differs = (field) =>
+      payload[field] !== undefined &&
+      JSON.stringify(payload[field]) !== JSON.stringify(record[field]);
+    if (SETTLED_FIELDS.some(differs))
+      throw forbidden("A saved report cannot be edited. Make a new one.");
+    if (actor.id !== record.technicianId && !hasRole(actor, MANAGERS))
+      throw forbidden("Your role cannot do this");
+    rule.put("ThermalReport", rule.merged(["pdfUrl"]));
+  },
+});
