@@ -31,13 +31,19 @@ export function readTable(bytes) {
   if (text.includes("\0")) {
     throw invalid("This is not a text file that can be read. Save it as CSV UTF-8 and try again.");
   }
-  const { data, errors } = Papa.parse(text.replace(DECLARED_SEPARATOR, "").trimEnd(), {
-    delimiter: text.match(DECLARED_SEPARATOR)?.[1] ?? separatorOf(text),
-    newline: "\n",
-  });
-  if (errors.length > 0) {
+  const delimiter = text.match(DECLARED_SEPARATOR)?.[1] ?? separatorOf(text);
+  const body = text.replace(DECLARED_SEPARATOR, "").trimEnd();
+  const { data, errors } = Papa.parse(body, { delimiter, newline: "\n" });
+  // A stray quotation mark, as in a 12" screen, does harm only when it joins cells or rows.
+  const isJoined = (cell) =>
+    cell.includes('"') && (cell.includes(delimiter) || cell.includes("\n"));
+  const doubtfulRows = [...new Set(errors.map(({ row }) => row))];
+  const broken =
+    doubtfulRows.find((row) => data[row].some(isJoined)) ??
+    errors.find(({ code }) => code === "MissingQuotes")?.row;
+  if (broken !== undefined) {
     throw invalid("Row {{row}} has a quotation mark that is not closed properly", {
-      params: { row: errors[0].row + 1 },
+      params: { row: broken + 1 },
     });
   }
   return data.map((row) => row.map((cell) => unguarded(cell.trim())));
