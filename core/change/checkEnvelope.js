@@ -8,13 +8,17 @@ const OPERATIONS = ["create", "update", "delete"];
 // A NUL or half a surrogate pair: PostgreSQL cannot index JSON that holds one.
 const UNSTORABLE = /\0|[\ud800-\udbff](?![\udc00-\udfff])|(?:^|[^\ud800-\udbff])[\udc00-\udfff]/;
 
-function checkValue(value, depth) {
+/** Rejects JSON that is nested too deeply, or that holds text which a database cannot store. */
+export function checkStorable(value, depth = 1) {
   if (typeof value === "string" && UNSTORABLE.test(value)) {
     throw invalid("The text holds a character that cannot be stored");
   }
   if (!value || typeof value !== "object") return;
   if (depth > LIMITS.payloadDepth) throw invalid("The change is nested too deeply");
-  for (const item of Object.values(value)) checkValue(item, depth + 1);
+  for (const key in value) {
+    checkStorable(key);
+    checkStorable(value[key], depth + 1);
+  }
 }
 
 /** Rejects a change whose outer shape is wrong, before any rule reads it. */
@@ -27,5 +31,5 @@ export function checkEnvelope({ entity, entityId, op, payload }) {
   if (payload != null && (typeof payload !== "object" || Array.isArray(payload))) {
     throw invalid("The payload must be an object");
   }
-  checkValue(payload, 1);
+  checkStorable(payload);
 }

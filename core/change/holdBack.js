@@ -1,7 +1,10 @@
-function* stringsIn(value) {
+import { LIMITS } from "../limits.js";
+
+// Anything deeper is rejected by its own fault, so the walk can stop there.
+function* stringsIn(value, depth = 0) {
   if (typeof value === "string") yield value;
-  else if (value && typeof value === "object") {
-    for (const item of Object.values(value)) yield* stringsIn(item);
+  else if (value && typeof value === "object" && depth <= LIMITS.payloadDepth) {
+    for (const item of Object.values(value)) yield* stringsIn(item, depth + 1);
   }
 }
 

@@ -1,4 +1,5 @@
-const timeOf = (value) => (typeof value === "number" ? value : Date.parse(value));
+const timeOf = (value) =>
+  typeof value === "string" ? Date.parse(value) : typeof value === "number" ? value : NaN;
 
 /**
  * Dates a batch's changes by the server's clock. `sentAt` shows how wrong the phone's clock is. A

@@ -1,29 +1,64 @@
+import { useState } from "react";
 import Button from "../../components/common/Button";
 import Card from "../../components/common/Card";
-import Notice from "../../components/common/Notice";
+import Pill from "../../components/common/Pill";
 import Screen from "../../components/common/Screen";
 import Text from "../../components/common/Text";
+import ChangeCard from "../../components/sync/ChangeCard";
+import OfflineReadiness from "../../components/sync/OfflineReadiness";
+import RefusedFiles from "../../components/sync/RefusedFiles";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useLive from "../../hooks/useLive.js";
 import useObserved from "../../hooks/useObserved.js";
 import useSyncSummary from "../../hooks/useSyncSummary.js";
 import useWording from "../../hooks/useWording.js";
+import { describeError } from "../../utils/language.js";
+import { UNANSWERED } from "../../utils/store/changeQueue.js";
+import { QUEUE } from "../../utils/store/localStore.js";
+
+const PAGE = 8;
+
+const urgency = ({ rejection }) => (rejection ? Number(Boolean(rejection.heldBy)) : 2);
 
 export default function SyncStatusScreen() {
-  const { t } = useWording();
-  const { engine } = useWorkplace();
-  const { pending } = useObserved(engine.status);
+  const { t, format } = useWording();
+  const { store, engine } = useWorkplace();
+  const { pending, files, error } = useObserved(engine.status);
   const { label, icon, tone } = useSyncSummary();
+  const [shown, setShown] = useState(PAGE);
+  const { data: changes = [] } = useLive([QUEUE], () =>
+    store.changes.inStates([...UNANSWERED, "rejected"]),
+  );
+  const listed = [...changes].sort((a, b) => urgency(a) - urgency(b)).slice(0, shown);
+  const { pulledAt } = store.copy;
+
   return (
     <Screen>
-      <Notice tone={tone} icon={icon} title={label} />
-      <Card>
-        <Text kind="strong">
-          {pending === 1
-            ? t("1 pending change")
-            : t("{{total}} pending changes", { total: pending })}
-        </Text>
+      <Card
+        title={
+          pending === 1 ? t("1 pending change") : t("{{total}} pending changes", { total: pending })
+        }
+        accessory={<Pill label={label} icon={icon} tone={tone} />}
+      >
+        {files > 0 && <Text>{t("Files waiting to be sent: {{total}}", { total: files })}</Text>}
+        {error && (
+          <Text tone="warning">{`${describeError(error)} · ${t("It tries again by itself.")}`}</Text>
+        )}
+        {pulledAt && (
+          <Text kind="small" muted>
+            {t("Last heard from the server: {{time}}", { time: format.dateTime(pulledAt) })}
+          </Text>
+        )}
         <Button label={t("Sync now")} icon="sync" kind="outline" onPress={engine.syncNow} />
       </Card>
+      <OfflineReadiness />
+      <RefusedFiles />
+      {listed.map((change) => (
+        <ChangeCard key={change.id} change={change} changes={changes} />
+      ))}
+      {changes.length > shown && (
+        <Button label={t("Show more")} kind="plain" onPress={() => setShown(shown * 3)} />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,45 @@
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useObserved from "../../hooks/useObserved.js";
+import useWording from "../../hooks/useWording.js";
+import { applyUpdate, offlineCopy } from "../../utils/device/offlineCopy";
+import Button from "../common/Button";
+import Notice from "../common/Notice";
+
+/** Whether this device can work with no signal, and if not, what it still lacks. */
+export default function OfflineReadiness() {
+  const { t } = useWording();
+  const { isComplete, received, missingFiles } = useObserved(useWorkplace().engine.status);
+  const { isReady, hasUpdate, isProtected } = useObserved(offlineCopy);
+  const lacking = [
+    !isComplete && t("Downloading records: {{total}} so far.", { total: received }),
+    !isReady && t("Storing the screens and tools."),
+    missingFiles > 0 &&
+      t("Photos and documents of your open work still to download: {{total}}.", {
+        total: missingFiles,
+      }),
+  ].filter(Boolean);
+  const caveat =
+    !isProtected &&
+    t(
+      "This browser may clear the app's storage when it runs short of space, so sync as soon as you can.",
+    );
+
+  return (
+    <>
+      {lacking.length > 0 ? (
+        <Notice
+          tone="warning"
+          title={t("Not ready for offline work yet")}
+          message={lacking.join(" ")}
+        />
+      ) : (
+        <Notice tone="success" title={t("Ready for offline work")} message={caveat} />
+      )}
+      {hasUpdate && (
+        <Notice title={t("A new version is ready")} message={t("Unsent work and drafts are kept.")}>
+          <Button label={t("Update now")} onPress={applyUpdate} />
+        </Notice>
+      )}
+    </>
+  );
+}

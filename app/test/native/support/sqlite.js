@@ -1,0 +1,12 @@
+// expo-sqlite's async API over a real SQLite.
+import Database from "better-sqlite3";
+
+export async function openDatabaseAsync() {
+  const sqlite = new Database(":memory:");
+  return {
+    execAsync: async (sql) => void sqlite.exec(sql),
+    runAsync: async (sql, params) => sqlite.prepare(sql).run(...params),
+    getAllAsync: async (sql, params) => sqlite.prepare(sql).all(...params),
+    closeAsync: async () => void sqlite.close(),
+  };
+}
