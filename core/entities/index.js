@@ -1,3 +1,4 @@
+import AlertCoverage from "./alertCoverage.js";
 import AlertMatch from "./alertMatch.js";
 import AlertRecord from "./alertRecord.js";
 import Document from "./document.js";
@@ -28,6 +29,7 @@ export const ENTITIES = {
   LateWork,
   AlertRecord,
   AlertMatch,
+  AlertCoverage,
   ProcedureTemplate,
   ProcedureRun,
   Plan,

@@ -20,7 +20,7 @@ function rowPresenter(user, since) {
     if (!isVisible && (since === 0 || !isIn(pastAudience))) return undefined;
     const view = user.role === "requester" && ENTITIES[entity].requesterView;
     const json = isVisible && view ? JSON.stringify(view(JSON.parse(data))) : data;
-    return `{"entity":"${entity}","id":"${id}","data":${isVisible ? json : null}}`;
+    return `{"entity":"${entity}","id":${JSON.stringify(id)},"data":${isVisible ? json : null}}`;
   };
 }
 

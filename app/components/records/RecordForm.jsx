@@ -16,6 +16,7 @@ import WithRecord from "./WithRecord";
 function Editor({
   entity,
   record,
+  newId,
   schema = ENTITIES[entity].schema,
   initial,
   draftName,
@@ -44,7 +45,7 @@ function Editor({
       const changed = record ? diffFields(ENTITIES[entity], before, values) : values;
       const payload = prepare ? await prepare(changed, values) : changed;
       if (!payload) return;
-      let id = record?.id;
+      let id = record?.id ?? newId;
       if (Object.keys(payload).length === 0) await store.drafts.remove(draftName);
       else
         id = await store.submit(
@@ -80,7 +81,8 @@ function DraftLoader(props) {
   const { store } = useWorkplace();
   const [discards, setDiscards] = useState(0);
   const draftName =
-    props.draftName ?? `${props.entity}/${props.record?.id ?? JSON.stringify(props.initial ?? {})}`;
+    props.draftName ??
+    `${props.entity}/${props.record?.id ?? props.newId ?? JSON.stringify(props.initial ?? {})}`;
   const draft = useStoredDraft(draftName);
   if (draft === undefined)
     return (
@@ -105,6 +107,7 @@ function DraftLoader(props) {
  * A screen that creates a record, or edits the one with `id`, as one pending change. What is typed
  * is kept as a draft. `children(form, record)` draws the fields. `prepare(payload, values)` may
  * alter the payload, or return nothing to stop. `onSaved(id)` replaces going back.
+ * `newId` gives a created record its id.
  */
 export default function RecordForm({ id, ...props }) {
   if (!id) return <DraftLoader {...props} />;
