@@ -1,13 +1,15 @@
 import { createHash, randomUUID } from "node:crypto";
 import Database from "better-sqlite3";
 import { createApiClient } from "../../utils/apiClient.js";
+import { DATABASE_SETTINGS } from "../../utils/device/databaseAccess.js";
 import { openLocalStore } from "../../utils/store/localStore.js";
 import { serialDatabase } from "../../utils/store/serialDatabase.js";
 import { createSyncEngine } from "../../utils/sync/engine.js";
 
-/** A real SQLite behind the interface that the app has over expo-sqlite. */
-export function openNodeDatabase(file = ":memory:") {
+/** A real SQLite behind the interface that the app has over expo-sqlite, with a phone's settings. */
+function openNodeDatabase(file) {
   const sqlite = new Database(file);
+  sqlite.exec(DATABASE_SETTINGS);
   const connection = {
     exec: async (sql) => void sqlite.exec(sql),
     run: async (sql, params = []) => void sqlite.prepare(sql).run(params),
@@ -31,17 +33,17 @@ function memoryBlobs() {
   };
 }
 
+export const openNodeDevice = (file = ":memory:") => ({
+  db: openNodeDatabase(file),
+  blobs: memoryBlobs(),
+});
+
 /**
  * The app's own store and sync engine in Node, signed in with `session`. It syncs only when told
  * to. Pass another phone's `device` to restart that phone, or to sign a second user in on it.
  */
 export async function openPhone(server, session, options = {}) {
-  const {
-    device = { db: openNodeDatabase(), blobs: memoryBlobs() },
-    clock = server.clock,
-    newId = randomUUID,
-    adapter,
-  } = options;
+  const { device = openNodeDevice(), clock = server.clock, newId = randomUUID, adapter } = options;
   const phone = { device, session };
   const tokens = {
     current: () => phone.session,

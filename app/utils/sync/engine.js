@@ -66,6 +66,7 @@ export function createSyncEngine({ store, api, blobs }) {
   return {
     fileStore,
     recount,
+    exchange,
     status,
 
     /** One whole round, for a caller that has not started the engine. */
