@@ -1,0 +1,63 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useTheme } from "react-native-paper";
+import { RADIUS } from "../../constants/theme.js";
+import useWording from "../../hooks/useWording.js";
+import { PEN } from "../../utils/ink.js";
+import Button from "../common/Button";
+import Row from "../common/Row";
+import Text from "../common/Text";
+import InkSurface from "./InkSurface";
+
+/**
+ * A box to sign in with a finger. `onChange` gets a PNG's bytes, or null while it is empty or holds
+ * only a dot. Set `isMissing` when the user tried to go on without signing.
+ */
+export default function SignatureBox({ onChange, isMissing }) {
+  const { t } = useWording();
+  const { colors } = useTheme();
+  const [clearings, setClearings] = useState(0);
+
+  function clear() {
+    setClearings(clearings + 1);
+    onChange(null);
+  }
+
+  return (
+    <View style={styles.field}>
+      <Row spread>
+        <Text kind="label">{t("Signature")}</Text>
+        <Button label={t("Clear")} kind="plain" onPress={clear} />
+      </Row>
+      <View style={[styles.paper, { borderColor: isMissing ? colors.error : colors.field }]}>
+        <InkSurface key={clearings} label={t("Sign here")} onChange={onChange} />
+        <View style={styles.baseline} />
+      </View>
+      {isMissing && (
+        <Text kind="small" tone="danger" role="alert">
+          {t("Draw the signature in the box")}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 2, width: "100%", maxWidth: 520, alignSelf: "center" },
+  paper: {
+    height: 160,
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
+    overflow: "hidden",
+    backgroundColor: PEN.backgroundColor,
+  },
+  baseline: {
+    position: "absolute",
+    left: 20,
+    right: 20,
+    bottom: 32,
+    height: 1,
+    backgroundColor: "#C7CDD6",
+    pointerEvents: "none",
+  },
+});

@@ -1,0 +1,36 @@
+import { invalid } from "../../../core/change/rejection.js";
+import { tagKeyOf } from "../../../core/entities/equipment.js";
+import { line, shape } from "../../../core/fields.js";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useSchemaForm from "../../hooks/useSchemaForm.js";
+import useWording from "../../hooks/useWording.js";
+import SubmitButton from "../form/SubmitButton";
+import TextField from "../form/TextField";
+
+const SCHEMA = shape({ tag: line().required() });
+
+/** Finds a device by its typed tag, for when there is no camera. `onUnknown(tag)` replaces the error. */
+export default function TagEntry({ onFound, onUnknown }) {
+  const { t } = useWording();
+  const { store } = useWorkplace();
+  const form = useSchemaForm(SCHEMA, {
+    async onSubmit({ tag }) {
+      const [device] = await store.find("Equipment", "tagKey", tagKeyOf(tag));
+      if (device) return onFound(device);
+      if (onUnknown) return onUnknown(tag);
+      throw invalid("No equipment on this device has that tag", { field: "tag" });
+    },
+  });
+  return (
+    <>
+      <TextField
+        form={form}
+        name="tag"
+        type="code"
+        label={t("Equipment tag")}
+        onSubmitEditing={form.submit}
+      />
+      <SubmitButton form={form} label={t("Find equipment")} kind="outline" />
+    </>
+  );
+}
