@@ -1,7 +1,7 @@
 import { LIMITS } from "../../core/limits.js";
 import { conflict } from "../errors.js";
 import { object, text } from "../http/schemas.js";
-import { pullChanges } from "../sync/pull.js";
+import { PAGE_RECORDS, pullChanges } from "../sync/pull.js";
 import { pushChanges } from "../sync/push.js";
 
 const identifier = { type: "string", pattern: "^[\\w.:-]{1,100}$" };
@@ -20,7 +20,8 @@ const batch = object(
 const query = object(
   {
     since: { type: "integer", minimum: 0, maximum: Number.MAX_SAFE_INTEGER, default: 0 },
-    deviceId: text(100),
+    limit: { type: "integer", minimum: 1, maximum: PAGE_RECORDS, default: PAGE_RECORDS },
+    deviceId: identifier,
   },
   [],
 );

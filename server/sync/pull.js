@@ -3,7 +3,7 @@ import { ENTITIES } from "../../core/entities/index.js";
 import { hashContent } from "../../core/hash.js";
 import { recordsAfter } from "../db/records.js";
 
-const PAGE_RECORDS = 5000;
+export const PAGE_RECORDS = 5000;
 const PAGE_CHARACTERS = 4_000_000;
 const ROWS_PER_READ = 1000;
 
@@ -24,7 +24,7 @@ function rowPresenter(user, since) {
   };
 }
 
-async function readPage(db, user, since, counter) {
+async function readPage(db, user, { since, counter, limit }) {
   const present = rowPresenter(user, since);
   const records = [];
   let cursor = since;
@@ -32,7 +32,7 @@ async function readPage(db, user, since, counter) {
   for (;;) {
     const rows = await recordsAfter(db, user.orgId, cursor, ROWS_PER_READ);
     for (const row of rows) {
-      if (records.length >= PAGE_RECORDS || characters >= PAGE_CHARACTERS)
+      if (records.length >= limit || characters >= PAGE_CHARACTERS)
         return { records, cursor, hasMore: true };
       const json = present(row);
       cursor = row.seq;
@@ -59,12 +59,16 @@ async function appliedChangeIds(db, user, { since, cursor, deviceId }) {
 }
 
 /** The JSON text of one page of what changed for a caller after `since`. */
-export async function pullChanges({ db, clock }, { user, counter, epoch }, { since, deviceId }) {
+export async function pullChanges(
+  { db, clock },
+  { user, counter, epoch },
+  { since, limit, deviceId },
+) {
   const serverTime = new Date(clock()).toISOString();
   const { records, cursor, hasMore } =
     since >= counter
       ? { records: [], cursor: since, hasMore: false }
-      : await readPage(db, user, since, counter);
+      : await readPage(db, user, { since, counter, limit });
   const applied =
     cursor > since ? await appliedChangeIds(db, user, { since, cursor, deviceId }) : [];
   const scope = hashContent([epoch, user.role, [...user.siteIds].sort()]).slice(0, 16);

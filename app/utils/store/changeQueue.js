@@ -65,6 +65,16 @@ export function changeQueue(db, userId) {
         [cursor, time, JSON.stringify(ids)],
       ),
 
+    /** Queues held-back changes whose holder has gone through after all, as a delayed request can make it. */
+    releaseUnheld: () =>
+      db.run(
+        `update changes set state = 'queued', rejection = null where user_id = ? and state = 'rejected'
+         and rejection ->> 'heldBy' is not null and not exists (
+           select 1 from changes holder where holder.id = changes.rejection ->> 'heldBy'
+           and holder.state not in ('accepted', 'done'))`,
+        [userId],
+      ),
+
     /** Ends the replay of changes whose effects a complete pull has brought. Returns whether there were any. */
     async retireUpTo(cursor) {
       const rows = await db.all(

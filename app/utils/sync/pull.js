@@ -38,7 +38,10 @@ async function savePage(tx, store, page, since) {
     return { copy: { ...copy, incoming: { scope, cursor: 0 } }, topics: [QUEUE] };
   }
 
-  if (page.applied.length > 0) await queue.accept(page.applied, 0, store.clock());
+  if (page.applied.length > 0) {
+    await queue.accept(page.applied, 0, store.clock());
+    await queue.releaseUnheld();
+  }
   // Only the last page is sure to hold all of a change's effects.
   const hasRetired = !hasMore && (await queue.retireUpTo(cursor));
   const next = { ...copy, scope, cursor, incoming: null, isComplete: copy.isComplete || !hasMore };

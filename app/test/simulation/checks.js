@@ -1,0 +1,91 @@
+import assert from "node:assert/strict";
+import { mediaUrlsIn } from "../../../core/media.js";
+
+const byKey = (records) =>
+  Object.fromEntries(records.map(({ entity, id, data }) => [`${entity}/${id}`, data]));
+
+async function checkCopy({ phone, client }) {
+  const rows = await phone.store.db.all("select entity, id, data from records");
+  const shown = rows.map((row) => ({ ...row, data: JSON.parse(row.data) }));
+  const served = (await client.pull()).records.filter(({ data }) => data);
+  assert.deepEqual(
+    byKey(shown),
+    byKey(served),
+    "a phone differs from the server's view for its user",
+  );
+}
+
+async function checkEffect(admin, records, { entity, op, entityId, payload }) {
+  const record = records[`${entity}/${entityId}`];
+  if (op === "create") assert.ok(record, `an accepted ${entity} is missing`);
+  for (const { id } of payload.comments ?? []) {
+    assert.equal(
+      record.comments.filter((comment) => comment.id === id).length,
+      1,
+      "a comment was lost or doubled",
+    );
+  }
+  if (payload.status === "done") assert.equal(record.status, "done", "signed work was lost");
+  for (const url of mediaUrlsIn(payload)) {
+    if (mediaUrlsIn(record).has(url))
+      assert.equal((await admin.request("GET", url)).status, 200, "a file never arrived");
+  }
+}
+
+/** Every phone equals its user's view, and every action took effect exactly once or is listed as rejected. */
+export async function checkOutcome({ server, hospital: { admin }, people }) {
+  const events = await server.services.db
+    .selectFrom("events")
+    .select("change_id")
+    .where("org_id", "=", admin.user.orgId)
+    .execute();
+  const appliedIds = new Set(events.map((event) => event.change_id));
+  const records = byKey((await admin.pull()).records);
+  const applied = [];
+  let rejected = 0;
+
+  for (const person of people) {
+    await checkCopy(person);
+    const kept = await person.phone.store.changes.inStates(["done", "rejected"]);
+    const states = new Map(kept.map((change) => [change.id, change]));
+    for (const id of person.changeIds) {
+      const change = states.get(id);
+      if (!change) assert.ok(person.discardedIds.has(id), "a change is neither applied nor listed");
+      else
+        assert.equal(
+          change.state === "done",
+          appliedIds.has(id),
+          `a change is ${change.state} against the server's log`,
+        );
+      if (change?.rejection?.heldBy)
+        assert.equal(
+          states.get(change.rejection.heldBy)?.state,
+          "rejected",
+          "a change is held back by nothing",
+        );
+    }
+    applied.push(...kept.filter(({ state }) => state === "done"));
+    rejected += kept.filter(({ state }) => state === "rejected").length;
+  }
+
+  for (const change of applied) await checkEffect(admin, records, change);
+  const acceptances = await server.services.db
+    .selectFrom("events")
+    .select("payload")
+    .where("org_id", "=", admin.user.orgId)
+    .where("entity", "=", "Ticket")
+    .execute();
+  const orders = Object.keys(records).filter(
+    (key) => key.startsWith("WorkOrder/") && records[key].ticketId,
+  );
+  assert.equal(
+    orders.length,
+    acceptances.filter(({ payload }) => JSON.parse(payload).status === "accepted").length,
+    "orders do not match acceptances",
+  );
+  return {
+    applied: applied.length,
+    rejected,
+    finished: orders.filter((key) => records[key].status === "done").length,
+  };
+}

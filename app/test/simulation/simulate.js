@@ -1,0 +1,146 @@
+// Several phones, running the app's own store and engine, against the real server over a bad network.
+import { Rejection } from "../../../core/change/rejection.js";
+import { createHospital } from "../../../server/test/support/hospital.js";
+import { ApiError } from "../../utils/apiClient.js";
+import { changesHeldBy, discardChange, retryChange } from "../../utils/sync/resolve.js";
+import { FAULTS, faultyNetwork } from "../support/network.js";
+import { openPhone } from "../support/phone.js";
+import { actionsFor } from "./actions.js";
+import { checkOutcome } from "./checks.js";
+import { createDice } from "./dice.js";
+
+const STEPS = 120;
+const HOUR = 3600_000;
+
+const unless = (Expected) => (error) => {
+  if (!(error instanceof Expected)) throw error;
+};
+
+async function act(world, person) {
+  const { store } = person.phone;
+  const { role } = (await store.get("User", store.user.id)) ?? store.user;
+  const action = await world.dice.pick(actionsFor(world, person.phone)[role])();
+  if (!action) return;
+  await store.submit(action).catch(unless(Rejection));
+  for (const { id } of await store.changes.inStates(["queued"])) person.changeIds.add(id);
+}
+
+async function settleRejection({ dice }, { phone: { store }, discardedIds }) {
+  const changes = await store.changes.inStates(["queued", "rejected"]);
+  const change = dice.pick(changes.filter(({ rejection }) => rejection && !rejection.heldBy));
+  if (!change) return;
+  if (dice.chance(0.5)) {
+    return retryChange(
+      store,
+      change.id,
+      change.payload.tag ? { ...change.payload, tag: dice.id() } : undefined,
+    );
+  }
+  const withHeld = dice.chance(0.5);
+  for (const { id } of [change, ...(withHeld ? changesHeldBy(changes, change.id) : [])])
+    discardedIds.add(id);
+  await discardChange(store, change.id, { withHeld });
+}
+
+function chooseFault(world, person, config) {
+  const { dice } = world;
+  if (world.isHealed) return undefined;
+  // Short pages, so that pulls are cut off in the middle.
+  if (config.url === "/sync") config.params.limit = 5 + dice.below(30);
+  if (dice.chance(0.75)) return undefined;
+  const arriveLate = (_, send) => {
+    world.lateRequests.push(send);
+    return FAULTS.loseRequest(config);
+  };
+  const actMeanwhile = (_, send) => send().finally(() => act(world, person));
+  // An upload's body is a stream, which can be sent only once.
+  const ofRecords = config.url === "/changes" ? [FAULTS.repeat, arriveLate, actMeanwhile] : [];
+  return dice.pick([FAULTS.loseRequest, FAULTS.loseReply, FAULTS.status(503), ...ofRecords]);
+}
+
+async function join(world, client) {
+  const { server, dice } = world;
+  const person = {
+    client,
+    skew: dice.pick([0, 0, -30 * HOUR, 5 * HOUR]),
+    changeIds: new Set(),
+    discardedIds: new Set(),
+  };
+  person.network = faultyNetwork((config) => chooseFault(world, person, config));
+  person.restart = async () => {
+    const options = {
+      device: person.phone?.device,
+      adapter: person.network.adapter,
+      clock: () => server.clock() + person.skew,
+      newId: dice.id,
+    };
+    person.phone = await openPhone(server, person.phone?.session ?? client.session, options);
+  };
+  await person.restart();
+  return person;
+}
+
+async function step(world) {
+  const { dice, people, lateRequests } = world;
+  const person = dice.pick(people);
+  const roll = dice.below(100);
+  if (roll < 12) person.network.isOffline = !person.network.isOffline && dice.chance(0.5);
+  else if (roll < 15) await person.restart();
+  else if (roll < 17) person.skew = (dice.below(97) - 48) * HOUR;
+  else if (roll < 22)
+    await lateRequests
+      .splice(dice.below(lateRequests.length), 1)[0]?.()
+      .catch(() => {});
+  else if (roll < 28) await settleRejection(world, person);
+  else {
+    const sync = () => dice.chance(0.6) && person.phone.sync().catch(unless(ApiError));
+    await sync();
+    await act(world, person);
+    await sync();
+  }
+}
+
+/** Plays one seed in a new organization, and throws if anything was lost, doubled or left different. */
+export async function simulate(server, seed) {
+  const hospital = await createHospital(server);
+  const { admin, coordinator, technician, requester, siteA, siteB } = hospital;
+  const users = [
+    coordinator,
+    technician,
+    requester,
+    await hospital.addUser("coordinator", [siteA, siteB]),
+  ];
+  const templateId = await admin.create("ProcedureTemplate", {
+    name: "Safety",
+    kind: "preventive",
+    intervalDays: 30,
+    steps: [{ label: "Earth", type: "check" }],
+  });
+  for (const siteId of [siteA, siteA, siteB]) await hospital.addDevice({ siteId });
+
+  const world = {
+    server,
+    hospital,
+    users,
+    templateId,
+    dice: createDice(seed),
+    people: [],
+    lateRequests: [],
+    isHealed: false,
+  };
+  // The technician has two phones.
+  for (const client of [admin, technician, ...users]) world.people.push(await join(world, client));
+  for (let count = 0; count < STEPS; count++) await step(world);
+
+  world.isHealed = true;
+  for (const send of world.lateRequests) await send().catch(() => {});
+  for (let round = 0; round < 3; round++) {
+    for (const { network, phone } of world.people) {
+      network.isOffline = false;
+      await phone.sync();
+    }
+  }
+  const tally = await checkOutcome(world);
+  for (const { phone } of world.people) await phone.store.db.close();
+  return tally;
+}

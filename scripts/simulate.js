@@ -1,0 +1,42 @@
+// `npm run simulate` plays seeds 1 to 1,000 of the sync simulation; `npm run simulate -- 17 17` plays one.
+import { availableParallelism } from "node:os";
+import { isMainThread, parentPort, Worker, workerData } from "node:worker_threads";
+
+async function play(seeds) {
+  const { simulate } = await import("../app/test/simulation/simulate.js");
+  const { startTestServer } = await import("../server/test/support/server.js");
+  const server = await startTestServer({ env: { RATE_LIMIT_PER_MINUTE: "0" } });
+  for (const seed of seeds) {
+    parentPort.postMessage(
+      await simulate(server, seed).catch((error) => ({ failure: `Seed ${seed}: ${error.stack}` })),
+    );
+  }
+  await server.close();
+}
+
+function share() {
+  const [first = 1, last = 1000] = process.argv.slice(2).map(Number);
+  const seeds = Array.from({ length: last - first + 1 }, (_, index) => first + index);
+  const lanes = Math.min(availableParallelism(), seeds.length);
+  const totals = { passed: 0, failed: 0, applied: 0, rejected: 0, finished: 0 };
+
+  for (let lane = 0; lane < lanes; lane++) {
+    const worker = new Worker(new URL(import.meta.url), {
+      workerData: seeds.filter((seed) => seed % lanes === lane),
+    });
+    worker.on("message", ({ failure, ...tally }) => {
+      if (failure) console.error(failure);
+      totals[failure ? "failed" : "passed"] += 1;
+      for (const [name, count] of Object.entries(tally)) totals[name] += count;
+    });
+  }
+  process.once("beforeExit", () => {
+    console.log(
+      `${totals.applied} changes applied, ${totals.rejected} listed as rejected, ${totals.finished} orders signed`,
+    );
+    console.log(`${totals.passed} passed, ${totals.failed} failed`);
+    process.exitCode = totals.failed > 0 ? 1 : 0;
+  });
+}
+
+await (isMainThread ? share() : play(workerData));
