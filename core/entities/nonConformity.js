@@ -1,3 +1,67 @@
+import { MANAGERS, requireRole, staffAt } from "../access.js";
 import { defineEntity } from "../change/defineEntity.js";
+import { invalid, regression } from "../change/rejection.js";
+import { validate } from "../change/validate.js";
+import { choice, line, list, paragraph, reference, shape } from "../fields.js";
+import { hashContent } from "../hash.js";
+import { readableNumber } from "../ids.js";
+import { requireOwnSites } from "../office/sites.js";
+import { todoItem, withTodoList } from "../office/todoList.js";
+import { phrase } from "../text.js";
 
-export default defineEntity({ name: "NonConformity", audience: () => [] });
+export const NON_CONFORMITY_STATUSES = ["open", "analysis", "action", "verification", "closed"];
+export const UNCLOSED_STATUSES = NON_CONFORMITY_STATUSES.slice(0, -1);
+
+export const nonConformitySchema = shape({
+  origin: line().required(),
+  description: paragraph().required(),
+  siteId: reference(),
+  rootCause: paragraph(),
+  actions: list(todoItem({ text: line(1000).required(), ownerId: reference() })),
+});
+
+export const nonConformityNumber = ({ id }) => readableNumber("NC", id);
+
+const contentOf = (record) =>
+  hashContent(Object.keys(nonConformitySchema.fields).map((field) => record[field]));
+
+function checkMove(from, to, { actions }) {
+  if (NON_CONFORMITY_STATUSES.indexOf(to) < NON_CONFORMITY_STATUSES.indexOf(from))
+    throw regression("A non-conformity cannot go back to an earlier stage");
+  if (to !== "closed") return;
+  if (from !== "verification") throw invalid("A non-conformity closes only after verification");
+  if (!actions.every(({ done }) => done)) throw invalid("Every action must be done before closing");
+}
+
+async function save(rule) {
+  const { actor, record, payload, at } = rule;
+  requireRole(actor, MANAGERS);
+  const edited = withTodoList(rule, nonConformitySchema, { field: "actions", wording: "text" });
+  const from = record?.status ?? "open";
+  const status = validate(
+    choice(NON_CONFORMITY_STATUSES).required(),
+    payload.status ?? from,
+    "status",
+  );
+  if (status !== from) checkMove(from, status, edited);
+  if (from === "closed" && contentOf(edited) !== contentOf(record))
+    throw invalid("A closed non-conformity cannot change");
+
+  if (edited.siteId !== record?.siteId) await requireOwnSites(rule, [edited.siteId], "siteId");
+  for (const { ownerId } of edited.actions)
+    if (ownerId) await rule.need("User", ownerId, "actions");
+
+  const moves = status === record?.status ? [] : [{ status, at, by: actor.id, byName: actor.name }];
+  rule.put("NonConformity", { ...edited, status, history: [...(record?.history ?? []), ...moves] });
+}
+
+export default defineEntity({
+  name: "NonConformity",
+  label: phrase("Non-conformity"),
+  schema: nonConformitySchema,
+  itemLists: { actions: (action) => action.id },
+  audience: ({ siteId }) => [staffAt(siteId)],
+  searchText: (record) => [nonConformityNumber(record), record.origin, record.description],
+  create: save,
+  update: save,
+});

@@ -2,11 +2,14 @@ import { ADMINS, EVERYONE, requireRole } from "../access.js";
 import { DEFAULT_TIME_ZONE, isTimeZone } from "../calendar.js";
 import { defineEntity } from "../change/defineEntity.js";
 import { line, shape } from "../fields.js";
+import { isCnpj } from "../office/cnpj.js";
 import { phrase } from "../text.js";
 
 export const organizationSchema = shape({
   name: line().required(),
-  taxId: line(40),
+  taxId: line(40)
+    .uppercase()
+    .test("cnpj", phrase("Not a valid CNPJ. Check its digits."), (text) => !text || isCnpj(text)),
   timeZone: line().default(DEFAULT_TIME_ZONE).test("zone", phrase("Unknown time zone"), isTimeZone),
 });
 
