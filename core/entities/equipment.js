@@ -54,6 +54,7 @@ const CARD_FIELDS = [
   "orgId",
   "qrCode",
   "tag",
+  "tagKey",
   "name",
   "model",
   "siteId",

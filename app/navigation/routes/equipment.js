@@ -3,6 +3,7 @@ import { phrase } from "../../../core/text.js";
 import EquipmentDetailScreen from "../../screens/equipment/EquipmentDetailScreen";
 import EquipmentEditScreen from "../../screens/equipment/EquipmentEditScreen";
 import EquipmentListScreen from "../../screens/equipment/EquipmentListScreen";
+import ScanScreen from "../../screens/equipment/ScanScreen";
 
 export default [
   {
@@ -16,6 +17,7 @@ export default [
     menu: 30,
     tabFor: STAFF,
   },
+  { name: "Scan", path: "scan", screen: ScanScreen, title: phrase("Scan") },
   {
     name: "EquipmentNew",
     path: "equipment/new",

@@ -1,10 +1,16 @@
-import { equipmentTitle } from "../../../core/entities/equipment.js";
+import { useState } from "react";
+import { hasRole, MANAGERS, STAFF } from "../../../core/access.js";
+import { phrase } from "../../../core/text.js";
 import Button from "../../components/common/Button";
 import Card from "../../components/common/Card";
 import Facts from "../../components/common/Facts";
 import Pill from "../../components/common/Pill";
 import Row from "../../components/common/Row";
 import Screen from "../../components/common/Screen";
+import Tabs from "../../components/common/Tabs";
+import DeviceDetails from "../../components/equipment/DeviceDetails";
+import DeviceHistory from "../../components/equipment/DeviceHistory";
+import OutOfServiceNotice from "../../components/equipment/OutOfServiceNotice";
 import WithRecord from "../../components/records/WithRecord";
 import { CRITICALITY, EQUIPMENT_STATUS } from "../../constants/labels.js";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
@@ -13,42 +19,81 @@ import { useRecord } from "../../hooks/useLive.js";
 import useRouteSlots from "../../hooks/useRouteSlots.js";
 import useWording from "../../hooks/useWording.js";
 
+const OWN_TABS = [
+  { label: phrase("Details"), Component: DeviceDetails },
+  { label: phrase("History"), Component: DeviceHistory },
+];
+
+function DeviceTabs({ device }) {
+  const { t } = useWording();
+  const tabs = [...OWN_TABS, ...useRouteSlots("deviceTab")];
+  const [shown, setShown] = useState(0);
+  const { Component } = tabs[shown];
+  return (
+    <>
+      <Tabs
+        options={tabs.map(({ label }, value) => ({ value, label: t(label) }))}
+        value={shown}
+        onChange={setShown}
+      />
+      <Component device={device} />
+    </>
+  );
+}
+
 function Detail({ device }) {
   const { t } = useWording();
   const go = useGo();
   const { user } = useWorkplace();
   const site = useRecord("Site", device.siteId);
+  const cards = useRouteSlots("deviceCard");
   const actions = useRouteSlots("deviceAction").filter(({ when }) => when?.(device, user) ?? true);
+  const isStaff = hasRole(user, STAFF);
 
   return (
-    <Screen title={device.tag}>
+    <Screen
+      title={device.tag}
+      actions={
+        hasRole(user, MANAGERS) && (
+          <Button
+            label={t("Edit")}
+            icon="create-outline"
+            kind="plain"
+            iconOnly
+            onPress={() => go("EquipmentEdit", { id: device.id })}
+          />
+        )
+      }
+    >
       <Card
-        title={equipmentTitle(device)}
+        title={device.name || device.model || device.tag}
         accessory={<Pill of={EQUIPMENT_STATUS[device.status]} />}
       >
         <Facts
           items={[
-            [t("Manufacturer"), device.manufacturer],
-            [t("Model"), device.model],
-            [t("Serial"), device.serial],
-            [t("Registration number"), device.regRegistration],
             [t("Site"), site?.name],
             [t("Sector"), device.sector],
-            [t("Criticality"), t(CRITICALITY[device.criticality].label)],
+            !isStaff && [t("Model"), device.model],
+            !isStaff && [t("Criticality"), t(CRITICALITY[device.criticality].label)],
           ]}
         />
+        <OutOfServiceNotice device={device} />
       </Card>
+      {cards.map(({ Component }, index) => (
+        <Component key={index} device={device} />
+      ))}
       <Row fill={150}>
-        {actions.map(({ route, label, icon }) => (
+        {actions.map(({ route, label, icon, params }) => (
           <Button
-            key={route}
+            key={label}
             label={t(label)}
             icon={icon}
             kind="outline"
-            onPress={() => go(route, { equipmentId: device.id })}
+            onPress={() => go(route, { ...params, equipmentId: device.id })}
           />
         ))}
       </Row>
+      {isStaff && <DeviceTabs device={device} />}
     </Screen>
   );
 }

@@ -1,0 +1,24 @@
+import { CRITICALITY } from "../../constants/labels.js";
+import useWording from "../../hooks/useWording.js";
+import Card from "../common/Card";
+import Facts from "../common/Facts";
+
+export default function DeviceDetails({ device }) {
+  const { t, format } = useWording();
+  return (
+    <Card>
+      <Facts
+        items={[
+          [t("Tag"), device.tag],
+          [t("Criticality"), t(CRITICALITY[device.criticality].label)],
+          [t("Manufacturer"), device.manufacturer],
+          [t("Model"), device.model],
+          [t("Serial"), device.serial],
+          [t("Registration number"), device.regRegistration],
+          [t("Asset number"), device.assetNumber],
+          [t("Last inventory"), format.day(device.lastInventoryAt)],
+        ]}
+      />
+    </Card>
+  );
+}

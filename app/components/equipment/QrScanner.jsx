@@ -1,0 +1,60 @@
+import { CameraView } from "expo-camera";
+import { useContext, useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { RADIUS } from "../../constants/theme.js";
+import { PaneContext } from "../../contexts/RouterContext.js";
+import useWording from "../../hooks/useWording.js";
+import { prepareQrDecoder } from "../../utils/device/qrDecoder";
+import Text from "../common/Text";
+import CameraDenied from "../media/CameraDenied";
+
+const QR_ONLY = { barcodeTypes: ["qr"] };
+
+/** The camera's view. `onCode(text)` is called again and again while a QR code is in it. */
+export default function QrScanner({ onCode }) {
+  const { t } = useWording();
+  const { isFocused } = useContext(PaneContext);
+  const [state, setState] = useState("starting");
+
+  useEffect(() => {
+    if (state !== "starting") return;
+    prepareQrDecoder().then(
+      () => setState("ready"),
+      () => setState("failed"),
+    );
+  }, [state]);
+
+  if (state === "failed") return <CameraDenied onRetry={() => setState("starting")} />;
+  return (
+    <>
+      <View style={styles.window}>
+        {state === "ready" && isFocused && (
+          <CameraView
+            facing="back"
+            barcodeScannerSettings={QR_ONLY}
+            onBarcodeScanned={({ data }) => onCode(data)}
+            onMountError={() => setState("failed")}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+        <View style={styles.sight} />
+      </View>
+      <Text muted style={styles.advice}>
+        {t("Point the camera at the device's QR label")}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: {
+    height: 280,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADIUS.card,
+    backgroundColor: "black",
+    overflow: "hidden",
+  },
+  sight: { width: 200, height: 200, borderRadius: 20, borderWidth: 3, borderColor: "white" },
+  advice: { textAlign: "center" },
+});

@@ -1,0 +1,50 @@
+import { hasRole, MANAGERS, STAFF } from "../../../core/access.js";
+import { ID_PATTERN } from "../../../core/ids.js";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useGo from "../../hooks/useGo.js";
+import useObserved from "../../hooks/useObserved.js";
+import useWording from "../../hooks/useWording.js";
+import { connectivity } from "../../utils/connectivity.js";
+import Button from "../common/Button";
+import Notice from "../common/Notice";
+
+const LOOKS_LIKE_TAG = /^[^:\n]{1,60}$/;
+
+/** A label that is already on the device stays valid: the new record takes its id or its tag. */
+function paramsFrom(code) {
+  if (ID_PATTERN.test(code)) return { newId: code.toLowerCase() };
+  return LOOKS_LIKE_TAG.test(code) ? { tag: code } : {};
+}
+
+export default function UnknownCode({ code }) {
+  const { t } = useWording();
+  const go = useGo();
+  const { user, engine } = useWorkplace();
+  const { isOnline } = useObserved(connectivity);
+  const { isComplete, error } = useObserved(engine.status);
+  const isCurrent = isOnline && isComplete && !error;
+  // Technicians register equipment from a photo of its nameplate.
+  const route = hasRole(user, MANAGERS) ? "EquipmentNew" : "PhotoInventory";
+
+  return (
+    <Notice
+      tone="warning"
+      title={t("Unknown code")}
+      message={
+        isCurrent
+          ? t("No equipment at your sites has this label or tag.")
+          : t(
+              "This phone is not up to date, so the device may be registered and just not on it yet.",
+            )
+      }
+    >
+      {hasRole(user, STAFF) && (
+        <Button
+          label={t("Register new")}
+          icon="add"
+          onPress={() => go.replace(route, paramsFrom(code))}
+        />
+      )}
+    </Notice>
+  );
+}

@@ -1,0 +1,29 @@
+import { phrase } from "../../../core/text.js";
+
+/** Why a device is out of service, by the kind of cause, and what returns it to service. */
+export const CAUSES = {
+  ticket: {
+    label: phrase("Reported as unusable"),
+    remedy: phrase("Clears when the repair is done."),
+  },
+  incident: {
+    label: phrase("A patient was affected"),
+    remedy: phrase("Needs a coordinator's release."),
+  },
+  repair: {
+    label: phrase("A repair did not fix it"),
+    remedy: phrase("Clears when the repair is done."),
+  },
+  run: {
+    label: phrase("Failed a calibration or preventive procedure"),
+    remedy: phrase("Clears when the same procedure passes."),
+  },
+  alert: {
+    label: phrase("Held for a regulator alert"),
+    remedy: phrase("Needs a coordinator's release."),
+  },
+  manual: {
+    label: phrase("Taken out of service by hand"),
+    remedy: phrase("Needs a coordinator's release."),
+  },
+};

@@ -1,0 +1,2 @@
+/** A phone's camera module decodes QR codes itself. */
+export const prepareQrDecoder = async () => {};
