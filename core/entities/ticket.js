@@ -1,3 +1,148 @@
-import { defineEntity } from "../change/defineEntity.js";
+import * as yup from "yup";
+import { everyoneAt, hasRole, MANAGERS, requireSite } from "../access.js";
+import { byValue, defineEntity } from "../change/defineEntity.js";
+import { forbidden } from "../change/rejection.js";
+import { validate } from "../change/validate.js";
+import { withComments } from "../cycle/comments.js";
+import { deviceLabel, takeOutOfService } from "../cycle/device.js";
+import { saveOrder } from "../cycle/orderRecord.js";
+import { edits, wantedStatus } from "../cycle/payload.js";
+import { isFrozen, PRIORITIES, TICKET_STATUSES } from "../cycle/states.js";
+import { plusHours } from "../cycle/targets.js";
+import { looseRepairsOf } from "../cycle/ticketFollowsOrder.js";
+import { moveTicket } from "../cycle/ticketMoves.js";
+import { logged, NO_ORDER, saveTicket, withDeadlines } from "../cycle/ticketRecord.js";
+import { choice, flag, paragraph, photos, reference, shape } from "../fields.js";
+import { readableNumber } from "../ids.js";
+import { phrase } from "../text.js";
 
-export default defineEntity({ name: "Ticket", indexes: ["equipmentId"], audience: () => [] });
+export const REPEAT_DAYS = 30;
+
+const reportSchema = shape({
+  usable: yup.boolean().nullable().default(null),
+  patientAffected: flag(),
+});
+
+export const ticketSchema = reportSchema.shape({
+  equipmentId: reference().required(phrase("Choose the equipment")),
+  description: paragraph().required(phrase("Choose a symptom or describe the problem")),
+  priority: choice(PRIORITIES).default("normal"),
+  photoUrls: photos(),
+});
+
+export const startingPriority = (device, { usable, patientAffected }) =>
+  usable === false || patientAffected || device?.criticality === "high" ? "urgent" : "normal";
+
+async function followsRecentRepair(rule, equipmentId) {
+  const since = plusHours(rule.at, -REPEAT_DAYS * 24);
+  const tickets = await rule.find("Ticket", "equipmentId", equipmentId);
+  return tickets.some(({ resolvedAt }) => resolvedAt >= since && resolvedAt <= rule.at);
+}
+
+/**
+ * The ticket after someone says that the device cannot be used, or that it affected a patient.
+ * Either takes the device out of service, and no later edit takes it back.
+ */
+async function withReport(rule, ticket, { usable, patientAffected }) {
+  let next = ticket;
+  if (usable === false && ticket.usable !== false) {
+    await takeOutOfService(rule, ticket, "ticket");
+    next = logged(rule, { ...next, usable }, "unusable");
+  }
+  if (patientAffected && !ticket.patientAffected) {
+    await takeOutOfService(rule, ticket, "incident");
+    next = logged(rule, { ...next, patientAffected }, "incident");
+  }
+  if (next === ticket || !ticket.isLive) return next;
+  return { ...next, priority: "urgent", downSince: ticket.downSince ?? rule.at };
+}
+
+function withEdits(rule) {
+  const { actor, record, payload } = rule;
+  const rewrites = edits(rule, ticketSchema, ["description", "priority"]) || payload.remove;
+  if (rewrites && !hasRole(actor, MANAGERS) && actor.id !== record.openedBy) {
+    throw forbidden("Only its author or a coordinator can edit a ticket");
+  }
+  return rule.merged(["description", "priority", "photoUrls"]);
+}
+
+async function passToOrder(rule, { workOrderId, description, priority }) {
+  const order = await rule.get("WorkOrder", workOrderId);
+  if (order?.isLive && !isFrozen(order)) await saveOrder(rule, { ...order, description, priority });
+}
+
+export default defineEntity({
+  name: "Ticket",
+  label: phrase("Ticket"),
+  schema: ticketSchema,
+  itemLists: { photoUrls: byValue },
+  indexes: ["equipmentId", "status"],
+  listIndexes: [["isLive", "triageKey"], ["createdAt"]],
+  audience: (ticket) => everyoneAt(ticket.siteId),
+  searchText: (ticket) => [
+    ticket.number,
+    ticket.deviceTag,
+    ticket.deviceName,
+    ticket.sector,
+    ticket.description.slice(0, 500),
+    ticket.openedByName,
+    ticket.assigneeName,
+  ],
+
+  async create(rule) {
+    const { actor, at } = rule;
+    const fields = rule.created();
+    const device = await rule.need("Equipment", fields.equipmentId, "equipmentId");
+    requireSite(actor, device.siteId);
+    const place = { equipmentId: device.id, siteId: device.siteId, sector: device.sector };
+    const blank = {
+      ...fields,
+      ...place,
+      ...deviceLabel(device),
+      ...NO_ORDER,
+      number: readableNumber("T", rule.id),
+      status: "open",
+      isLive: true,
+      usable: fields.usable || null,
+      patientAffected: false,
+      openedBy: actor.id,
+      openedByName: actor.name,
+      workOrderId: null,
+      orderIds: [],
+      otherOrders: await looseRepairsOf(rule, place),
+      isRepeat: await followsRecentRepair(rule, device.id),
+      comments: [],
+      timeline: [],
+      queuedAt: at,
+      responseMinutes: null,
+      repairMinutes: null,
+      downSince: null,
+      downMinutes: 0,
+      resolvedAt: null,
+      autoCloseAt: null,
+      closedAt: null,
+    };
+    const isChosen = rule.payload.priority && !fields.patientAffected;
+    const priority = isChosen ? fields.priority : startingPriority(device, fields);
+    const ticket = await withReport(rule, logged(rule, blank, "opened"), fields);
+    saveTicket(rule, withDeadlines(rule, { ...ticket, priority }));
+  },
+
+  async update(rule) {
+    const { record, payload } = rule;
+    const status = wantedStatus(rule, TICKET_STATUSES);
+    let ticket = withComments(rule, withEdits(rule));
+    if (ticket.description !== record.description) {
+      ticket = logged(rule, ticket, "edited", { reason: record.description });
+    }
+    ticket = await withReport(rule, ticket, validate(reportSchema, payload));
+    if (ticket.priority !== record.priority) {
+      ticket = withDeadlines(rule, logged(rule, ticket, "priority", { priority: ticket.priority }));
+    }
+    if (ticket.priority !== record.priority || ticket.description !== record.description) {
+      await passToOrder(rule, ticket);
+    }
+    if (status) await moveTicket(rule, ticket, status);
+    else saveTicket(rule, ticket);
+  },
+});

@@ -1,3 +1,179 @@
-import { defineEntity } from "../change/defineEntity.js";
+import {
+  everyoneAt,
+  hasRole,
+  MANAGERS,
+  requireRole,
+  requireSite,
+  STAFF,
+  staffAt,
+} from "../access.js";
+import { byValue, defineEntity } from "../change/defineEntity.js";
+import { forbidden, invalid } from "../change/rejection.js";
+import { validate } from "../change/validate.js";
+import { withComments } from "../cycle/comments.js";
+import { forgetLateWork, keepLateWork } from "../cycle/lateWork.js";
+import {
+  pickFields,
+  SIGNATURE_FIELDS,
+  signatureSchema,
+  WORK_FIELDS,
+  workSchema,
+} from "../cycle/orderContent.js";
+import { movedTo, requireForward, wasCancelled, withLaterPhotos } from "../cycle/orderMoves.js";
+import { assignedTo, openOrder, orderPlanSchema, saveOrder } from "../cycle/orderRecord.js";
+import { edits, wantedStatus } from "../cycle/payload.js";
+import { FROZEN_STATUSES, isFrozen, ORDER_STATUSES } from "../cycle/states.js";
+import { file, instant, line, list, photos, reference } from "../fields.js";
+import { phrase } from "../text.js";
 
-export default defineEntity({ name: "WorkOrder", indexes: ["equipmentId"], audience: () => [] });
+export const newOrderSchema = orderPlanSchema.shape({
+  equipmentId: reference().required(phrase("Choose the equipment")),
+});
+
+export const workOrderSchema = newOrderSchema.shape({
+  ...workSchema.fields,
+  ...signatureSchema.fields,
+  timerStartedAt: instant(),
+  holdReason: line(),
+});
+
+const PLAN_FIELDS = ["description", "priority", "assigneeId", "dueDate"];
+const PROGRESS_FIELDS = ["timerStartedAt", "holdReason"];
+const TYPED_WORK_FIELDS = WORK_FIELDS.filter((field) => field !== "photoUrls");
+
+export const mayEditOrder = (user, order) =>
+  hasRole(user, MANAGERS) || (user.role === "technician" && order.assigneeId === user.id);
+
+const notYours = () => forbidden("Technicians edit only work orders assigned to them");
+
+/** A requester comments, signs an order that awaits it, and adds the PDF of what they signed. */
+function requireSigner({ actor, record, payload }, status) {
+  const mayAct = record.status === "awaiting_signature" || record.signedBy === actor.id;
+  const onlySigns =
+    (status ?? "done") === "done" &&
+    !payload.photoUrls?.some?.((url) => !record.photoUrls.includes(url));
+  const onlyComments = Object.keys(payload).every((field) => field === "comments");
+  if (onlyComments || (mayAct && onlySigns)) return;
+  if (record.status === "cancelled" && record.finishedAt) throw wasCancelled();
+  throw forbidden("Your role cannot do this");
+}
+
+/** A signature goes with the finish that carries it, however late another edit is dated. */
+const withSignature = ({ payload }, order) => ({
+  ...order,
+  ...validate(signatureSchema, {
+    ...pickFields(order, SIGNATURE_FIELDS),
+    ...pickFields(payload, SIGNATURE_FIELDS),
+  }),
+});
+
+function withFrozenEdits(rule, order) {
+  const { payload, actor } = rule;
+  const fixed = [
+    ...PLAN_FIELDS,
+    ...TYPED_WORK_FIELDS,
+    ...(order.status === "done" ? SIGNATURE_FIELDS : []),
+  ];
+  if (edits(rule, workOrderSchema, fixed) || payload.remove) {
+    throw actor.role === "requester"
+      ? forbidden("Your role cannot do this")
+      : invalid("Finished work cannot be changed");
+  }
+  const next = withLaterPhotos(
+    withSignature(rule, order),
+    validate(photos(), payload.photoUrls, "photoUrls"),
+  );
+  validate(list(file()), next.laterPhotoUrls, "photoUrls");
+  return next;
+}
+
+async function withPlanEdits(rule, order) {
+  const { assigneeId, dueDate, ...rest } = rule.merged(PLAN_FIELDS, order);
+  const planned = { ...rest, assigneeId: order.assigneeId, dueDate: dueDate ?? order.dueDate };
+  if (assigneeId === order.assigneeId) return planned;
+  requireRole(rule.actor, MANAGERS);
+  return assignedTo(rule, planned, assigneeId);
+}
+
+/** A finishing change carries its work whole, so `movedTo` reads that in place of a merge. */
+function withWorkEdits(rule, order, status) {
+  if (FROZEN_STATUSES.includes(status)) return withSignature(rule, order);
+  const next = rule.merged([...WORK_FIELDS, ...SIGNATURE_FIELDS, ...PROGRESS_FIELDS], order);
+  if (next.holdReason && (status ?? order.status) !== "in_progress" && status !== "cancelled") {
+    throw invalid("Only a work order in progress can be put on hold", { field: "holdReason" });
+  }
+  return next;
+}
+
+/** The first PDF of finished work is the one on file. */
+function withPdf({ payload }, order) {
+  const pdfUrl = validate(file(), payload.pdfUrl, "pdfUrl");
+  if (pdfUrl && !order.finishedAt)
+    throw invalid("Finish the work order before adding its PDF", { field: "pdfUrl" });
+  return { ...order, pdfUrl: order.pdfUrl ?? pdfUrl };
+}
+
+async function moveAndSave(rule, before, edited, status) {
+  const moved = status ? await movedTo(rule, edited, status) : edited;
+  if (moved.signatureUrl && moved.signatureUrl !== before.signatureUrl)
+    rule.requireFile(moved.signatureUrl);
+  if (isFrozen(moved) && !isFrozen(before)) await forgetLateWork(rule, moved);
+  await saveOrder(rule, withPdf(rule, withComments(rule, moved)));
+}
+
+export default defineEntity({
+  name: "WorkOrder",
+  label: phrase("Work order"),
+  schema: workOrderSchema,
+  itemLists: { photoUrls: byValue },
+  indexes: ["equipmentId"],
+  listIndexes: [["isLive", "workKey"], ["createdAt"]],
+  audience: (order) => (order.ticketId ? everyoneAt(order.siteId) : [staffAt(order.siteId)]),
+  searchText: (order) => [
+    order.number,
+    order.deviceTag,
+    order.deviceName,
+    order.sector,
+    order.assigneeName,
+  ],
+  salvage: keepLateWork,
+
+  async create(rule) {
+    const { actor, id } = rule;
+    requireRole(actor, STAFF);
+    const { equipmentId, ...plan } = validate(newOrderSchema, rule.payload);
+    const device = await rule.need("Equipment", equipmentId, "equipmentId");
+    requireSite(actor, device.siteId);
+    if (actor.role === "technician") plan.assigneeId ??= actor.id;
+    if (!mayEditOrder(actor, plan)) throw notYours();
+
+    const order = await openOrder(rule, { ...plan, id, device });
+    const wanted = wantedStatus(rule, ORDER_STATUSES);
+    const status = ["draft", "assigned"].includes(wanted) ? null : wanted;
+    const { fieldTimes: _, ...filled } = withWorkEdits(rule, order, status);
+    await moveAndSave(rule, order, filled, status);
+  },
+
+  async update(rule) {
+    const { actor, record } = rule;
+    const status = wantedStatus(rule, ORDER_STATUSES);
+    if (actor.role === "requester") requireSigner(rule, status);
+    else if (!mayEditOrder(actor, record)) throw notYours();
+    if (status) requireForward(record, status);
+
+    let order = record;
+    if (isFrozen(record)) order = withFrozenEdits(rule, record);
+    else if (record.isLive) order = withWorkEdits(rule, await withPlanEdits(rule, record), status);
+    else if (
+      edits(rule, workOrderSchema, [
+        ...PLAN_FIELDS,
+        ...WORK_FIELDS,
+        ...SIGNATURE_FIELDS,
+        ...PROGRESS_FIELDS,
+      ])
+    ) {
+      throw wasCancelled();
+    }
+    await moveAndSave(rule, record, order, status);
+  },
+});

@@ -1,0 +1,54 @@
+// What a change to a device means for its live tickets and orders.
+import { validate } from "../change/validate.js";
+import { choice } from "../fields.js";
+import { deviceLabel } from "./device.js";
+import { cancelledOrder } from "./orderMoves.js";
+import { saveOrder } from "./orderRecord.js";
+import { isSame } from "./payload.js";
+import { isFrozen } from "./states.js";
+import { cancelTicket } from "./ticketMoves.js";
+import { withTicketKeys } from "./ticketRecord.js";
+
+/** A device's live tickets and orders, without work that is finished and only awaits its signature. */
+export async function openWorkOf(reader, equipmentId) {
+  const tickets = await reader.find("Ticket", "equipmentId", equipmentId);
+  const orders = await reader.find("WorkOrder", "equipmentId", equipmentId);
+  return {
+    tickets: tickets.filter(
+      ({ isLive, orderStatus }) => isLive && orderStatus !== "awaiting_signature",
+    ),
+    orders: orders.filter((order) => order.isLive && !isFrozen(order)),
+  };
+}
+
+/** Gives open work the device's new tag, name and criticality. Finished work keeps what it had. */
+async function relabel(rule, device) {
+  const { tickets, orders } = await openWorkOf(rule, device.id);
+  const label = deviceLabel(device);
+  for (const ticket of tickets) rule.put("Ticket", withTicketKeys({ ...ticket, ...label }));
+  for (const order of orders) rule.put("WorkOrder", { ...order, ...label });
+}
+
+async function cancelOpenWork(rule, device) {
+  for (const { id } of (await openWorkOf(rule, device.id)).tickets) {
+    await cancelTicket(rule, await rule.get("Ticket", id), { kind: "retired" });
+  }
+  for (const order of (await openWorkOf(rule, device.id)).orders) {
+    await saveOrder(rule, cancelledOrder(rule, order, ""));
+  }
+}
+
+/**
+ * For a rule that has just put a changed device. When it was retired, the payload's `openWork` says
+ * whether to "cancel" its open tickets and orders or to "keep" them, which is the default.
+ */
+export async function settleOpenWork(rule, before, device) {
+  if (!isSame(deviceLabel(before), deviceLabel(device))) await relabel(rule, device);
+  if (device.status !== "retired" || before.status === "retired") return;
+  const decision = validate(
+    choice(["keep", "cancel"]).nullable(),
+    rule.payload.openWork,
+    "openWork",
+  );
+  if (decision === "cancel") await cancelOpenWork(rule, device);
+}

@@ -1,0 +1,81 @@
+import { invalid, regression } from "../change/rejection.js";
+import { contentHashOf, finishedWork, laborMinutesAt, requireComplete } from "./orderContent.js";
+import { assignedTo } from "./orderRecord.js";
+import { reasonOf } from "./payload.js";
+import { isFrozen } from "./states.js";
+
+/** A step may be skipped, since a client that was offline may send only where it ended up. */
+const NEXT_STATUSES = {
+  draft: ["assigned", "in_progress", "awaiting_signature", "done", "cancelled"],
+  assigned: ["in_progress", "awaiting_signature", "done", "cancelled"],
+  in_progress: ["awaiting_signature", "done", "cancelled"],
+  awaiting_signature: ["done", "cancelled"],
+  done: [],
+  cancelled: [],
+};
+
+export const wasCancelled = () => regression("This work order was cancelled");
+
+export function requireForward(order, status) {
+  if (status === order.status || NEXT_STATUSES[order.status].includes(status)) return;
+  throw order.status === "cancelled"
+    ? wasCancelled()
+    : regression("This work order is already further on");
+}
+
+export const cancelledOrder = (rule, order, cancelReason) => ({
+  ...order,
+  status: "cancelled",
+  cancelReason,
+  cancelledAt: rule.at,
+  timerStartedAt: null,
+  holdReason: "",
+});
+
+async function started(rule, order) {
+  const taken = order.assigneeId ? order : await assignedTo(rule, order, rule.actor.id);
+  return { ...taken, status: "in_progress", startedAt: order.startedAt ?? rule.at };
+}
+
+/** Photos that are not part of the signed content stay with the order, beside it. */
+export const withLaterPhotos = (order, urls) => ({
+  ...order,
+  laterPhotoUrls: [...new Set([...order.laterPhotoUrls, ...urls])].filter(
+    (url) => !order.photoUrls.includes(url),
+  ),
+});
+
+function frozen(rule, order) {
+  const timed = { ...order, laborMinutes: laborMinutesAt(order, rule.at) };
+  const signed = { ...order, ...finishedWork(timed, rule.payload) };
+  return {
+    ...withLaterPhotos(signed, order.photoUrls),
+    contentHash: contentHashOf(signed),
+    timerStartedAt: null,
+    holdReason: "",
+    finishedAt: rule.at,
+    finishedBy: rule.actor.id,
+  };
+}
+
+async function finished(rule, order, status) {
+  const signed = isFrozen(order) ? order : frozen(rule, await started(rule, order));
+  requireComplete(signed, status);
+  const shownHash = rule.payload.contentHash;
+  if (shownHash != null && shownHash !== signed.contentHash) {
+    throw invalid("The work order is not the one that was shown. Read it and sign again.");
+  }
+  if (status !== "done") return { ...signed, status };
+  rule.requireFile(signed.signatureUrl);
+  // A PDF made while it waited lacks the signature.
+  return { ...signed, status, completedAt: rule.at, signedBy: rule.actor.id, pdfUrl: null };
+}
+
+/** The order at a status that `requireForward` allows. */
+export async function movedTo(rule, order, status) {
+  if (status === order.status || (status === "draft" && order.assigneeId)) return order;
+  if (status === "assigned")
+    throw invalid("Choose someone who works at this site", { field: "assigneeId" });
+  if (status === "cancelled") return cancelledOrder(rule, order, reasonOf(rule));
+  return status === "in_progress" ? started(rule, order) : finished(rule, order, status);
+}

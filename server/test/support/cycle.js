@@ -1,0 +1,55 @@
+import { uniquePng } from "./files.js";
+
+/** The payload that finishes an order, with a signature that `signer` has uploaded. */
+export const signedWork = async (signer, fields) => ({
+  status: "done",
+  checklist: [{ item: "Functional test", ok: true }],
+  diagnosis: "Worn battery replaced",
+  signatureUrl: await signer.upload(uniquePng()),
+  signerName: "Rita Requester",
+  ...fields,
+});
+
+/** Takes a new ticket of a `createHospital` hospital to each stage. Each gives `{equipmentId, ticketId, orderId}`. */
+export function cycleOf({ addDevice, requester, coordinator, technician }) {
+  async function opened(fields = {}) {
+    const equipmentId = fields.equipmentId ?? (await addDevice());
+    const ticketId = await requester.create("Ticket", {
+      description: "Does not turn on",
+      ...fields,
+      equipmentId,
+    });
+    return { equipmentId, ticketId };
+  }
+
+  async function accept(ticketId, fields) {
+    await coordinator.update("Ticket", ticketId, {
+      status: "accepted",
+      assigneeId: technician.id,
+      ...fields,
+    });
+    return (await coordinator.get("Ticket", ticketId)).workOrderId;
+  }
+
+  async function accepted(fields, acceptance) {
+    const ids = await opened(fields);
+    return { ...ids, orderId: await accept(ids.ticketId, acceptance) };
+  }
+
+  async function started(fields, acceptance) {
+    const ids = await accepted(fields, acceptance);
+    await technician.update("WorkOrder", ids.orderId, { status: "in_progress" });
+    return ids;
+  }
+
+  const finish = async (orderId, work) =>
+    technician.update("WorkOrder", orderId, await signedWork(technician, work));
+
+  async function resolved(fields, work) {
+    const ids = await started(fields);
+    await finish(ids.orderId, work);
+    return ids;
+  }
+
+  return { opened, accepted, started, resolved, accept, finish };
+}
