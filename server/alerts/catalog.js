@@ -1,3 +1,154 @@
-export async function openAlertCatalog() {
-  return {};
+import { setImmediate as nextTurn } from "node:timers/promises";
+import { caveatsOf, describeSources } from "../../core/alerts/coverage.js";
+import { registrationKey } from "../../core/alerts/registration.js";
+import { fillPhrase } from "../../core/text.js";
+import { currentRows, importsAfter, pagesOf } from "./rows.js";
+import { buildAlertIndex } from "./search/alertIndex.js";
+import { buildCompanyGuide } from "./search/companyGuide.js";
+import { firstIndex, newestFirst } from "./search/sorted.js";
+
+const DAY_MS = 86_400_000;
+
+async function indexed(byId) {
+  const entries = [...byId.values()].sort((a, b) => newestFirst(a.alert, b.alert));
+  return {
+    byId,
+    entries,
+    index: await buildAlertIndex(entries),
+    guide: buildCompanyGuide(entries),
+  };
+}
+
+function withNumbers(sorted, added) {
+  const all = new Float64Array(sorted.length + added.length);
+  all.set(sorted);
+  all.set(added, sorted.length);
+  return all.sort().filter((number, at) => number !== all[at - 1]);
+}
+
+/** The catalog as it stands after some more imports. The one given is left as it was. */
+async function advance(db, state, imports) {
+  const importedAt = { ...state.importedAt };
+  const numbers = [];
+  const names = new Map();
+  const shared = (name) => names.get(name) ?? (names.set(name, name), name);
+  let byId;
+  for (const { id, finished_at: finishedAt } of imports) {
+    for await (const page of pagesOf(db, id, "alert", ["data"])) {
+      byId ??= new Map(state.byId);
+      for (const row of page) {
+        const entry = JSON.parse(row.data);
+        entry.alert.manufacturer = shared(entry.alert.manufacturer);
+        Object.assign(entry, { maker: shared(entry.maker), holder: shared(entry.holder) });
+        byId.set(entry.alert.id, entry);
+        importedAt[entry.source] = finishedAt;
+      }
+      await nextTurn();
+    }
+    for await (const page of pagesOf(db, id, "register")) {
+      numbers.push(...page.map((row) => Number(row.id)));
+      importedAt.register = finishedAt;
+      await nextTurn();
+    }
+  }
+  const registered = numbers.length > 0 ? withNumbers(state.registered, numbers) : state.registered;
+  return {
+    ...state,
+    ...(byId && (await indexed(byId))),
+    version: imports.at(-1).version,
+    importedAt,
+    registered,
+  };
+}
+
+function coverageOf({ entries, importedAt, registered }, today) {
+  const { sources, missingNumbers } = describeSources(entries, importedAt);
+  if (registered.length > 0) {
+    const { register } = importedAt;
+    sources.push({
+      source: "register",
+      count: registered.length,
+      oldest: null,
+      newest: null,
+      importedAt: register,
+    });
+  }
+  const caveats = caveatsOf({ sources, missingNumbers }, today).map(({ code, text, params }) => ({
+    code,
+    message: fillPhrase(text, params),
+  }));
+  return { sources, missingNumbers, caveats };
+}
+
+/**
+ * Every alert's eight fields and the register's numbers, in memory. Notices and the register's
+ * names stay in the database. `refresh` catches up with imports, by this process or another.
+ */
+export async function openAlertCatalog({ db, clock }) {
+  let state = {
+    ...(await indexed(new Map())),
+    version: 0,
+    importedAt: {},
+    registered: new Float64Array(),
+  };
+  let described = {};
+  let refreshing = Promise.resolve();
+
+  async function catchUp() {
+    const imports = await importsAfter(db, state.version);
+    if (imports.length > 0) state = await advance(db, state, imports);
+  }
+
+  const catalog = {
+    /** The same in every process, and higher after each import that changed something. */
+    get version() {
+      return state.version;
+    },
+    refresh: () => (refreshing = refreshing.then(catchUp, catchUp)),
+
+    /** Entries without their notices, newest first. */
+    all: () => state.entries,
+    get: (id) => state.byId.get(id),
+    withRegistration: (number) => state.index.withRegistration(number),
+    search: (query) => state.index.search(query),
+    suggest: (text) => ({
+      companies: state.guide.suggest(text),
+      didYouMean: state.guide.respell(text),
+    }),
+
+    /** Whole entries for the ids that exist. Inside a transaction, pass its handle. */
+    async withNotices(ids, handle = db) {
+      const rows = await currentRows(handle, "alert", ids, ["data", "notice"]);
+      return ids.flatMap((id) => {
+        const row = rows.get(id);
+        return row ? [{ ...JSON.parse(row.data), notice: JSON.parse(row.notice) }] : [];
+      });
+    },
+
+    /** Null when no register is loaded. */
+    isRegistered(number) {
+      const { registered } = state;
+      const wanted = Number(registrationKey(number));
+      if (registered.length === 0) return null;
+      return registered[firstIndex(registered.length, (at) => registered[at] >= wanted)] === wanted;
+    },
+    async lookUp(number, handle = db) {
+      const [row] = (
+        await currentRows(handle, "register", [registrationKey(number)], ["data"])
+      ).values();
+      return row ? JSON.parse(row.data) : null;
+    },
+
+    /** The same object until the data or the day changes. */
+    coverage() {
+      const day = Math.floor(clock() / DAY_MS);
+      if (described.version !== state.version || described.day !== day) {
+        const today = new Date(day * DAY_MS).toISOString().slice(0, 10);
+        described = { version: state.version, day, coverage: coverageOf(state, today) };
+      }
+      return described.coverage;
+    },
+  };
+  await catalog.refresh();
+  return catalog;
 }

@@ -1,1 +1,2 @@
-export default { name: "refreshAlerts", everyMs: 60_000, async run() {} };
+/** Picks up what the command, or another server process, has imported. */
+export default { name: "refreshAlerts", everyMs: 1000, run: ({ alerts }) => alerts.refresh() };

@@ -1,0 +1,184 @@
+import { compact, likenessKey, partsOf, serialKey } from "./serialKeys.js";
+import { completeTail, rangeBetween, rangeFinder, readHyphenated } from "./serialRanges.js";
+import * as WORDS from "./serialWords.js";
+
+const QUANTITY = /\(\d{1,5} ?(?:un|und|unid|unidades?|p[çc]s?|pe[çc]as?|cxs?|caixas?|kits?)\.?\)/gi;
+const SEGMENT_END = /([;,:|\n()[\]•]|\.(?= |\n|$))/;
+const NOT_A_SERIAL =
+  /^v?\d\d?(?:\.\d\d?)+(?:\.\d+)*[a-z]?$|^v?\d\.\d+\.\d|^v\d\d?$|^\d\d?[/.-](?:\d\d?[/.-])?(?:19|20)\d\d$|^\d\d\/\d\d\/\d\d$|^(?:19|20)\d\d-\d\d-\d\d$/i;
+const WILDCARD = /x{2,}|[*?#<>≤≥+…]|\.\./i;
+const WORDS_IN_A_SERIAL = 4;
+const WORDS_IN_A_LABEL = 12;
+
+const hasDigit = (word) => /\d/.test(word);
+const isCode = (word) => word !== undefined && hasDigit(word) && !NOT_A_SERIAL.test(word);
+const isKnown = (word) =>
+  [WORDS.FILLER, WORDS.JOINS_A_RANGE, WORDS.QUALIFIES, WORDS.NAMES_A_MODEL].some((kind) =>
+    kind.test(compact(word)),
+  );
+
+function segmentsOf(text) {
+  const pieces = text
+    .replace(QUANTITY, " ")
+    .replace(/[\u2010-\u2015]/g, "-")
+    .replace(/~/g, " ~ ")
+    .replace(/["“”]/g, " ")
+    .split(SEGMENT_END);
+  const segments = [];
+  for (let at = 0; at < pieces.length; at += 2) {
+    const words = pieces[at].split(/\s+/).filter(Boolean);
+    if (words.length > 0) segments.push({ words, isLabel: pieces[at + 1] === ":" });
+  }
+  return segments;
+}
+
+/** Every word and short run of words, so that "469 402" and a serial inside prose are both found. */
+function collectItems({ words }, { items, lookalikes }) {
+  words.forEach((word, at) => {
+    for (let end = at + 1; end <= Math.min(words.length, at + WORDS_IN_A_SERIAL); end++) {
+      const run = words.slice(at, end).join("");
+      if (hasDigit(run) || run === run.toUpperCase()) items.add(serialKey(run));
+    }
+    if (!hasDigit(word) || /^\w+$/.test(word)) return;
+    const [first, ...others] = word.split("/");
+    for (const piece of [first, ...others]) items.add(serialKey(piece));
+    for (const other of others)
+      lookalikes.add(serialKey(completeTail(first.slice(-60), other) ?? ""));
+    for (const piece of word.split(/[^A-Za-z0-9]+/)) lookalikes.add(serialKey(piece));
+  });
+  items.add(serialKey(words.join("")));
+}
+
+/** "AB 100 - AB 200" becomes the one word "AB100-AB200", and "1 / 2" two words. */
+const joinCodes = (words) =>
+  words
+    .join(" ")
+    .replace(/\b([A-Z]{1,3}) (?=\d)/g, (whole, letters) => (isKnown(letters) ? whole : letters))
+    .replace(/(?<=\d[A-Za-z]{0,4})(?: - ?|- )(?=[A-Za-z-]{0,6}\d)/g, "-")
+    .split(" ")
+    .filter((word) => !/^[/&-]$/.test(word));
+
+function readCode(code, found) {
+  found.codes++;
+  found.lengths.add(code.length);
+  if (WILDCARD.test(code)) found.isClear = false;
+  for (const piece of code.split("/")) {
+    if (!piece.includes("-")) continue;
+    const { range, from, maybe, unclear } = readHyphenated(piece);
+    if (range) found.hyphenated.push({ range, from });
+    if (maybe) found.maybeRanges.push(maybe);
+    if (unclear) found.isClear = false;
+  }
+}
+
+function readSegment(segment, found) {
+  const words = joinCodes(segment.words);
+  const plain = words.map((word) => (word === "~" ? word : compact(word)));
+  for (let at = 0; at < words.length; at++) {
+    const [word, next] = [words[at], plain[at + 1] ?? ""];
+    const before = plain.slice(Math.max(0, at - 6), at).join(" ");
+    if (!isCode(word)) {
+      if (WORDS.NAMES_A_MODEL.test(plain[at]) && !WORDS.QUALIFIES.test(next)) at++;
+      else if (words.length === 1 && /^[A-Z]+$/.test(word) && !isKnown(word))
+        found.lettered.push(word);
+      else if (!WORDS.FILLER.test(plain[at]) || WILDCARD.test(word)) found.isClear = false;
+    } else if (WORDS.JOINS_A_RANGE.test(next) || (next === "e" && /\bentre\b/.test(before))) {
+      const range = isCode(words[at + 2]) && rangeBetween(word, words[at + 2]);
+      readCode(word, found);
+      if (range) found.ranges.push(range);
+      else found.isClear = false;
+      at++;
+    } else {
+      readCode(word, found);
+      const after = plain.slice(at + 1, at + 3).join(" ");
+      const upward =
+        (WORDS.UPWARD_AFTER.test(after) || WORDS.UPWARD_BEFORE.test(before)) && rangeBetween(word);
+      if (upward) found.ranges.push(upward);
+    }
+  }
+  // "123 e seguintes" and "123 ou" go on beyond what is written.
+  if (/^(?:seguintes?|ou|entre|de)$/.test(plain.at(-1)) && !segment.isLabel) found.isClear = false;
+}
+
+const isPlainLabel = ({ words, isLabel }) =>
+  isLabel &&
+  words.length <= WORDS_IN_A_LABEL &&
+  words.filter(hasDigit).length <= 1 &&
+  !words.some((word) => word.split("/").some((piece) => WORDS.QUALIFIES.test(compact(piece))));
+
+function meansAll(segments) {
+  const words = segments.flatMap(({ words }) =>
+    words.flatMap((word) => word.split("/").map(compact)),
+  );
+  const fits = (word) =>
+    !word || WORDS.MEANS_ALL.test(word) || WORDS.FILLER.test(word) || WORDS.BESIDE_ALL.test(word);
+  return words.some((word) => WORDS.MEANS_ALL.test(word)) && words.every(fits);
+}
+
+function readSegments(segments) {
+  const found = {
+    items: new Set(),
+    lookalikes: new Set(),
+    lengths: new Set(),
+    codes: 0,
+    isClear: true,
+  };
+  Object.assign(found, { ranges: [], maybeRanges: [], hyphenated: [], lettered: [] });
+  let isModelName = false;
+  for (const segment of segments) {
+    collectItems(segment, found);
+    const isLabel = isPlainLabel(segment);
+    if (!isLabel && !(isModelName && isPlainLabel({ ...segment, isLabel: true })))
+      readSegment(segment, found);
+    isModelName = isLabel && WORDS.NAMES_A_MODEL.test(compact(segment.words.at(-1)));
+  }
+  // Several codes that begin alike ("1201-3393; 1201-3406") are serials rather than ranges.
+  const starts = new Map();
+  for (const { from } of found.hyphenated) starts.set(from, (starts.get(from) ?? 0) + 1);
+  for (const { range, from } of found.hyphenated)
+    (starts.get(from) > 1 ? found.maybeRanges : found.ranges).push(range);
+  return found;
+}
+
+/**
+ * Reads one list of serials, once, into cheap questions about a unit's serial (see `readSerial`).
+ * `isComplete` says that every word was understood, so that a serial outside it is not listed.
+ */
+export function readSerialList(text) {
+  const exception = text.search(WORDS.EXCEPTION);
+  const segments = segmentsOf(exception < 0 ? text : text.slice(0, exception));
+  const { items, lookalikes, ranges, maybeRanges, ...found } = readSegments(segments);
+  const excepted = exception < 0 ? null : readSegments(segmentsOf(text.slice(exception))).items;
+  const inRange = rangeFinder(ranges);
+  const nearRange = rangeFinder([...ranges, ...maybeRanges], () => "");
+  let alike;
+
+  return {
+    isAll: !excepted && meansAll(segments),
+    isComplete:
+      !excepted &&
+      found.isClear &&
+      found.codes > found.lettered.length &&
+      found.lettered.every((word) => found.lengths.has(word.length)) &&
+      !segments.at(-1).isLabel,
+    lists: ({ keys }) => keys.some((key) => items.has(key) || inRange(key)),
+    excepts: ({ keys }) => keys.some((key) => excepted?.has(key)),
+    /** Whether a slip in typing or reading the label would hide a listed serial. */
+    resembles({ keys, pieces }) {
+      alike ??= new Set(
+        [...items, ...lookalikes].flatMap((key) => [likenessKey(key), likenessKey(numberIn(key))]),
+      );
+      return (
+        keys.some(
+          (key) => alike.has(likenessKey(key)) || nearRange(key) || items.has(numberIn(key)),
+        ) || pieces.some((piece) => piece.length >= 4 && items.has(piece))
+      );
+    },
+  };
+}
+
+/** The number that remains when a serial's letters are left off, if it is long enough to tell. */
+function numberIn(key) {
+  const number = serialKey(partsOf(key)?.digits ?? "");
+  return number.length >= 4 ? number : "-";
+}

@@ -1,0 +1,107 @@
+import { invalid, Rejection } from "../../core/change/rejection.js";
+import { readInput } from "./readers/readInput.js";
+import { beginImport } from "./staging.js";
+
+const PROBLEMS_LISTED = 50;
+const PROGRESS_EVERY_MS = 200;
+
+/** Runs `fill` against a new import, and keeps all that it added or, if it throws, nothing. */
+async function allOrNothing(services, fill) {
+  const summary = { skipped: 0, unreadable: 0, problems: [], layouts: [] };
+  const staged = await beginImport(services);
+  try {
+    await fill(staged, summary);
+  } catch (error) {
+    await staged.discard();
+    throw error;
+  }
+  const counts = await staged.commit();
+  await services.alerts.refresh();
+  return { ...counts, ...summary };
+}
+
+/** Stores alerts that were read elsewhere, such as one that an operator pasted. */
+export const saveAlerts = (services, entries) =>
+  allOrNothing(services, async (staged) => {
+    for (const entry of entries) await staged.addAlert(entry);
+  });
+
+function progressMeter(inputs, onProgress) {
+  const sizes = inputs.map(({ size }) => size ?? NaN);
+  const progress = {
+    file: "",
+    bytes: 0,
+    totalBytes: sizes.reduce((a, b) => a + b, 0) || null,
+    records: 0,
+  };
+  let reportedAt = -Infinity;
+  const report = () => {
+    reportedAt = performance.now();
+    onProgress?.({ ...progress });
+  };
+  const read = (bytes) => {
+    progress.bytes += bytes;
+    if (performance.now() - reportedAt >= PROGRESS_EVERY_MS) report();
+  };
+  return { progress, read, report };
+}
+
+function refusalOf(file, { reason, phrase }) {
+  return new Rejection(reason, phrase.text, { params: phrase.params, prefix: `${file}: `, file });
+}
+
+/**
+ * Imports inputs (`{name, size?, open}`, see inputs.js) in any known layout. A record that cannot be
+ * read is counted and listed. A file that is cut short or of another kind is a Rejection, and then
+ * nothing is kept from any input.
+ */
+export function importAlerts(services, inputs, { onProgress, signal } = {}) {
+  const meter = progressMeter(inputs, onProgress);
+  const deviceAlerts = new Set();
+
+  // Each of the regulator's areas numbers its own alerts, and none may hide one about a device.
+  function wouldHideDeviceAlert({ alert: { id }, source }) {
+    if (source === "technovigilance") deviceAlerts.add(id);
+    const isTaken = deviceAlerts.has(id) || services.alerts.get(id)?.source === "technovigilance";
+    return source === "other_areas" && isTaken;
+  }
+
+  async function importOne(input, staged, summary) {
+    let readable = 0;
+    let firstFault;
+    for await (const item of readInput(input, { signal, onBytes: meter.read })) {
+      const { layout, entry, product, where, fault } = item;
+      if (layout && !summary.layouts.includes(layout)) summary.layouts.push(layout);
+      meter.progress.records++;
+      if (fault) {
+        firstFault ??= fault;
+        if (summary.unreadable++ < PROBLEMS_LISTED)
+          summary.problems.push({
+            file: input.name,
+            where,
+            cause: fault.message,
+            phrase: fault.phrase,
+          });
+        continue;
+      }
+      readable++;
+      if (product) await staged.addProduct(product);
+      else if (entry && !wouldHideDeviceAlert(entry)) await staged.addAlert(entry);
+      else summary.skipped++;
+    }
+    if (firstFault && readable === 0)
+      throw invalid("No record in the file could be read. The first: {{cause}}", {
+        params: { cause: firstFault.message },
+      });
+  }
+
+  return allOrNothing(services, async (staged, summary) => {
+    for (const input of inputs) {
+      meter.progress.file = input.name;
+      await importOne(input, staged, summary).catch((error) => {
+        throw error instanceof Rejection ? refusalOf(input.name, error) : error;
+      });
+    }
+    meter.report();
+  });
+}

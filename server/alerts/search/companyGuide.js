@@ -1,0 +1,73 @@
+import { distance } from "fastest-levenshtein";
+import { brandOf, squash } from "../../../core/alerts/companies.js";
+import { searchWords } from "../../../core/alerts/query.js";
+import { wordsOf } from "../../../core/text.js";
+
+const SUGGESTIONS = 6;
+const CORRECTED_WORDS = 6;
+
+function tally(counts, key, count, describe) {
+  if (!counts.has(key)) counts.set(key, { ...describe(), alerts: 0 });
+  counts.get(key).alerts += count;
+}
+
+const mostAlertsFirst = (counts) => [...counts.values()].sort((a, b) => b.alerts - a.alerts);
+
+function readNames(entries) {
+  const [manufacturers, brands, words] = [new Map(), new Map(), new Map()];
+  for (const { alert } of entries) tally(manufacturers, alert.manufacturer, 1, () => ({}));
+  for (const [manufacturer, { alerts }] of manufacturers) {
+    for (const name of new Set(manufacturer.split(" / ").map(brandOf)))
+      tally(brands, squash(name), alerts, () => ({ name, words: wordsOf(name) }));
+    for (const written of new Set(manufacturer.match(/\p{L}{4,}/gu)))
+      tally(words, squash(written), alerts, () => ({ written, word: squash(written) }));
+  }
+  return { brands: mostAlertsFirst(brands), words, commonFirst: mostAlertsFirst(words) };
+}
+
+/** 0 for a whole word ("GE"), 1 for initials ("BD"), 2 for the start of a word, else -1. */
+function closeness({ words }, typed) {
+  if (typed.every((word) => words.includes(word))) return 0;
+  const letters = typed.join("");
+  if (letters.length > 1 && letters === words.map(([initial]) => initial).join("")) return 1;
+  return typed.every((start) => words.some((word) => word.startsWith(start))) ? 2 : -1;
+}
+
+/** Helps with company names that are too short to search for, or misspelled. */
+export function buildCompanyGuide(entries) {
+  const { brands, words, commonFirst } = readNames(entries);
+
+  // A spelling that is in the data too is corrected only toward a commoner one: "Draeger" finds
+  // a few alerts, and would hide the many under "Dräger".
+  function correct(typed) {
+    const known = words.get(typed);
+    if (typed.length < (known ? 6 : 4)) return null;
+    if (!known && commonFirst.some(({ word }) => word.includes(typed))) return null;
+    const within = (edits) =>
+      commonFirst.find(
+        ({ word, alerts }) =>
+          alerts > (known?.alerts ?? 0) &&
+          Math.abs(word.length - typed.length) <= edits &&
+          !(known && (word.startsWith(typed) || typed.startsWith(word))) &&
+          distance(word, typed) <= edits,
+      );
+    return (within(1) ?? (!known && typed.length >= 6 && within(2)))?.written;
+  }
+
+  return {
+    suggest(text) {
+      const typed = searchWords(text);
+      const ranked = [[], [], []];
+      for (const brand of brands) ranked[closeness(brand, typed)]?.push(brand.name);
+      return ranked.flat().slice(0, SUGGESTIONS);
+    },
+    respell(text) {
+      const typed = wordsOf(text);
+      if (typed.length > CORRECTED_WORDS) return null;
+      const corrected = typed.map(correct);
+      return corrected.some(Boolean)
+        ? corrected.map((word, at) => word || typed[at]).join(" ")
+        : null;
+    },
+  };
+}
