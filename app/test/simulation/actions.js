@@ -90,6 +90,7 @@ export function actionsFor({ dice, hospital, templateId, users }, { store, files
       ]),
     );
 
+  const workOn = async () => (await finish()) ?? start();
   const coordinating = [
     accept,
     accept,
@@ -101,12 +102,12 @@ export function actionsFor({ dice, hospital, templateId, users }, { store, files
     move,
     openTicket,
     comment,
-    start,
-    finish,
+    accept,
+    workOn,
   ];
   return {
     requester: [openTicket, openTicket, comment, close, reopen],
-    technician: [start, start, finish, finish, finish, run, comment, openTicket],
+    technician: [workOn, workOn, workOn, workOn, workOn, run, comment, openTicket],
     coordinator: coordinating,
     admin: [...coordinating, move, changeAccess, changeAccess],
   };

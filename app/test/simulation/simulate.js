@@ -9,7 +9,7 @@ import { actionsFor } from "./actions.js";
 import { checkOutcome } from "./checks.js";
 import { createDice } from "./dice.js";
 
-const STEPS = 120;
+const STEPS = 200;
 const HOUR = 3600_000;
 
 const unless = (Expected) => (error) => {
@@ -19,7 +19,8 @@ const unless = (Expected) => (error) => {
 async function act(world, person) {
   const { store } = person.phone;
   const { role } = (await store.get("User", store.user.id)) ?? store.user;
-  const action = await world.dice.pick(actionsFor(world, person.phone)[role])();
+  const choices = actionsFor(world, person.phone)[role];
+  const action = await world.dice.pick(choices)();
   if (!action) return;
   await store.submit(action).catch(unless(Rejection));
   for (const { id } of await store.changes.inStates(["queued"])) person.changeIds.add(id);
