@@ -6,6 +6,7 @@ import { deriveId } from "../ids.js";
 import {
   finishedWork,
   missingFor,
+  nameplateOf,
   pickFields,
   requireComplete,
   SIGNATURE_FIELDS,
@@ -115,10 +116,13 @@ async function adoptedOrder(rule, late, original) {
     status: "awaiting_signature",
     finishedAt,
     finishedBy: late.technicianId,
+    finishedByName: late.technicianName,
+    nameplate: nameplateOf(device),
     ...(isSigned && {
       status: "done",
       completedAt: finishedAt,
       signedBy: late.technicianId,
+      signedByName: late.technicianName,
       pdfUrl: late.pdfUrl,
     }),
   };

@@ -74,8 +74,24 @@ export const signedContent = (order) => ({
 
 export const contentHashOf = (order) => hashContent(signedContent(order));
 
-export const isMarked = ({ ok, notApplicable }) =>
-  typeof ok === "boolean" || notApplicable === true;
+/** "passed", "failed", "not_applicable", or null for an unmarked item. */
+export function markOf({ ok, notApplicable }) {
+  if (ok === false) return "failed";
+  if (notApplicable === true) return "not_applicable";
+  return ok === true ? "passed" : null;
+}
+
+export const withMark = ({ item }, mark) => ({
+  item,
+  ok: mark !== "failed",
+  ...(mark === "not_applicable" && { notApplicable: true }),
+});
+
+export const isMarked = (line) => markOf(line) !== null;
+
+/** What identifies the device on the day of the work, whatever is corrected in the registry later. */
+export const nameplateOf = (device) =>
+  pickFields(device ?? {}, ["manufacturer", "model", "serial", "regRegistration"]);
 
 const NEEDS = [
   {

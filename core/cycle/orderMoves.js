@@ -1,5 +1,11 @@
 import { invalid, regression } from "../change/rejection.js";
-import { contentHashOf, finishedWork, laborMinutesAt, requireComplete } from "./orderContent.js";
+import {
+  contentHashOf,
+  finishedWork,
+  laborMinutesAt,
+  nameplateOf,
+  requireComplete,
+} from "./orderContent.js";
 import { assignedTo } from "./orderRecord.js";
 import { reasonOf } from "./payload.js";
 import { isFrozen } from "./states.js";
@@ -45,7 +51,7 @@ export const withLaterPhotos = (order, urls) => ({
   ),
 });
 
-function frozen(rule, order) {
+async function frozen(rule, order) {
   const timed = { ...order, laborMinutes: laborMinutesAt(order, rule.at) };
   const signed = { ...order, ...finishedWork(timed, rule.payload) };
   return {
@@ -55,11 +61,13 @@ function frozen(rule, order) {
     holdReason: "",
     finishedAt: rule.at,
     finishedBy: rule.actor.id,
+    finishedByName: rule.actor.name,
+    nameplate: nameplateOf(await rule.get("Equipment", order.equipmentId)),
   };
 }
 
 async function finished(rule, order, status) {
-  const signed = isFrozen(order) ? order : frozen(rule, await started(rule, order));
+  const signed = isFrozen(order) ? order : await frozen(rule, await started(rule, order));
   requireComplete(signed, status);
   const shownHash = rule.payload.contentHash;
   if (shownHash != null && shownHash !== signed.contentHash) {
@@ -68,7 +76,14 @@ async function finished(rule, order, status) {
   if (status !== "done") return { ...signed, status };
   rule.requireFile(signed.signatureUrl);
   // A PDF made while it waited lacks the signature.
-  return { ...signed, status, completedAt: rule.at, signedBy: rule.actor.id, pdfUrl: null };
+  return {
+    ...signed,
+    status,
+    completedAt: rule.at,
+    signedBy: rule.actor.id,
+    signedByName: rule.actor.name,
+    pdfUrl: null,
+  };
 }
 
 /** The order at a status that `requireForward` allows. */

@@ -37,18 +37,27 @@ export const workOrderSchema = newOrderSchema.shape({
   holdReason: line(),
 });
 
-const PLAN_FIELDS = ["description", "priority", "assigneeId", "dueDate"];
+export const PLAN_FIELDS = ["description", "priority", "assigneeId", "dueDate"];
 const PROGRESS_FIELDS = ["timerStartedAt", "holdReason"];
 const TYPED_WORK_FIELDS = WORK_FIELDS.filter((field) => field !== "photoUrls");
 
 export const mayEditOrder = (user, order) =>
   hasRole(user, MANAGERS) || (user.role === "technician" && order.assigneeId === user.id);
 
+export const isWorkable = (user, order) =>
+  mayEditOrder(user, order) && order.isLive && !isFrozen(order);
+
+export const maySignOrder = (user, order) =>
+  order.status === "awaiting_signature" && (user.role === "requester" || mayEditOrder(user, order));
+
+export const mayFilePdf = (user, order) =>
+  mayEditOrder(user, order) || (user.role === "requester" && order.signedBy === user.id);
+
 const notYours = () => forbidden("Technicians edit only work orders assigned to them");
 
 /** A requester comments, signs an order that awaits it, and adds the PDF of what they signed. */
 function requireSigner({ actor, record, payload }, status) {
-  const mayAct = record.status === "awaiting_signature" || record.signedBy === actor.id;
+  const mayAct = maySignOrder(actor, record) || mayFilePdf(actor, record);
   const onlySigns =
     (status ?? "done") === "done" &&
     !payload.photoUrls?.some?.((url) => !record.photoUrls.includes(url));

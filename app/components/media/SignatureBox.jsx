@@ -1,5 +1,5 @@
-import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { useEffect, useState } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { RADIUS } from "../../constants/theme.js";
 import useWording from "../../hooks/useWording.js";
@@ -9,14 +9,28 @@ import Row from "../common/Row";
 import Text from "../common/Text";
 import InkSurface from "./InkSurface";
 
+function useIsTyping() {
+  const [isTyping, setTyping] = useState(false);
+  useEffect(() => {
+    const listeners = [
+      Keyboard.addListener("keyboardDidShow", () => setTyping(true)),
+      Keyboard.addListener("keyboardDidHide", () => setTyping(false)),
+    ];
+    return () => listeners.forEach((listener) => listener.remove());
+  }, []);
+  return isTyping;
+}
+
 /**
  * A box to sign in with a finger. `onChange` gets a PNG's bytes, or null while it is empty or holds
- * only a dot. Set `isMissing` when the user tried to go on without signing.
+ * only a dot. Set `isMissing` when the user tried to go on without signing. It folds away under
+ * an open keyboard, so that it can sit in a footer, where a stroke does not scroll the screen.
  */
 export default function SignatureBox({ onChange, isMissing }) {
   const { t } = useWording();
   const { colors } = useTheme();
   const [clearings, setClearings] = useState(0);
+  const isTyping = useIsTyping();
 
   function clear() {
     setClearings(clearings + 1);
@@ -24,7 +38,7 @@ export default function SignatureBox({ onChange, isMissing }) {
   }
 
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, isTyping && styles.folded]}>
       <Row spread>
         <Text kind="label">{t("Signature")}</Text>
         <Button label={t("Clear")} kind="plain" onPress={clear} />
@@ -44,6 +58,7 @@ export default function SignatureBox({ onChange, isMissing }) {
 
 const styles = StyleSheet.create({
   field: { gap: 2, width: "100%", maxWidth: 520, alignSelf: "center" },
+  folded: { height: 0, overflow: "hidden" },
   paper: {
     height: 160,
     borderWidth: 1,

@@ -1,0 +1,21 @@
+import useAssignees from "../../hooks/useAssignees.js";
+import useWording from "../../hooks/useWording.js";
+import SelectField from "../form/SelectField";
+
+/** Chooses who does an order, with each person's load in view. `isRequired` takes away "Unassigned". */
+export default function AssigneeField({ form, siteId, isRequired }) {
+  const { t } = useWording();
+  const options = (useAssignees(siteId) ?? []).map(({ id, name, load }) => ({
+    value: id,
+    label: t("{{name}} ({{load}} open)", { name, load }),
+  }));
+  return (
+    <SelectField
+      form={form}
+      name="assigneeId"
+      label={t("Assignee")}
+      placeholder={isRequired ? undefined : t("Unassigned")}
+      options={options}
+    />
+  );
+}

@@ -1,0 +1,94 @@
+import { useState } from "react";
+import { useController } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+import { checklistSchema, isMarked, markOf, withMark } from "../../../core/cycle/orderContent.js";
+import { MARK } from "../../constants/orderLabels.js";
+import useWording from "../../hooks/useWording.js";
+import Button from "../common/Button";
+import Card from "../common/Card";
+import Chips from "../common/Chips";
+import Pill from "../common/Pill";
+import Row from "../common/Row";
+import Text from "../common/Text";
+import FormSheet from "../form/FormSheet";
+import TextField from "../form/TextField";
+
+/** Marks a checklist. The technician may add items, and remove any but the `planned` ones. */
+export default function ChecklistMarks({ form, planned, showsGaps }) {
+  const { t } = useWording();
+  const { value: lines, onChange } = useController({
+    control: form.control,
+    name: "checklist",
+  }).field;
+  const [isAdding, setAdding] = useState(false);
+  const marked = lines.filter(isMarked).length;
+  const plannedItems = new Set(planned.map(({ item }) => item));
+
+  const mark = (index, value) =>
+    onChange(
+      form.getValues("checklist").map((line, at) => (at === index ? withMark(line, value) : line)),
+    );
+  const marksFor = ({ item }) =>
+    Object.entries(MARK).map(([value, { label, tone }]) => ({
+      value,
+      tone,
+      label: t(label),
+      name: `${item}: ${t(label)}`,
+    }));
+
+  return (
+    <Card
+      title={t("Checklist")}
+      accessory={
+        lines.length > 0 && (
+          <Pill
+            label={`${marked} / ${lines.length}`}
+            tone={marked === lines.length ? "success" : "neutral"}
+          />
+        )
+      }
+    >
+      {lines.map((line, index) => (
+        <View key={index} style={styles.line}>
+          <Text kind="strong">{line.item}</Text>
+          <Row spread>
+            <Chips
+              options={marksFor(line)}
+              value={markOf(line)}
+              onChange={(value) => mark(index, value)}
+            />
+            {!plannedItems.has(line.item) && (
+              <Button
+                label={t("Remove item {{number}}", { number: index + 1 })}
+                icon="trash-outline"
+                kind="plain"
+                danger
+                iconOnly
+                onPress={() => onChange(lines.filter((other) => other !== line))}
+              />
+            )}
+          </Row>
+          {showsGaps && !isMarked(line) && (
+            <Text kind="small" tone="danger">
+              {t("Not marked")}
+            </Text>
+          )}
+        </View>
+      ))}
+      <Button label={t("Add an item")} icon="add" kind="plain" onPress={() => setAdding(true)} />
+      {isAdding && (
+        <FormSheet
+          title={t("Add an item")}
+          schema={checklistSchema.innerType}
+          action={t("Save")}
+          onSubmit={(line) => onChange([...lines, line])}
+          onClose={() => setAdding(false)}
+        >
+          {(sheet) => <TextField form={sheet} name="item" label={t("Item")} autoFocus />}
+        </FormSheet>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ line: { gap: 6 } });

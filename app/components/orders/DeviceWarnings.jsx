@@ -1,0 +1,11 @@
+import { useRecord } from "../../hooks/useLive.js";
+import useRouteSlots from "../../hooks/useRouteSlots.js";
+
+/** What the routes offer under `deviceCard`, such as the device's open alerts. */
+export default function DeviceWarnings({ equipmentId }) {
+  const device = useRecord("Equipment", equipmentId);
+  const cards = useRouteSlots("deviceCard");
+  return device
+    ? cards.map(({ route, Component }, index) => <Component key={route + index} device={device} />)
+    : null;
+}

@@ -1,0 +1,73 @@
+import { useWatch } from "react-hook-form";
+import { FAILURE_CODE, OUTCOME } from "../../constants/orderLabels.js";
+import useWording from "../../hooks/useWording.js";
+import { labelIn } from "../../utils/orders/orderWording.js";
+import { USUAL_OUTCOME } from "../../utils/orders/workDraft.js";
+import Button from "../common/Button";
+import Card from "../common/Card";
+import Chips from "../common/Chips";
+import Field from "../form/Field";
+import TextField from "../form/TextField";
+
+/** One tap words the diagnosis, unless the technician has written their own. */
+export default function DiagnosisFields({ form, isRepair }) {
+  const { t, optionsOf } = useWording();
+  const outcome = useWatch({ control: form.control, name: "outcome" }) ?? USUAL_OUTCOME;
+  const asPlanned = t("Carried out as planned");
+  const stock = [
+    "",
+    asPlanned,
+    t("No fault found"),
+    ...optionsOf(FAILURE_CODE).map(({ label }) => label),
+  ];
+  const set = (name, value) => form.setValue(name, value, { shouldDirty: true });
+  const propose = (text) =>
+    stock.includes(form.getValues("diagnosis").trim()) && set("diagnosis", text);
+
+  function chooseCode(code) {
+    const next = code === form.getValues("failureCode") ? null : code;
+    set("failureCode", next);
+    propose(next === "other" ? "" : labelIn(FAILURE_CODE, next, t));
+    if (next && outcome === "no_fault_found") set("outcome", USUAL_OUTCOME);
+  }
+
+  function chooseOutcome(value) {
+    set("outcome", value);
+    if (value !== "no_fault_found") {
+      if (outcome === "no_fault_found") propose("");
+      return;
+    }
+    set("failureCode", null);
+    propose(t("No fault found"));
+  }
+
+  const chips = (name, label, labels, onChange, hint) => (
+    <Field form={form} name={name} label={label} hint={hint}>
+      {({ value }) => (
+        <Chips
+          options={optionsOf(labels)}
+          value={name === "outcome" ? outcome : value}
+          onChange={onChange}
+        />
+      )}
+    </Field>
+  );
+
+  return (
+    <Card title={t("Findings")}>
+      {isRepair && chips("failureCode", t("Failure code"), FAILURE_CODE, chooseCode)}
+      <TextField form={form} name="diagnosis" type="paragraph" label={t("Diagnosis")} />
+      {isRepair ? (
+        chips(
+          "outcome",
+          t("Outcome"),
+          OUTCOME,
+          chooseOutcome,
+          outcome === "not_repaired" && t("The device will be out of service."),
+        )
+      ) : (
+        <Button label={asPlanned} kind="outline" onPress={() => propose(asPlanned)} />
+      )}
+    </Card>
+  );
+}

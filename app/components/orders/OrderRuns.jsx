@@ -1,0 +1,46 @@
+import useGo from "../../hooks/useGo.js";
+import { useRecords } from "../../hooks/useLive.js";
+import useWording from "../../hooks/useWording.js";
+import Button from "../common/Button";
+import Card from "../common/Card";
+import ListRow from "../common/ListRow";
+import Pill from "../common/Pill";
+
+const HAS_PROCEDURE = ["calibration", "preventive"];
+
+/** The procedure runs of an order, and with `canRun`, the way to a new one. */
+export default function OrderRuns({ order, canRun }) {
+  const { t, format } = useWording();
+  const go = useGo();
+  const { id: workOrderId, equipmentId, templateId } = order;
+  const runs = useRecords("ProcedureRun", { where: { equipmentId, workOrderId } });
+  const offersRun = canRun && HAS_PROCEDURE.includes(order.type);
+  if (runs.length === 0 && !offersRun) return null;
+  return (
+    <Card title={t("Procedure")}>
+      {runs.map((run) => (
+        <ListRow
+          key={run.id}
+          title={run.templateName}
+          lines={[format.dateTime(run.performedAt)]}
+          onPress={() => go("Run", { id: run.id })}
+        >
+          <Pill
+            label={run.overallPass ? t("Passed") : t("Failed")}
+            tone={run.overallPass ? "success" : "danger"}
+          />
+        </ListRow>
+      ))}
+      {offersRun && (
+        <Button
+          label={t("Run the procedure")}
+          icon="speedometer-outline"
+          kind="outline"
+          onPress={() =>
+            go("RunNew", { equipmentId, workOrderId, ...(templateId && { templateId }) })
+          }
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,17 @@
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import { useCount } from "../../hooks/useLive.js";
+import useWording from "../../hooks/useWording.js";
+import { overdue } from "../../utils/orders/orderQueries.js";
+import Text from "../common/Text";
+
+/** Beside the count of orders due today, so that a 0 there never hides late ones. */
+export default function OverdueCount() {
+  const { t } = useWording();
+  const total = useCount("WorkOrder", { where: overdue(useWorkplace()) });
+  if (!total) return null;
+  return (
+    <Text kind="label" tone="danger">
+      {t("Overdue: {{total}}", { total })}
+    </Text>
+  );
+}

@@ -1,0 +1,57 @@
+import { useState } from "react";
+import { useWatch } from "react-hook-form";
+import { commentSchema } from "../../../core/cycle/comments.js";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import { useDraftSaving, useStoredDraft } from "../../hooks/useDraft.js";
+import useSchemaForm from "../../hooks/useSchemaForm.js";
+import useWording from "../../hooks/useWording.js";
+import { newId } from "../../utils/newId.js";
+import Button from "../common/Button";
+import Row from "../common/Row";
+import SubmitButton from "../form/SubmitButton";
+import TextField from "../form/TextField";
+import PhotosField from "../media/PhotosField";
+
+function Composer({ entity, id, hint, draftName, draft }) {
+  const { t } = useWording();
+  const { store } = useWorkplace();
+  const [wantsPhotos, setWantsPhotos] = useState(false);
+  const form = useSchemaForm(commentSchema, {
+    initial: draft,
+    async onSubmit(comment) {
+      const comments = [{ ...comment, id: newId() }];
+      await store.update(entity, id, { comments }, { draft: draftName });
+      form.reset(commentSchema.getDefault());
+      setWantsPhotos(false);
+    },
+  });
+  useDraftSaving(form, draftName);
+  const photoUrls = useWatch({ control: form.control, name: "photoUrls" });
+  const showsPhotos = wantsPhotos || photoUrls.length > 0;
+
+  return (
+    <>
+      <TextField form={form} name="text" type="paragraph" label={t("Add a comment")} hint={hint} />
+      {showsPhotos && <PhotosField form={form} />}
+      <Row>
+        <SubmitButton form={form} label={t("Send comment")} kind="outline" />
+        {!showsPhotos && (
+          <Button
+            label={t("Attach photos")}
+            icon="camera-outline"
+            kind="plain"
+            iconOnly
+            onPress={() => setWantsPhotos(true)}
+          />
+        )}
+      </Row>
+    </>
+  );
+}
+
+/** Adds a comment to a ticket or an order. What is typed is kept until it is sent. */
+export default function CommentBox(props) {
+  const draftName = `comment/${props.id}`;
+  const draft = useStoredDraft(draftName);
+  return draft === undefined ? null : <Composer {...props} draftName={draftName} draft={draft} />;
+}

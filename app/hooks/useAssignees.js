@@ -1,0 +1,18 @@
+import { mayBeAssigned } from "../../core/cycle/orderRecord.js";
+import useLive from "./useLive.js";
+
+const isTechnician = (user) => Number(user.role === "technician");
+
+async function readAssignees(store, siteId) {
+  const users = await store.list("User", { orderBy: ["name"] });
+  const loads = await store.countBy("WorkOrder", "assigneeId", { where: { isLive: true } });
+  return users
+    .filter((user) => mayBeAssigned(user, siteId))
+    .map(({ id, name, role }) => ({ id, name, role, load: loads[id] ?? 0 }))
+    .sort((a, b) => isTechnician(b) - isTechnician(a) || a.load - b.load);
+}
+
+/** Who can take an order at a site, with their open orders: technicians first, the least loaded first. */
+export default function useAssignees(siteId) {
+  return useLive(["User", "WorkOrder"], (store) => readAssignees(store, siteId), siteId).data;
+}

@@ -1,0 +1,41 @@
+import EmptyState from "../../components/common/EmptyState";
+import ListRow from "../../components/common/ListRow";
+import Pill from "../../components/common/Pill";
+import Screen from "../../components/common/Screen";
+import RecordList from "../../components/records/RecordList";
+import { LATE_STATUS } from "../../constants/orderLabels.js";
+import useGo from "../../hooks/useGo.js";
+import useWording from "../../hooks/useWording.js";
+import { deviceOf } from "../../utils/orders/orderWording.js";
+
+export default function LateWorkListScreen({ selectedId }) {
+  const { t, format } = useWording();
+  const go = useGo();
+  return (
+    <Screen scroll={false}>
+      <RecordList
+        name="late work"
+        entity="LateWork"
+        orderBy={["-createdAt"]}
+        views={[
+          { value: "pending", label: t("To review"), where: { status: "pending" } },
+          { value: "all", label: t("All") },
+        ]}
+        empty={<EmptyState icon="checkmark-done-outline" title={t("No late work to review")} />}
+        renderRow={(late) => (
+          <ListRow
+            title={deviceOf(late)}
+            lines={[
+              late.diagnosis,
+              `${late.orderNumber} · ${late.technicianName} · ${format.day(late.createdAt)}`,
+            ]}
+            selected={late.id === selectedId}
+            onPress={() => go("LateWork", { id: late.id })}
+          >
+            <Pill of={LATE_STATUS[late.status]} />
+          </ListRow>
+        )}
+      />
+    </Screen>
+  );
+}

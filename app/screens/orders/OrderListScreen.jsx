@@ -1,0 +1,89 @@
+import Button from "../../components/common/Button";
+import EmptyState from "../../components/common/EmptyState";
+import Screen from "../../components/common/Screen";
+import LateWorkNotice from "../../components/orders/LateWorkNotice";
+import OrderRow from "../../components/orders/OrderRow";
+import ExportButton from "../../components/records/ExportButton";
+import RecordList from "../../components/records/RecordList";
+import { ORDER_STATUS, ORDER_TYPE } from "../../constants/labels.js";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useGo from "../../hooks/useGo.js";
+import { useCount, useOptions } from "../../hooks/useLive.js";
+import useWording from "../../hooks/useWording.js";
+import { dueToday, overdue } from "../../utils/orders/orderQueries.js";
+import { orderRows } from "../../utils/orders/orderRows.js";
+
+function useViews() {
+  const { t } = useWording();
+  const workplace = useWorkplace();
+  const { user } = workplace;
+  const late = useCount("WorkOrder", { where: overdue(workplace) });
+  const mine = { value: "mine", label: t("My work"), where: { isLive: true, assigneeId: user.id } };
+  const open = { value: "open", label: t("All open"), where: { isLive: true } };
+  const [first, other] = user.role === "technician" ? [mine, open] : [open, mine];
+  return [
+    first,
+    { value: "today", label: t("Due today"), where: dueToday(workplace) },
+    {
+      value: "overdue",
+      label: late ? t("Overdue: {{total}}", { total: late }) : t("Overdue"),
+      where: overdue(workplace),
+    },
+    other,
+    { value: "all", label: t("All"), orderBy: ["-createdAt"] },
+  ];
+}
+
+export default function OrderListScreen({ view, selectedId }) {
+  const { t, optionsOf } = useWording();
+  const go = useGo();
+  const { user, organization } = useWorkplace();
+  const isTechnician = user.role === "technician";
+  const sites = useOptions("Site");
+  const people = useOptions("User", { role: { not: "requester" } });
+  const filters = [
+    { field: "type", label: t("Type"), options: optionsOf(ORDER_TYPE) },
+    { field: "status", label: t("Status"), options: optionsOf(ORDER_STATUS) },
+    !isTechnician && { field: "assigneeId", label: t("Assignee"), options: people },
+    sites.length > 1 && { field: "siteId", label: t("Site"), options: sites },
+  ];
+  const toRows = async (orders, store) =>
+    orderRows(orders, { t, sites: await store.list("Site"), timeZone: organization?.timeZone });
+
+  return (
+    <Screen
+      scroll={false}
+      actions={
+        <Button
+          label={t("New work order")}
+          icon="add"
+          iconOnly
+          onPress={() => go("WorkOrderNew")}
+        />
+      }
+    >
+      <RecordList
+        name="orders"
+        entity="WorkOrder"
+        orderBy={["workKey"]}
+        views={useViews()}
+        view={view}
+        filters={filters.filter(Boolean)}
+        header={!isTechnician && <LateWorkNotice />}
+        tools={(query) => (
+          <ExportButton name={t("Work orders")} entity="WorkOrder" query={query} toRows={toRows} />
+        )}
+        empty={
+          <EmptyState
+            icon="construct-outline"
+            title={t("No work orders here")}
+            message={t("Accepting a ticket opens one. So does the + button, or a device's page.")}
+          />
+        }
+        renderRow={(order) => (
+          <OrderRow record={order} showsDevice selected={order.id === selectedId} />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,133 @@
+import { useWatch } from "react-hook-form";
+import { isSame } from "../../../core/cycle/payload.js";
+import { newOrderSchema } from "../../../core/entities/workOrder.js";
+import Card from "../../components/common/Card";
+import Chips from "../../components/common/Chips";
+import Notice from "../../components/common/Notice";
+import EquipmentField from "../../components/equipment/EquipmentField";
+import ChipsField from "../../components/form/ChipsField";
+import DateField from "../../components/form/DateField";
+import Field from "../../components/form/Field";
+import SelectField from "../../components/form/SelectField";
+import TextField from "../../components/form/TextField";
+import AssigneeField from "../../components/orders/AssigneeField";
+import ChecklistField from "../../components/orders/ChecklistField";
+import DeviceWarnings from "../../components/orders/DeviceWarnings";
+import OrderRow from "../../components/orders/OrderRow";
+import RecordForm from "../../components/records/RecordForm";
+import { ORDER_TYPE, PRIORITY } from "../../constants/labels.js";
+import { usualChecklist } from "../../constants/orderLabels.js";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useGo from "../../hooks/useGo.js";
+import { useOptions, useRecord, useRecords } from "../../hooks/useLive.js";
+import useWording from "../../hooks/useWording.js";
+import { runningTimer } from "../../utils/orders/workDraft.js";
+
+/** What is already asked for or under way on the device, so that nothing is ordered twice. */
+function OpenWork({ equipmentId }) {
+  const { t } = useWording();
+  const orders = useRecords("WorkOrder", { where: { equipmentId } }).filter(({ isLive }) => isLive);
+  const tickets = useRecords("Ticket", { where: { equipmentId } }).filter(
+    ({ status }) => status === "open",
+  );
+  return (
+    <>
+      {tickets.map(({ id, number, description }) => (
+        <Notice
+          key={id}
+          title={t("Ticket {{number}} is open. A repair that you start shows on it.", { number })}
+          message={description}
+        />
+      ))}
+      {orders.length > 0 && (
+        <Notice tone="warning" title={t("This device already has open work")} />
+      )}
+      {orders.map((order) => (
+        <OrderRow key={order.id} record={order} />
+      ))}
+    </>
+  );
+}
+
+function OrderFields({ form, isOwn }) {
+  const { t, optionsOf } = useWording();
+  const [equipmentId, type] = useWatch({ control: form.control, name: ["equipmentId", "type"] });
+  const device = useRecord("Equipment", equipmentId);
+  const templates = useOptions("ProcedureTemplate", { kind: type });
+
+  function chooseType(next) {
+    const isUntouched = isSame(form.getValues("checklist"), usualChecklist(type, t));
+    if (isUntouched) form.setValue("checklist", usualChecklist(next, t));
+    form.setValue("templateId", null);
+    form.setValue("type", next, { shouldDirty: true });
+  }
+
+  return (
+    <>
+      {device && <DeviceWarnings equipmentId={device.id} />}
+      {device && <OpenWork equipmentId={device.id} />}
+      <Card>
+        <EquipmentField form={form} />
+        <Field form={form} name="type" label={t("Type")}>
+          {() => <Chips options={optionsOf(ORDER_TYPE)} value={type} onChange={chooseType} />}
+        </Field>
+        {templates.length > 0 && (
+          <SelectField
+            form={form}
+            name="templateId"
+            label={t("Procedure")}
+            placeholder={t("Choose")}
+            options={templates}
+          />
+        )}
+        <TextField form={form} name="description" type="paragraph" label={t("Description")} />
+      </Card>
+      {!isOwn && (
+        <Card>
+          <AssigneeField form={form} siteId={device?.siteId} />
+          <DateField form={form} name="dueDate" label={t("Due date")} />
+          <ChipsField
+            form={form}
+            name="priority"
+            label={t("Priority")}
+            options={optionsOf(PRIORITY)}
+          />
+        </Card>
+      )}
+      <Card>
+        <ChecklistField form={form} />
+      </Card>
+    </>
+  );
+}
+
+/** A coordinator plans an order. A technician's is their own, and starts at once. */
+export default function OrderNewScreen({ equipmentId = null }) {
+  const { t } = useWording();
+  const go = useGo();
+  const { store, user, today } = useWorkplace();
+  const isOwn = user.role === "technician";
+
+  function open(id) {
+    go.replace("WorkOrder", { id });
+    if (isOwn) go("OrderWork", { id });
+  }
+
+  return (
+    <RecordForm
+      entity="WorkOrder"
+      schema={newOrderSchema}
+      draftName={`WorkOrder/new/${equipmentId}`}
+      initial={{
+        equipmentId,
+        dueDate: isOwn ? null : today,
+        checklist: usualChecklist("corrective", t),
+      }}
+      action={isOwn ? t("Start work") : t("Save")}
+      prepare={(payload) => (isOwn ? { ...payload, ...runningTimer(store.now()) } : payload)}
+      onSaved={open}
+    >
+      {(form) => <OrderFields form={form} isOwn={isOwn} />}
+    </RecordForm>
+  );
+}

@@ -1,0 +1,171 @@
+import { hasRole, STAFF } from "../../../core/access.js";
+import { isWorkable, mayEditOrder } from "../../../core/entities/workOrder.js";
+import { readableNumber } from "../../../core/ids.js";
+import Button from "../../components/common/Button";
+import Card from "../../components/common/Card";
+import Facts from "../../components/common/Facts";
+import ListRow from "../../components/common/ListRow";
+import Notice from "../../components/common/Notice";
+import Pill from "../../components/common/Pill";
+import Row from "../../components/common/Row";
+import Screen from "../../components/common/Screen";
+import Text from "../../components/common/Text";
+import PhotoStrip from "../../components/media/PhotoStrip";
+import DeviceWarnings from "../../components/orders/DeviceWarnings";
+import LateWorkNotice from "../../components/orders/LateWorkNotice";
+import NextStepButton, { hasNextStep } from "../../components/orders/NextStepButton";
+import OrderActions from "../../components/orders/OrderActions";
+import OrderPills from "../../components/orders/OrderPills";
+import OrderRuns from "../../components/orders/OrderRuns";
+import RecentFaults from "../../components/orders/RecentFaults";
+import RequestCard from "../../components/orders/RequestCard";
+import UnsentWork from "../../components/orders/UnsentWork";
+import WorkSummary from "../../components/orders/WorkSummary";
+import Comment from "../../components/records/Comment";
+import CommentBox from "../../components/records/CommentBox";
+import WithRecord from "../../components/records/WithRecord";
+import { EQUIPMENT_STATUS, ORDER_TYPE } from "../../constants/labels.js";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useGo from "../../hooks/useGo.js";
+import { useRecord } from "../../hooks/useLive.js";
+import useWording from "../../hooks/useWording.js";
+import { deviceOf, labelIn } from "../../utils/orders/orderWording.js";
+
+function Standing({ order }) {
+  const { t } = useWording();
+  const go = useGo();
+  const link = (id) =>
+    id && (
+      <Button
+        label={readableNumber("OS", id)}
+        kind="outline"
+        onPress={() => go("WorkOrder", { id })}
+      />
+    );
+
+  if (order.holdReason)
+    return <Notice tone="warning" title={t("On hold")} message={order.holdReason} />;
+  if (order.status === "cancelled")
+    return (
+      <Notice
+        tone="neutral"
+        title={t("This work order was cancelled")}
+        message={order.replacedBy ? t("Late work was adopted in its place.") : order.cancelReason}
+      >
+        {link(order.replacedBy)}
+      </Notice>
+    );
+  if (order.status === "awaiting_signature")
+    return (
+      <Notice
+        tone="warning"
+        message={
+          order.ticketId
+            ? t(
+                "The work is finished. A requester of this site can sign it here or on their own device.",
+              )
+            : t("The work is finished. Only the signature is missing.")
+        }
+      />
+    );
+  return order.adoptedFrom ? (
+    <Notice message={t("Adopted from late work.")}>{link(order.adoptedFrom)}</Notice>
+  ) : null;
+}
+
+function Overview({ order }) {
+  const { t, format } = useWording();
+  const go = useGo();
+  const device = useRecord("Equipment", order.equipmentId);
+  const site = useRecord("Site", order.siteId);
+  const place = order.isLive && device?.siteId === order.siteId ? device : order;
+  return (
+    <>
+      <ListRow
+        icon="hardware-chip-outline"
+        title={deviceOf(order)}
+        lines={[[site?.name, place.sector].filter(Boolean).join(" · ")]}
+        onPress={() => go("Equipment", { id: order.equipmentId })}
+      >
+        {device && <Pill of={EQUIPMENT_STATUS[device.status]} />}
+      </ListRow>
+      <Card>
+        <Row gap={6}>
+          <OrderPills order={order} />
+        </Row>
+        <Facts
+          items={[
+            [t("Type"), labelIn(ORDER_TYPE, order.type, t)],
+            [t("Due date"), format.day(order.dueDate)],
+            [t("Assignee"), order.assigneeName],
+            order.startedAt
+              ? [t("Started"), format.dateTime(order.startedAt)]
+              : [t("Opened"), format.dateTime(order.createdAt)],
+          ]}
+        />
+      </Card>
+    </>
+  );
+}
+
+export function OrderDetail({ order }) {
+  const { t } = useWording();
+  const { user } = useWorkplace();
+  const isStaff = hasRole(user, STAFF);
+  const canWork = isWorkable(user, order);
+  const showsWork = order.finishedAt || order.diagnosis || order.holdReason || !order.startedAt;
+
+  return (
+    <Screen
+      title={order.number}
+      footer={hasNextStep(user, order) && <NextStepButton order={order} />}
+    >
+      <Standing order={order} />
+      {isStaff && <LateWorkNotice workOrderId={order.id} />}
+      {isStaff && !canWork && <UnsentWork order={order} />}
+      {isStaff && <DeviceWarnings equipmentId={order.equipmentId} />}
+      <Overview order={order} />
+      <RequestCard order={order} />
+      {isStaff && <OrderRuns order={order} canRun={canWork} />}
+      {showsWork && (order.startedAt || order.checklist.length > 0) ? (
+        <Card title={t("Work")}>
+          <WorkSummary work={order.startedAt ? order : { ...order, laborMinutes: undefined }} />
+          {order.status === "done" && (
+            <Text kind="caption" muted selectable>
+              {`${t("SHA-256 of the signed content")}: ${order.contentHash}`}
+            </Text>
+          )}
+        </Card>
+      ) : null}
+      {order.laterPhotoUrls.length > 0 && (
+        <Card title={t("Photos outside the signed content")}>
+          <PhotoStrip urls={order.laterPhotoUrls} />
+        </Card>
+      )}
+      {isStaff && order.isLive && <RecentFaults order={order} />}
+      {order.isLive && mayEditOrder(user, order) && <OrderActions order={order} />}
+      {(order.comments.length > 0 || mayEditOrder(user, order)) && (
+        <Card title={t("Comments")}>
+          {order.comments.map((comment) => (
+            <Comment key={comment.id} comment={comment} />
+          ))}
+          {mayEditOrder(user, order) && (
+            <CommentBox
+              entity="WorkOrder"
+              id={order.id}
+              hint={order.ticketId && t("Requesters of this site can read it.")}
+            />
+          )}
+        </Card>
+      )}
+    </Screen>
+  );
+}
+
+export default function OrderScreen({ id }) {
+  return (
+    <WithRecord entity="WorkOrder" id={id}>
+      {(order) => <OrderDetail order={order} />}
+    </WithRecord>
+  );
+}

@@ -1,0 +1,155 @@
+import { useState } from "react";
+import { markOf, missingFor, signatureSchema } from "../../../core/cycle/orderContent.js";
+import { isFrozen } from "../../../core/cycle/states.js";
+import { isWorkable, maySignOrder } from "../../../core/entities/workOrder.js";
+import { phrase } from "../../../core/text.js";
+import Button from "../../components/common/Button";
+import Card from "../../components/common/Card";
+import Loading from "../../components/common/Loading";
+import Notice from "../../components/common/Notice";
+import Screen from "../../components/common/Screen";
+import Text from "../../components/common/Text";
+import SubmitButton from "../../components/form/SubmitButton";
+import TextField from "../../components/form/TextField";
+import SignatureBox from "../../components/media/SignatureBox";
+import WorkStepper, { STEP } from "../../components/orders/WorkStepper";
+import WorkSummary from "../../components/orders/WorkSummary";
+import WithRecord from "../../components/records/WithRecord";
+import { useFeedback } from "../../contexts/FeedbackContext.js";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useGo from "../../hooks/useGo.js";
+import useLive from "../../hooks/useLive.js";
+import useOrderPdf from "../../hooks/useOrderPdf.js";
+import useSchemaForm from "../../hooks/useSchemaForm.js";
+import useWording from "../../hooks/useWording.js";
+import { describeError } from "../../utils/language.js";
+import { deviceOf } from "../../utils/orders/orderWording.js";
+import { orderToSign, wholeWork, workDraftName } from "../../utils/orders/workDraft.js";
+import { OrderDetail } from "./OrderScreen";
+
+const SIGNER_SCHEMA = signatureSchema.pick(["signerName"]).shape({
+  signerName: signatureSchema.fields.signerName.required(phrase("Enter the signer's name")),
+});
+
+/** `shown` is read once, so that what is signed is exactly what is on the screen. */
+function Signing({ shown, proposedName }) {
+  const { t } = useWording();
+  const { store, files } = useWorkplace();
+  const go = useGo();
+  const openPdf = useOrderPdf();
+  const { fail } = useFeedback();
+  const [signature, setSignature] = useState(null);
+  const { id } = shown;
+  const isWaiting = isFrozen(shown);
+  const hasFailures = shown.checklist.some((line) => markOf(line) === "failed");
+
+  async function send(fields) {
+    const work = isWaiting ? { contentHash: shown.contentHash } : wholeWork(shown);
+    const draft = isWaiting ? undefined : workDraftName(id);
+    await store.update("WorkOrder", id, { ...work, ...fields }, { draft });
+    go.afresh("WorkOrder", { id });
+  }
+
+  const form = useSchemaForm(SIGNER_SCHEMA, {
+    initial: { signerName: proposedName },
+    async onSubmit({ signerName }) {
+      if (!signature) return;
+      await send({ status: "done", signerName, signatureUrl: await files.add(signature) });
+      // The signed work is stored by now, so a PDF that fails loses nothing and can be made again.
+      await openPdf(shown).catch(fail);
+    },
+  });
+
+  return (
+    <Screen
+      footer={
+        <>
+          <SignatureBox
+            onChange={setSignature}
+            isMissing={form.formState.isSubmitted && !signature}
+          />
+          <SubmitButton form={form} label={t("Sign and finish")} icon="checkmark" />
+        </>
+      }
+    >
+      {!isWaiting && (
+        <WorkStepper
+          current={STEP.signature}
+          onSelect={(step) => step < STEP.signature && go.back()}
+        />
+      )}
+      <Card>
+        <TextField
+          form={form}
+          name="signerName"
+          label={t("Signer's name")}
+          hint={t("I confirm that the work described here was carried out.")}
+          autoCapitalize="words"
+          selectTextOnFocus
+        />
+      </Card>
+      <Card title={deviceOf(shown)}>
+        {hasFailures && <Notice tone="warning" message={t("The checklist has failed items.")} />}
+        <WorkSummary work={shown} />
+        <Text kind="small" muted>
+          {`${shown.number} · ${shown.assigneeName}`}
+        </Text>
+      </Card>
+      {!isWaiting && (
+        <Button
+          label={t("Nobody can sign now")}
+          kind="outline"
+          onPress={() => send({ status: "awaiting_signature" })}
+        />
+      )}
+    </Screen>
+  );
+}
+
+async function readSigning(store, order, user) {
+  const ticket = await store.get("Ticket", order.ticketId);
+  const draft = await store.drafts.read(workDraftName(order.id));
+  const shown = isFrozen(order) ? order : orderToSign(order, draft, store.now());
+  const requester = ticket?.openedBy === order.assigneeId ? "" : ticket?.openedByName;
+  return { shown, proposedName: user.role === "requester" ? user.name : requester };
+}
+
+function SigningLoader({ order }) {
+  const { t } = useWording();
+  const { user } = useWorkplace();
+  const go = useGo();
+  const { data, error } = useLive([], (store) => readSigning(store, order, user), order.id);
+  const missing = data ? missingFor(data.shown, "awaiting_signature") : [];
+  if (data && missing.length === 0) return <Signing key={data.shown.contentHash} {...data} />;
+  const faults = error ? [describeError(error)] : missing.map(({ text }) => t(text));
+  return (
+    <Screen>
+      {faults.length === 0 ? (
+        <Loading />
+      ) : (
+        <Notice tone="danger" title={t("Not finished yet")} message={faults.join("\n")}>
+          <Button
+            label={t("Continue work")}
+            kind="outline"
+            onPress={() => go.replace("OrderWork", { id: order.id })}
+          />
+        </Notice>
+      )}
+    </Screen>
+  );
+}
+
+export default function OrderSignatureScreen({ id }) {
+  const { user } = useWorkplace();
+  return (
+    <WithRecord entity="WorkOrder" id={id}>
+      {(order) =>
+        isWorkable(user, order) || maySignOrder(user, order) ? (
+          <SigningLoader key={order.contentHash} order={order} />
+        ) : (
+          <OrderDetail order={order} />
+        )
+      }
+    </WithRecord>
+  );
+}

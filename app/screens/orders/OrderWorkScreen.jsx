@@ -1,0 +1,148 @@
+import { useState } from "react";
+import { useFormState, useWatch } from "react-hook-form";
+import { missingFor } from "../../../core/cycle/orderContent.js";
+import { isWorkable } from "../../../core/entities/workOrder.js";
+import Button from "../../components/common/Button";
+import Loading from "../../components/common/Loading";
+import Notice from "../../components/common/Notice";
+import Row from "../../components/common/Row";
+import Screen from "../../components/common/Screen";
+import Text from "../../components/common/Text";
+import ChecklistMarks from "../../components/orders/ChecklistMarks";
+import DiagnosisFields from "../../components/orders/DiagnosisFields";
+import HoldSheet from "../../components/orders/HoldSheet";
+import LaborTimer from "../../components/orders/LaborTimer";
+import OrderRuns from "../../components/orders/OrderRuns";
+import PartsAndPhotos from "../../components/orders/PartsAndPhotos";
+import WorkStepper, { STEP } from "../../components/orders/WorkStepper";
+import WithRecord from "../../components/records/WithRecord";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import { useDraftSaving, useStoredDraft } from "../../hooks/useDraft.js";
+import useGo from "../../hooks/useGo.js";
+import useSchemaForm from "../../hooks/useSchemaForm.js";
+import useWording from "../../hooks/useWording.js";
+import { deviceOf } from "../../utils/orders/orderWording.js";
+import { draftedWork, draftSchema, workDraftName } from "../../utils/orders/workDraft.js";
+import { OrderDetail } from "./OrderScreen";
+
+const missingBeforeSigning = (work) => missingFor(work, "awaiting_signature");
+
+/** Follows the form by itself, so that typing does not redraw the whole screen. */
+function StillMissing({ form }) {
+  const { t } = useWording();
+  const [checklist, diagnosis] = useWatch({
+    control: form.control,
+    name: ["checklist", "diagnosis"],
+  });
+  const { errors } = useFormState({ control: form.control });
+  const needs = [
+    ...missingBeforeSigning({ checklist, diagnosis }).map(({ text }) => t(text)),
+    ...(Object.keys(errors).some((name) => name !== "photoUrls")
+      ? [t("Check the marked fields")]
+      : []),
+  ];
+  if (needs.length === 0) return null;
+  const lines = [...needs, t("Take the signature")].map((need) => `• ${need}`);
+  return <Notice tone="danger" title={t("Not finished yet")} message={lines.join("\n")} />;
+}
+
+function Execution({ order, draft }) {
+  const { t } = useWording();
+  const { store } = useWorkplace();
+  const go = useGo();
+  const [step, setStep] = useState(STEP.work);
+  const [hasTried, setTried] = useState(false);
+  const [isHolding, setHolding] = useState(false);
+  const form = useSchemaForm(draftSchema, {
+    initial: draftedWork(order, draft),
+    async onSubmit(values) {
+      if (missingBeforeSigning(values).length > 0) return setStep(STEP.work);
+      await store.drafts.write(workDraftName(order.id), values);
+      go("OrderSignature", { id: order.id });
+    },
+  });
+  useDraftSaving(form, workDraftName(order.id));
+
+  function finish() {
+    setTried(true);
+    if (!draftSchema.pick(["parts", "notes"]).isValidSync(form.getValues())) setStep(STEP.extras);
+    return form.submit();
+  }
+
+  const otherStep =
+    step === STEP.work ? (
+      <Button label={t("Parts and photos")} kind="outline" onPress={() => setStep(STEP.extras)} />
+    ) : (
+      <Button label={t("Checklist")} kind="outline" onPress={() => setStep(STEP.work)} />
+    );
+
+  return (
+    <Screen
+      key={step}
+      title={order.number}
+      footer={
+        <>
+          {hasTried && <StillMissing form={form} />}
+          <Row fill={130} align="stretch">
+            {otherStep}
+            <Button label={t("Finish")} icon="checkmark" onPress={finish} />
+          </Row>
+        </>
+      }
+    >
+      <WorkStepper
+        current={step}
+        isDone={() => false}
+        onSelect={(chosen) => (chosen === STEP.signature ? finish() : setStep(chosen))}
+      />
+      <Text kind="strong">{deviceOf(order)}</Text>
+      <LaborTimer order={order} />
+      {step === STEP.work ? (
+        <>
+          <OrderRuns order={order} canRun />
+          <ChecklistMarks form={form} planned={order.checklist} showsGaps={hasTried} />
+          <DiagnosisFields form={form} isRepair={order.type === "corrective"} />
+        </>
+      ) : (
+        <PartsAndPhotos form={form} />
+      )}
+      {order.status === "in_progress" && (
+        <Button
+          label={t("Put on hold")}
+          icon="pause"
+          kind="plain"
+          onPress={() => setHolding(true)}
+        />
+      )}
+      <Text kind="small" muted>
+        {t("Saved on this device as you type. It is sent when you finish or put it on hold.")}
+      </Text>
+      {isHolding && <HoldSheet order={order} onHeld={go.back} onClose={() => setHolding(false)} />}
+    </Screen>
+  );
+}
+
+function DraftLoader({ order }) {
+  const draft = useStoredDraft(workDraftName(order.id));
+  if (draft !== undefined) return <Execution order={order} draft={draft} />;
+  return (
+    <Screen title={order.number}>
+      <Loading />
+    </Screen>
+  );
+}
+
+export default function OrderWorkScreen({ id }) {
+  const { user } = useWorkplace();
+  return (
+    <WithRecord entity="WorkOrder" id={id}>
+      {(order) =>
+        isWorkable(user, order) ? (
+          <DraftLoader key={order.checklist.map(({ item }) => item).join("\n")} order={order} />
+        ) : (
+          <OrderDetail order={order} />
+        )
+      }
+    </WithRecord>
+  );
+}

@@ -1,0 +1,53 @@
+import { invalid } from "../../../core/change/rejection.js";
+import { mayFilePdf } from "../../../core/entities/workOrder.js";
+import { toJpeg } from "../device/jpeg";
+import { htmlToPdf } from "../device/pdf";
+import { orderReport } from "../reports/orderReport.js";
+
+/** Sharp at the size printed, and it keeps ten photos well under the limit on a file. */
+const PRINTED_EDGE = 1024;
+
+async function readPictures(files, order) {
+  const pictures = new Map();
+  for (const url of [order.signatureUrl, ...order.photoUrls]) {
+    const bytes = await files
+      .displayUri(url)
+      .then((uri) => toJpeg(uri, PRINTED_EDGE))
+      .catch(() => null);
+    if (bytes) pictures.set(url, bytes);
+  }
+  return pictures;
+}
+
+const isAtHand = (files, url) =>
+  files.ensure(url).then(
+    () => true,
+    () => false,
+  );
+
+/**
+ * The URL of a done order's PDF: the one on file, or else one made here, which is then filed. When
+ * photos cannot be had, `allowGaps(total)` decides on a copy that names them and is never filed.
+ */
+export async function orderPdfUrl(
+  { store, files, user, organization },
+  orderId,
+  wording,
+  allowGaps,
+) {
+  const order = await store.get("WorkOrder", orderId);
+  if (order.pdfUrl && (await isAtHand(files, order.pdfUrl))) return order.pdfUrl;
+
+  const pictures = await readPictures(files, order);
+  if (!pictures.has(order.signatureUrl))
+    throw invalid("The signature is not on this device yet. Connect and try again.");
+  const gaps = order.photoUrls.filter((url) => !pictures.has(url)).length;
+  if (gaps > 0 && !(await allowGaps(gaps))) return null;
+
+  const site = await store.get("Site", order.siteId);
+  const report = orderReport({ order, organization, site, pictures, ...wording });
+  const pdfUrl = await files.add(await htmlToPdf(report));
+  if (gaps === 0 && !order.pdfUrl && mayFilePdf(user, order))
+    await store.update("WorkOrder", order.id, { pdfUrl });
+  return pdfUrl;
+}

@@ -1,0 +1,36 @@
+import { wallTime } from "../../../core/calendar.js";
+import { ORDER_STATUS, ORDER_TYPE, PRIORITY } from "../../constants/labels.js";
+import { FAILURE_CODE, OUTCOME } from "../../constants/orderLabels.js";
+import { labelIn } from "./orderWording.js";
+
+/** Orders as the rows of a spreadsheet, header first. Times are in the organization's zone. */
+export function orderRows(orders, { t, sites, timeZone }) {
+  const siteNames = new Map(sites.map(({ id, name }) => [id, name]));
+  const time = (instant) => instant && wallTime(instant, timeZone).replace("T", " ");
+  const columns = [
+    [t("Work order"), (order) => order.number],
+    [t("Type"), (order) => labelIn(ORDER_TYPE, order.type, t)],
+    [t("Status"), (order) => labelIn(ORDER_STATUS, order.status, t)],
+    [t("Priority"), (order) => labelIn(PRIORITY, order.priority, t)],
+    [t("Tag"), (order) => order.deviceTag],
+    [t("Equipment"), (order) => order.deviceName],
+    [t("Site"), (order) => siteNames.get(order.siteId)],
+    [t("Sector"), (order) => order.sector],
+    [t("Assignee"), (order) => order.assigneeName],
+    [t("Due date"), (order) => order.dueDate],
+    [t("Opened"), (order) => time(order.createdAt)],
+    [t("Started"), (order) => time(order.startedAt)],
+    [t("Signed"), (order) => time(order.completedAt)],
+    [t("Labor (minutes)"), (order) => order.laborMinutes],
+    [t("Description"), (order) => order.description],
+    [t("Diagnosis"), (order) => order.diagnosis],
+    [t("Failure code"), (order) => labelIn(FAILURE_CODE, order.failureCode, t)],
+    [t("Outcome"), (order) => labelIn(OUTCOME, order.outcome, t)],
+    [t("Parts"), (order) => order.parts.map(({ name, qty }) => `${qty} × ${name}`).join("; ")],
+    [t("Signer's name"), (order) => order.signerName],
+  ];
+  return [
+    columns.map(([heading]) => heading),
+    ...orders.map((order) => columns.map(([, read]) => read(order) ?? "")),
+  ];
+}

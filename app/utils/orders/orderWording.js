@@ -1,0 +1,13 @@
+import { markOf } from "../../../core/cycle/orderContent.js";
+import { MARK } from "../../constants/orderLabels.js";
+
+export const deviceOf = ({ deviceTag, deviceName }) =>
+  [deviceTag, deviceName].filter(Boolean).join(" · ");
+
+export const laborText = (minutes) =>
+  minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+
+export const markLabel = (item) => MARK[markOf(item)];
+
+/** The translated label of an enum's value, or nothing when there is no value. */
+export const labelIn = (labels, value, t) => (labels[value] ? t(labels[value].label) : "");
