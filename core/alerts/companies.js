@@ -1,5 +1,5 @@
-import { wordsOf } from "../text.js";
 import { clip, trimEdges } from "./plainText.js";
+import { squash } from "./query.js";
 
 const HOLDER_LABEL =
   /(?:empresa )?detentora?(?: d[eo] (?:registro|cadastro|notifica[çc][ãa]o|regulariza[çc][ãa]o)[^:.]{0,30})? ?:|importadora? ?:/;
@@ -13,9 +13,6 @@ const ADDRESS =
   /(?:^|[ ,.(])(?:cnpj|endere[çc]o|end\.|rua |r\. |av\.|av |avenida|alameda|rodovia|estrada|pra[çc]a|cep\b|tel\b|telefone|fone\b|fax\b|e-?mail|contato|site\b|www\.|https?:|p\.? ?o\.? box|\S{1,64}@|\(?\+?\d\d\)? ?\d{4}|\d{3,5}[ ,])/i;
 const PIECES = / [-–—] ?| ?[-–—] |\n|;| \/ /;
 const NAME_LENGTH = 160;
-
-/** The lower-case letters and digits of a name: "Datex-Ohmeda" and "datex ohmeda" are equal. */
-export const squash = (text) => wordsOf(text).join("");
 
 /** The name that a piece of text begins with, before any address or contact. */
 function nameIn(piece) {

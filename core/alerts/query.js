@@ -7,6 +7,9 @@ export const LONGEST_TEXT = 200;
 
 const CONNECTIVES = new Set(["e", "and", "de", "do", "da"]);
 
+/** The lower-case letters and digits of a name: "Datex-Ohmeda" and "datex ohmeda" are equal. */
+export const squash = (text) => wordsOf(text).join("");
+
 /** Digits as people type or paste them, with dots, spaces or dashes between. */
 export const isTypedNumber = (typed) => /^[\d\s./–-]+$/.test(typed) && /\d/.test(typed);
 

@@ -1,1 +1,16 @@
-export default [];
+// Visitors have these routes too, so their screens read the public API and never the local store.
+import { phrase } from "../../../core/text.js";
+import AlertDetailScreen from "../../screens/alerts/AlertDetailScreen";
+import AlertSearchScreen from "../../screens/alerts/AlertSearchScreen";
+
+export default [
+  {
+    name: "AlertSearch",
+    path: "alerts",
+    screen: AlertSearchScreen,
+    title: phrase("Alert Search"),
+    icon: "search",
+    menu: 45,
+  },
+  { name: "Alert", path: "alerts/:id", screen: AlertDetailScreen, title: phrase("Alert") },
+];

@@ -1,6 +1,5 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
-import { squash } from "../../../core/alerts/companies.js";
-import { searchWords, SHORTEST_TEXT } from "../../../core/alerts/query.js";
+import { searchWords, SHORTEST_TEXT, squash } from "../../../core/alerts/query.js";
 import { registrationKey } from "../../../core/alerts/registration.js";
 import { wordsOf } from "../../../core/text.js";
 import { addPlaces, emptySet, forEachPlace, intersect, unite } from "./bits.js";

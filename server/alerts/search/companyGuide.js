@@ -1,6 +1,6 @@
 import { distance } from "fastest-levenshtein";
-import { brandOf, squash } from "../../../core/alerts/companies.js";
-import { searchWords } from "../../../core/alerts/query.js";
+import { brandOf } from "../../../core/alerts/companies.js";
+import { searchWords, squash } from "../../../core/alerts/query.js";
 import { wordsOf } from "../../../core/text.js";
 
 const SUGGESTIONS = 6;

@@ -1,0 +1,52 @@
+import { formatISO } from "date-fns/formatISO";
+import { StyleSheet, View } from "react-native";
+import { caveatsOf, SOURCE_LABELS } from "../../../core/alerts/coverage.js";
+import useWording from "../../hooks/useWording.js";
+import Notice from "../common/Notice";
+import Text from "../common/Text";
+
+function SourceLine({ source, oldest, newest, importedAt }) {
+  const { t, format } = useWording();
+  const name = t(SOURCE_LABELS[source]);
+  return (
+    <Text kind="caption" muted>
+      {newest
+        ? t("{{name}}: {{year}} to {{day}}", {
+            name,
+            year: oldest.slice(0, 4),
+            day: format.day(newest),
+          })
+        : t("{{name}}: loaded {{day}}", { name, day: format.day(importedAt) })}
+    </Text>
+  );
+}
+
+/** Stands beside any answer about alerts: why it may be incomplete, and what was searched. */
+export default function CoverageNotice({ coverage, caveatsOnly }) {
+  const { t } = useWording();
+  const caveats = caveatsOf(coverage, formatISO(new Date(), { representation: "date" }));
+  const tone = caveats.some(({ code }) => code === "no_data") ? "danger" : "warning";
+  if (caveatsOnly && caveats.length === 0) return null;
+  return (
+    <View style={styles.coverage}>
+      {caveats.length > 0 && (
+        <Notice tone={tone}>
+          {caveats.map(({ code, text, params }) => (
+            <Text key={code} kind="small" tone={tone}>
+              {t(text, params)}
+            </Text>
+          ))}
+        </Notice>
+      )}
+      {!caveatsOnly && (
+        <View>
+          {coverage.sources.map((facts) => (
+            <SourceLine key={facts.source} {...facts} />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ coverage: { gap: 8 } });

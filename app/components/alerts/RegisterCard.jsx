@@ -1,0 +1,28 @@
+import useAnswer from "../../hooks/useAnswer.js";
+import useWording from "../../hooks/useWording.js";
+import { alertLookup } from "../../utils/alerts/alertService.js";
+import ListRow from "../common/ListRow";
+import Notice from "../common/Notice";
+
+/** The product behind a registration number, when the server has the register. */
+export default function RegisterCard({ number, mayBeUnfinished }) {
+  const { t, format } = useWording();
+  const { data, isLoading } = useAnswer(alertLookup.registered, number);
+  if (isLoading || !data) return null;
+  if (!data.product)
+    return data.inRegister === false && !mayBeUnfinished ? (
+      <Notice tone="danger" title={t("Not in the register: check the number")} />
+    ) : null;
+  const { product, holder, makers, validUntil } = data.product;
+  return (
+    <ListRow
+      icon="ribbon-outline"
+      title={product}
+      lines={[
+        t("Registered to {{holder}}", { holder }),
+        makers.length > 0 && t("Made by {{makers}}", { makers: makers.join(", ") }),
+        validUntil && t("Registration valid until {{day}}", { day: format.day(validUntil) }),
+      ]}
+    />
+  );
+}

@@ -1,0 +1,105 @@
+import { useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useTheme } from "react-native-paper";
+import { prepareJudgement } from "../../../core/alerts/verdict.js";
+import useWording from "../../hooks/useWording.js";
+import { excerptAround } from "../../utils/alerts/readable.js";
+import Card from "../common/Card";
+import Input from "../common/Input";
+import Notice from "../common/Notice";
+import Row from "../common/Row";
+import Select from "../common/Select";
+import Text from "../common/Text";
+import { VERDICT, VERDICT_REASON } from "./labels.js";
+import RegulatorText from "./RegulatorText";
+
+const FOLD_AFTER = 300;
+
+function Labelled({ label, children }) {
+  return (
+    <View style={styles.labelled}>
+      <Text kind="label">{label}</Text>
+      {children}
+    </View>
+  );
+}
+
+function Words({ notice, serial }) {
+  const { t } = useWording();
+  const { colors } = useTheme();
+  const excerpt = notice?.serials.length > FOLD_AFTER && excerptAround(notice.serials, serial);
+  return (
+    <View style={[styles.words, { borderColor: colors.field }]}>
+      <Labelled label={t("Affected serials or lots")}>
+        {excerpt ? (
+          <Text selectable>
+            {excerpt[0]}
+            <Text kind="strong" tone="danger">
+              {excerpt[1]}
+            </Text>
+            {excerpt[2]}
+          </Text>
+        ) : notice?.serials ? (
+          <RegulatorText text={notice.serials} foldAfter={FOLD_AFTER} />
+        ) : (
+          <Text muted>{t("There is no list here. Read the alert's text and its source.")}</Text>
+        )}
+      </Labelled>
+      {notice?.models ? (
+        <Labelled label={t("Affected models")}>
+          <RegulatorText text={notice.models} foldAfter={FOLD_AFTER} />
+        </Labelled>
+      ) : null}
+    </View>
+  );
+}
+
+/** The verdict on one unit, beside the regulator's words. It is worked out on the device, offline too. */
+export default function SerialCheck({ alert, notice, unit }) {
+  const { t } = useWording();
+  const numbers = alert.registrationNumbers;
+  const [serial, setSerial] = useState(unit.serial ?? "");
+  const [registration, setRegistration] = useState(
+    numbers.find((number) => number === unit.registration),
+  );
+  const judge = useMemo(() => prepareJudgement({ alert, notice }), [alert, notice]);
+  const { verdict, reason } = judge({ registration, serial });
+  const { label, tone, icon } = VERDICT[verdict];
+
+  return (
+    <Card title={t("Is my serial affected?")}>
+      <Row fill={220} gap={12} align="flex-start">
+        <Labelled label={t("Serial or lot")}>
+          <Input
+            label={t("Serial or lot")}
+            value={serial}
+            onChange={setSerial}
+            maxLength={200}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+        </Labelled>
+        {numbers.length > 1 && (
+          <Labelled label={t("Registration number")}>
+            <Select
+              label={t("Registration number")}
+              placeholder={t("Any of them")}
+              options={numbers.map((value) => ({ value, label: value }))}
+              value={registration}
+              onChange={setRegistration}
+            />
+          </Labelled>
+        )}
+      </Row>
+      {(serial.trim() !== "" || reason === "all") && (
+        <Notice tone={tone} icon={icon} title={t(label)} message={t(VERDICT_REASON[reason])} />
+      )}
+      <Words notice={notice} serial={serial} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  labelled: { gap: 4 },
+  words: { gap: 12, paddingLeft: 12, borderLeftWidth: 3 },
+});

@@ -1,0 +1,42 @@
+import { phrase } from "../../../core/text.js";
+
+export const ALERT_TYPE = {
+  recall: { label: phrase("Recall"), tone: "danger" },
+  alert: { label: phrase("Alert"), tone: "warning" },
+};
+
+export const ALERT_MARK = {
+  sample: {
+    label: phrase("Sample"),
+    tone: "info",
+    message: phrase("This alert is an invented sample. It is not from the regulator."),
+  },
+  revoked: {
+    label: phrase("Revoked"),
+    tone: "neutral",
+    message: phrase("The regulator revoked this alert. Another may have replaced it."),
+  },
+};
+
+export const VERDICT = {
+  affected: { label: phrase("Affected"), tone: "danger", icon: "alert-circle" },
+  check: { label: phrase("Needs a check"), tone: "warning", icon: "help-circle" },
+  not_listed: { label: phrase("Not listed"), tone: "neutral", icon: "remove-circle" },
+};
+
+export const VERDICT_REASON = {
+  all: phrase("The alert applies to every serial of the models that it names."),
+  listed: phrase("The alert lists this serial."),
+  not_listed: phrase(
+    "The alert's list does not have this serial. Compare it with the nameplate, and read the alert in full.",
+  ),
+  similar: phrase("The list has a very similar serial. Read the nameplate again."),
+  mentioned: phrase(
+    "The alert mentions this serial, but not clearly for this product. Read it in full.",
+  ),
+  unclear_list: phrase(
+    "The alert has no complete list of serials. Read its words and annexes, or ask the company.",
+  ),
+  no_serial: phrase("This is not a serial that can be ruled out. Look for one on the nameplate."),
+  other_registration: phrase("The alert does not name this registration number."),
+};

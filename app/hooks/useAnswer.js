@@ -1,0 +1,33 @@
+import { useEffect, useState } from "react";
+import { connectivity } from "../utils/connectivity.js";
+import useObserved from "./useObserved.js";
+
+/**
+ * Calls `ask(question)`, a function declared outside the component, again whenever the question
+ * changes or the device goes on or off line. While it loads, `data` answers the previous question.
+ * `replace` swaps the answer, unless another has arrived meanwhile.
+ */
+export default function useAnswer(ask, question) {
+  const { isOnline } = useObserved(connectivity);
+  const identity = JSON.stringify(question);
+  const [result, setResult] = useState({});
+  const [tries, setTries] = useState(0);
+
+  useEffect(() => {
+    let isCurrent = true;
+    const settle = (outcome) => isCurrent && setResult({ ...outcome, identity, tries });
+    ask(JSON.parse(identity)).then(
+      (data) => settle({ data }),
+      (error) => settle({ error }),
+    );
+    return () => void (isCurrent = false);
+  }, [ask, identity, isOnline, tries]);
+
+  return {
+    data: result.data,
+    error: result.error,
+    isLoading: result.identity !== identity || result.tries !== tries,
+    retry: () => setTries(tries + 1),
+    replace: (data) => setResult((last) => (last.data === result.data ? { ...last, data } : last)),
+  };
+}

@@ -1,0 +1,164 @@
+import { Linking } from "react-native";
+import AnswerNotice from "../../components/alerts/AnswerNotice";
+import CoverageNotice from "../../components/alerts/CoverageNotice";
+import { ALERT_MARK, ALERT_TYPE } from "../../components/alerts/labels.js";
+import NoticeSections from "../../components/alerts/NoticeSections";
+import SerialCheck from "../../components/alerts/SerialCheck";
+import Button from "../../components/common/Button";
+import Card from "../../components/common/Card";
+import EmptyState from "../../components/common/EmptyState";
+import Facts from "../../components/common/Facts";
+import Loading from "../../components/common/Loading";
+import Notice from "../../components/common/Notice";
+import Pill from "../../components/common/Pill";
+import Row from "../../components/common/Row";
+import Screen from "../../components/common/Screen";
+import Text from "../../components/common/Text";
+import { useFeedback } from "../../contexts/FeedbackContext.js";
+import useAnswer from "../../hooks/useAnswer.js";
+import useGo from "../../hooks/useGo.js";
+import useRouteSlots from "../../hooks/useRouteSlots.js";
+import useWording from "../../hooks/useWording.js";
+import { alertLookup, linkToAlert } from "../../utils/alerts/alertService.js";
+import { shareLink } from "../../utils/device/shareLink";
+
+function Heading({ alert, notice, mark }) {
+  const { t, format } = useWording();
+  const companies = notice?.holder
+    ? [notice.maker && [t("Manufacturer"), notice.maker], [t("Registration holder"), notice.holder]]
+    : [[t("Manufacturer"), alert.manufacturer]];
+  return (
+    <Card>
+      <Row>
+        <Pill of={ALERT_TYPE[alert.type]} />
+        {ALERT_MARK[mark] && <Pill of={ALERT_MARK[mark]} />}
+        <Text kind="small" muted>
+          {format.day(alert.publishedAt)}
+        </Text>
+      </Row>
+      <Text kind="heading" selectable>
+        {alert.product || t("Product not named")}
+      </Text>
+      {notice?.productName.length > alert.product.length + 1 && (
+        <Text kind="small" muted selectable>
+          {notice.productName}
+        </Text>
+      )}
+      <Facts
+        items={[
+          ...companies,
+          [
+            t("Registration number"),
+            alert.registrationNumbers.join(", ") || t("None could be read"),
+          ],
+          notice?.riskClass && [t("Risk class"), notice.riskClass.replace(/\.$/, "")],
+        ]}
+      />
+    </Card>
+  );
+}
+
+function Body({ answer, unit, onRetry }) {
+  const { t } = useWording();
+  const cards = useRouteSlots("alertCard");
+  const { alert, notice, mark, coverage, isCached, isPartial, fetchedAt } = answer;
+  return (
+    <>
+      {isCached && <AnswerNotice fetchedAt={fetchedAt} onRetry={onRetry} />}
+      {ALERT_MARK[mark] && <Notice tone="warning" message={t(ALERT_MARK[mark].message)} />}
+      <Heading alert={alert} notice={notice} mark={mark} />
+      {cards.map(({ route, Component }) => (
+        <Component key={route} alertId={alert.id} />
+      ))}
+      {isPartial ? (
+        <Notice
+          message={t(
+            "Only the summary is saved on this device. Go online to read the alert and check a serial.",
+          )}
+        />
+      ) : (
+        <SerialCheck alert={alert} notice={notice} unit={unit} />
+      )}
+      <NoticeSections alert={alert} notice={notice} omit={["models", "serials"]} />
+      <Card title={t("Source and link")}>
+        {alert.sourceUrl ? (
+          <>
+            <Text kind="small" muted>
+              {t(
+                "The original has the annexes and the company's contacts, which are left out here.",
+              )}
+            </Text>
+            <Button
+              label={t("Open the source")}
+              icon="open-outline"
+              kind="outline"
+              onPress={() => Linking.openURL(alert.sourceUrl)}
+            />
+          </>
+        ) : null}
+        <Text kind="small" selectable>
+          {linkToAlert(alert.id)}
+        </Text>
+      </Card>
+      {coverage && <CoverageNotice coverage={coverage} />}
+    </>
+  );
+}
+
+function Unknown() {
+  const { t } = useWording();
+  const go = useGo();
+  return (
+    <EmptyState
+      title={t("This server does not have that alert")}
+      message={t("The link may be wrong, or the alert may not be loaded yet.")}
+    >
+      <Button label={t("Check alerts")} onPress={() => go.replace("AlertSearch")} />
+    </EmptyState>
+  );
+}
+
+export default function AlertDetailScreen({ id, registration, serial }) {
+  const { t } = useWording();
+  const feedback = useFeedback();
+  const { data, error, isLoading, retry } = useAnswer(alertLookup.alert, id);
+  const { number, source } = data?.notice ?? {};
+  const numbered =
+    source === "enforcement"
+      ? t("Dossier {{number}}", { number })
+      : t("Alert {{number}}", { number });
+
+  async function share() {
+    const wasCopied = await shareLink({ title: data.alert.product, url: linkToAlert(id) });
+    if (wasCopied) feedback.notify(t("Link copied"));
+  }
+
+  function content() {
+    if (data) return <Body answer={data} unit={{ registration, serial }} onRetry={retry} />;
+    if (isLoading) return <Loading />;
+    return error.code === "not_found" ? (
+      <Unknown />
+    ) : (
+      <AnswerNotice error={error} onRetry={retry} />
+    );
+  }
+
+  return (
+    <Screen
+      title={number ? numbered : undefined}
+      actions={
+        data && (
+          <Button
+            label={t("Share")}
+            icon="share-social-outline"
+            kind="plain"
+            iconOnly
+            onPress={share}
+          />
+        )
+      }
+    >
+      {content()}
+    </Screen>
+  );
+}

@@ -1,0 +1,88 @@
+import { phrase, wordsOf } from "../../../core/text.js";
+import { createAnswerCache } from "./answerCache.js";
+
+const DAY_MS = 86_400_000;
+
+export const PERIODS = {
+  month: { label: phrase("Last 30 days"), days: 30 },
+  year: { label: phrase("Last 12 months"), days: 366 },
+  years: { label: phrase("Last 5 years"), days: 1827 },
+};
+
+/**
+ * The public alert routes, with each answer cached under its own question. An answer has
+ * `fetchedAt`, and `isCached` when the server could not give a new one. With neither, it rejects:
+ * what was not checked is never an empty list.
+ */
+export function createAlertLookup({ api, preferences, serverUrl, now = Date.now }) {
+  const cache = createAnswerCache(preferences);
+  const keyOf = (...parts) => [serverUrl(), ...parts].join(" ");
+  const searchKey = ({ by, text, type, period }) =>
+    keyOf("search", by, type, period, ...wordsOf(text));
+
+  async function fetchAnswer(url, params, field) {
+    const { data } = await api.get(url, { params });
+    // A guest network's sign-in page also answers with 200.
+    if (data?.[field] === undefined) throw new Error(phrase("The server cannot be reached"));
+    return { ...data, fetchedAt: new Date(now()).toISOString() };
+  }
+
+  async function freshOrCached(key, fetchFresh, findOther) {
+    try {
+      const answer = await fetchFresh();
+      cache.write(key, answer);
+      return answer;
+    } catch (error) {
+      const cached =
+        error.code !== "not_found" && ((await cache.read(key)) ?? (await findOther?.()));
+      if (!cached) throw error;
+      return { ...cached, isCached: true };
+    }
+  }
+
+  function fetchPage({ by, text, type, period }, after) {
+    const from =
+      period && new Date(now() - PERIODS[period].days * DAY_MS).toISOString().slice(0, 10);
+    return fetchAnswer(
+      "/public/alerts",
+      { [by]: text, type: type || undefined, from: from || undefined, after },
+      "alerts",
+    );
+  }
+
+  /** An alert that was never opened still has the eight fields of the list that showed it. */
+  const fromCachedLists = (id) =>
+    cache.find(keyOf("search"), ({ alerts, marks, coverage, fetchedAt }) => {
+      const alert = alerts.find((listed) => listed.id === id);
+      return alert && { alert, mark: marks?.[id], coverage, fetchedAt, isPartial: true };
+    });
+
+  return {
+    /** `by` is the parameter that takes `text`: registration, manufacturer, text or recent. */
+    search: (query) => freshOrCached(searchKey(query), () => fetchPage(query)),
+
+    /** The same answer with its next page added. */
+    async extend(query, { isCached, ...answer }) {
+      const { alerts, marks, next } = await fetchPage(query, answer.next);
+      const longer = {
+        ...answer,
+        alerts: [...answer.alerts, ...alerts],
+        marks: { ...answer.marks, ...marks },
+        next,
+      };
+      cache.write(searchKey(query), longer);
+      return { ...longer, isCached };
+    },
+    alert: (id) =>
+      freshOrCached(
+        keyOf("alert", id),
+        () => fetchAnswer(`/public/alerts/${encodeURIComponent(id)}`, {}, "alert"),
+        () => fromCachedLists(id),
+      ),
+    registered: (number) =>
+      freshOrCached(keyOf("register", number), () =>
+        fetchAnswer(`/public/register/${number}`, {}, "inRegister"),
+      ),
+    suggest: (q) => fetchAnswer("/public/companies", { q }, "companies"),
+  };
+}

@@ -1,0 +1,9 @@
+import preferences from "../device/preferences";
+import { api, connection } from "../sessionService.js";
+import { createAlertLookup } from "./alertLookup.js";
+
+const serverUrl = () => connection.read().serverUrl;
+
+export const alertLookup = createAlertLookup({ api, preferences, serverUrl });
+
+export const linkToAlert = (id) => `${serverUrl()}/alerts/${encodeURIComponent(id)}`;
