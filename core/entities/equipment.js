@@ -10,9 +10,21 @@ import {
 import { byValue, defineEntity } from "../change/defineEntity.js";
 import { forbidden, invalid } from "../change/rejection.js";
 import { validate } from "../change/validate.js";
+import { settleOpenWork } from "../cycle/openWork.js";
+import { edits } from "../cycle/payload.js";
 import { relocated } from "../equipment/location.js";
 import { withChosenStatus } from "../equipment/status.js";
-import { choice, instant, line, paragraph, photos, reference, shape } from "../fields.js";
+import {
+  choice,
+  file,
+  instant,
+  line,
+  list,
+  paragraph,
+  photos,
+  reference,
+  shape,
+} from "../fields.js";
 import { phrase } from "../text.js";
 
 export const CRITICALITIES = ["low", "medium", "high"];
@@ -38,16 +50,26 @@ export const equipmentSchema = shape({
   status: choice(EQUIPMENT_STATUSES).default("active"),
   lastInventoryAt: instant(),
   photoUrls: photos(),
+  nameplateUrl: file(),
+});
+
+/** What may go with a change of status. `releaseReason` is the reason for any status. */
+export const statusChoiceSchema = shape({
+  status: choice(EQUIPMENT_STATUSES).required(),
+  releaseReason: paragraph(),
+  seenCauses: list(line()).nullable().default(null),
+  openWork: choice(["keep", "cancel"]).nullable(),
 });
 
 /** What a photo inventory may write, which is all that a technician may. */
-const INVENTORY_FIELDS = [
+export const INVENTORY_FIELDS = [
   "manufacturer",
   "model",
   "serial",
   "regRegistration",
   "lastInventoryAt",
   "photoUrls",
+  "nameplateUrl",
 ];
 const CARD_FIELDS = [
   "id",
@@ -78,16 +100,34 @@ async function withUniqueTag(rule, device) {
 }
 
 function chooseStatus({ at, actor, payload }, device, status) {
-  const reason = validate(paragraph(), payload.releaseReason, "releaseReason");
-  return withChosenStatus(device, status, { at, actor, reason });
+  const { releaseReason, seenCauses } = validate(statusChoiceSchema, { ...payload, status });
+  return withChosenStatus(device, status, { at, actor, reason: releaseReason, seen: seenCauses });
 }
 
-function requireInventoryOnly({ payload, record }) {
-  const edits = (field) => payload[field] !== undefined && payload[field] !== record[field];
+/**
+ * Whether the change chooses a status, and is the latest to. Sending the current one back is no
+ * choice, unless it comes with the causes that were seen: taking a device out of service by hand
+ * must outlast a ticket that got there first.
+ */
+function choosesStatus({ payload, record, at }, merged) {
+  if (payload.status === undefined || merged.fieldTimes.status !== Date.parse(at)) return false;
+  return merged.status !== record.status || payload.seenCauses != null;
+}
+
+function requireInventoryOnly(rule) {
+  const { lastInventoryAt, remove, seenCauses } = rule.payload;
   const others = Object.keys(equipmentSchema.fields).filter(
     (field) => !INVENTORY_FIELDS.includes(field),
   );
-  if (!payload.lastInventoryAt || others.some(edits)) throw forbidden("Your role cannot do this");
+  if (!lastInventoryAt || remove || seenCauses || edits(rule, equipmentSchema, others))
+    throw forbidden("Your role cannot do this");
+}
+
+/** The latest inventory counts, whichever arrives last, and none is dated in the future. */
+function latestInventory({ payload, record, now }) {
+  const field = equipmentSchema.fields.lastInventoryAt;
+  const sent = validate(field, payload.lastInventoryAt, "lastInventoryAt");
+  return [record?.lastInventoryAt, sent > now ? now : sent].filter(Boolean).sort().at(-1) ?? null;
 }
 
 export default defineEntity({
@@ -96,6 +136,7 @@ export default defineEntity({
   schema: equipmentSchema,
   itemLists: { photoUrls: byValue },
   indexes: ["tagKey"],
+  listIndexes: [["sector", "siteId"]],
   audience: (device) => [
     ...[device.siteId, ...(device.ticketSiteIds ?? [])].flatMap(everyoneAt),
     ...(device.orderSiteIds ?? []).map(staffAt),
@@ -119,6 +160,7 @@ export default defineEntity({
     await rule.need("Site", fields.siteId, "siteId");
     const device = {
       ...fields,
+      lastInventoryAt: latestInventory(rule),
       qrCode: rule.id,
       causes: [],
       repairIds: [],
@@ -129,19 +171,20 @@ export default defineEntity({
   },
 
   async update(rule) {
-    const { actor, record, payload } = rule;
+    const { actor, record } = rule;
     requireRole(actor, STAFF);
     requireSite(actor, record.siteId);
     if (!hasRole(actor, MANAGERS)) requireInventoryOnly(rule);
 
-    const { siteId, sector, status, ...fields } = rule.merged();
+    const merged = { ...rule.merged(), lastInventoryAt: latestInventory(rule) };
+    const { siteId, sector, status, ...fields } = merged;
     if (siteId !== record.siteId) {
       requireSite(actor, siteId);
       await rule.need("Site", siteId, "siteId");
     }
     let device = await relocated(rule, { ...record, ...fields }, { siteId, sector });
-    if (status === payload.status && status !== record.status)
-      device = chooseStatus(rule, device, status);
+    if (choosesStatus(rule, merged)) device = chooseStatus(rule, device, status);
     rule.put("Equipment", await withUniqueTag(rule, device));
+    await settleOpenWork(rule, record, device);
   },
 });

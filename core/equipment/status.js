@@ -34,21 +34,28 @@ export function withoutRepair(device, orderId, { finished = false } = {}) {
   return settled({ ...device, repairIds: device.repairIds.filter(stays) });
 }
 
+export const causeKey = ({ kind, ref }) => `${kind}/${ref}`;
+
 export const needsRelease = (device) =>
   device.causes.some(({ kind }) => NEEDS_RELEASE.includes(kind));
 
 /**
  * A status chosen by a person at time `at`. Returning a device to service clears only the causes
- * that existed by then, so a release written offline never clears a later failure.
+ * that existed by then, so a release written offline never clears a later failure. Where the change
+ * says which causes the person had `seen`, it clears no others.
  */
-export function withChosenStatus(device, status, { at, actor, reason }) {
-  if (status === "retired") return { ...device, status };
-  const revived = { ...device, status };
-  if (status === "out_of_service") return withCause(revived, { kind: BY_HAND, ref: null, at });
+export function withChosenStatus(device, status, { at, actor, reason, seen }) {
+  if (status === "retired")
+    return { ...device, status, retirement: { at, byName: actor.name, reason } };
+  const { retirement: _, ...revived } = { ...device, status };
+  if (status === "out_of_service")
+    return withCause(revived, { kind: BY_HAND, ref: null, at, note: reason });
   if (status === "maintenance")
     return withRepair(withoutCause(revived, { kind: BY_HAND }), BY_HAND);
 
-  const cleared = device.causes.filter((cause) => cause.at <= at);
+  const cleared = device.causes.filter(
+    (cause) => cause.at <= at && (seen?.includes(causeKey(cause)) ?? true),
+  );
   if (needsRelease({ causes: cleared }) && !reason) {
     throw invalid("Give a reason to release this device to service", { field: "releaseReason" });
   }

@@ -2,6 +2,7 @@ import { CRITICALITY } from "../../constants/labels.js";
 import useWording from "../../hooks/useWording.js";
 import Card from "../common/Card";
 import Facts from "../common/Facts";
+import PhotoStrip from "../media/PhotoStrip";
 
 export default function DeviceDetails({ device }) {
   const { t, format } = useWording();
@@ -19,6 +20,7 @@ export default function DeviceDetails({ device }) {
           [t("Last inventory"), format.day(device.lastInventoryAt)],
         ]}
       />
+      <PhotoStrip urls={[...new Set([device.nameplateUrl, ...device.photoUrls])].filter(Boolean)} />
     </Card>
   );
 }

@@ -1,14 +1,11 @@
-import { useState } from "react";
 import useLive from "../../hooks/useLive.js";
 import useRouteSlots from "../../hooks/useRouteSlots.js";
 import useWording from "../../hooks/useWording.js";
-import Button from "../common/Button";
 import EmptyState from "../common/EmptyState";
+import FirstFew from "../common/FirstFew";
 import ListRow from "../common/ListRow";
 import Loading from "../common/Loading";
 import { CAUSES } from "./causes.js";
-
-const PAGE = 20;
 
 function ReleaseRow({ record }) {
   const { t, format } = useWording();
@@ -43,7 +40,6 @@ async function readEntries(store, sources, equipmentId) {
 /** What the routes offer under `deviceHistory`, and the device's releases, newest first. */
 export default function DeviceHistory({ device }) {
   const { t } = useWording();
-  const [limit, setLimit] = useState(PAGE);
   const sources = useRouteSlots("deviceHistory");
   const { data, error } = useLive(
     sources.map(({ entity }) => entity),
@@ -69,13 +65,8 @@ export default function DeviceHistory({ device }) {
       />
     );
   return (
-    <>
-      {entries.slice(0, limit).map(({ key, Row, record }) => (
-        <Row key={key} record={record} />
-      ))}
-      {entries.length > limit && (
-        <Button label={t("Show older")} kind="plain" onPress={() => setLimit(limit + PAGE)} />
-      )}
-    </>
+    <FirstFew items={entries}>
+      {({ key, Row, record }) => <Row key={key} record={record} />}
+    </FirstFew>
   );
 }

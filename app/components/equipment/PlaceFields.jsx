@@ -1,19 +1,27 @@
+import { useEffect, useRef } from "react";
 import { useWatch } from "react-hook-form";
 import { useOptions, useRecord } from "../../hooks/useLive.js";
+import useSectors from "../../hooks/useSectors.js";
 import useWording from "../../hooks/useWording.js";
 import SelectField from "../form/SelectField";
 import TextField from "../form/TextField";
 
-export const sectorOptions = (sectors) =>
-  [...new Set(sectors)].filter(Boolean).map((sector) => ({ value: sector, label: sector }));
-
 /** A site and one of its sectors. Where the site lists none, the sector is typed. */
 export default function PlaceFields({ form, siteName = "siteId", sectorName = "sector" }) {
   const { t } = useWording();
-  const [siteId, sector] = useWatch({ control: form.control, name: [siteName, sectorName] });
+  const { control, setValue } = form;
+  const [siteId, sector] = useWatch({ control, name: [siteName, sectorName] });
   const sites = useOptions("Site");
-  const sectors = useRecord("Site", siteId)?.sectors ?? [];
+  const listed = useRecord("Site", siteId)?.sectors ?? [];
+  const sectors = useSectors()(siteId, [...listed, sector]);
   const field = { form, name: sectorName, label: t("Sector") };
+
+  const lastSiteId = useRef(siteId);
+  useEffect(() => {
+    if (lastSiteId.current && lastSiteId.current !== siteId) setValue(sectorName, "");
+    lastSiteId.current = siteId;
+  }, [siteId, sectorName, setValue]);
+
   return (
     <>
       <SelectField
@@ -24,12 +32,8 @@ export default function PlaceFields({ form, siteName = "siteId", sectorName = "s
         options={sites}
         hint={sites.length === 0 && t("An admin adds sites in Settings.")}
       />
-      {sectors.length > 0 ? (
-        <SelectField
-          {...field}
-          placeholder={t("Choose")}
-          options={sectorOptions([...sectors, sector])}
-        />
+      {listed.length > 0 ? (
+        <SelectField {...field} placeholder={t("Choose")} options={sectors} />
       ) : (
         <TextField {...field} />
       )}

@@ -1,8 +1,11 @@
-import { MANAGERS, STAFF } from "../../../core/access.js";
+import { MANAGERS, STAFF, worksAt } from "../../../core/access.js";
 import { phrase } from "../../../core/text.js";
 import EquipmentDetailScreen from "../../screens/equipment/EquipmentDetailScreen";
 import EquipmentEditScreen from "../../screens/equipment/EquipmentEditScreen";
 import EquipmentListScreen from "../../screens/equipment/EquipmentListScreen";
+import InventoryImportScreen from "../../screens/equipment/InventoryImportScreen";
+import LabelScreen from "../../screens/equipment/LabelScreen";
+import PhotoInventoryScreen from "../../screens/equipment/PhotoInventoryScreen";
 import ScanScreen from "../../screens/equipment/ScanScreen";
 
 export default [
@@ -37,6 +40,34 @@ export default [
     path: "equipment/:id/edit",
     screen: EquipmentEditScreen,
     title: phrase("Edit equipment"),
+    roles: MANAGERS,
+  },
+  {
+    name: "Label",
+    path: "equipment/:equipmentId/label",
+    screen: LabelScreen,
+    title: phrase("QR label"),
+    roles: STAFF,
+    deviceAction: { label: phrase("QR label"), icon: "qr-code-outline", order: 80 },
+  },
+  {
+    name: "PhotoInventory",
+    path: "inventory/photo",
+    screen: PhotoInventoryScreen,
+    title: phrase("Photo Inventory"),
+    roles: STAFF,
+    deviceAction: {
+      label: phrase("Photo Inventory"),
+      icon: "camera-outline",
+      order: 90,
+      when: (device, user) => worksAt(user, device.siteId),
+    },
+  },
+  {
+    name: "InventoryImport",
+    path: "inventory/import",
+    screen: InventoryImportScreen,
+    title: phrase("Import inventory"),
     roles: MANAGERS,
   },
 ];

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { hasRole, MANAGERS, STAFF } from "../../../core/access.js";
+import { hasRole, MANAGERS, STAFF, worksAt } from "../../../core/access.js";
 import { phrase } from "../../../core/text.js";
 import Button from "../../components/common/Button";
 import Card from "../../components/common/Card";
@@ -10,7 +10,8 @@ import Screen from "../../components/common/Screen";
 import Tabs from "../../components/common/Tabs";
 import DeviceDetails from "../../components/equipment/DeviceDetails";
 import DeviceHistory from "../../components/equipment/DeviceHistory";
-import OutOfServiceNotice from "../../components/equipment/OutOfServiceNotice";
+import StatusButton from "../../components/equipment/StatusButton";
+import StatusNotice from "../../components/equipment/StatusNotice";
 import WithRecord from "../../components/records/WithRecord";
 import { CRITICALITY, EQUIPMENT_STATUS } from "../../constants/labels.js";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
@@ -47,14 +48,17 @@ function Detail({ device }) {
   const { user } = useWorkplace();
   const site = useRecord("Site", device.siteId);
   const cards = useRouteSlots("deviceCard");
-  const actions = useRouteSlots("deviceAction").filter(({ when }) => when?.(device, user) ?? true);
+  const actions = useRouteSlots("deviceAction")
+    .filter(({ when }) => when?.(device, user) ?? true)
+    .sort((a, b) => (a.order ?? 0) - (b.order ?? 0));
   const isStaff = hasRole(user, STAFF);
+  const mayEdit = hasRole(user, MANAGERS) && worksAt(user, device.siteId);
 
   return (
     <Screen
       title={device.tag}
       actions={
-        hasRole(user, MANAGERS) && (
+        mayEdit && (
           <Button
             label={t("Edit")}
             icon="create-outline"
@@ -77,7 +81,10 @@ function Detail({ device }) {
             !isStaff && [t("Criticality"), t(CRITICALITY[device.criticality].label)],
           ]}
         />
-        <OutOfServiceNotice device={device} />
+        <StatusNotice device={device} />
+        {mayEdit && device.status === "out_of_service" && (
+          <StatusButton device={device} isRelease />
+        )}
       </Card>
       {cards.map(({ Component }, index) => (
         <Component key={index} device={device} />
@@ -92,6 +99,7 @@ function Detail({ device }) {
             onPress={() => go(route, { ...params, equipmentId: device.id })}
           />
         ))}
+        {mayEdit && <StatusButton device={device} />}
       </Row>
       {isStaff && <DeviceTabs device={device} />}
     </Screen>

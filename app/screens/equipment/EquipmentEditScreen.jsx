@@ -1,48 +1,60 @@
 import Card from "../../components/common/Card";
-import PlaceFields from "../../components/equipment/PlaceFields";
+import Facts from "../../components/common/Facts";
+import Pill from "../../components/common/Pill";
+import DeviceForm from "../../components/equipment/DeviceForm";
+import NameFields from "../../components/equipment/NameFields";
+import PlaceAndUseCard from "../../components/equipment/PlaceAndUseCard";
+import PlateFields from "../../components/equipment/PlateFields";
+import StatusButton from "../../components/equipment/StatusButton";
 import ChipsField from "../../components/form/ChipsField";
 import TextField from "../../components/form/TextField";
-import RecordForm from "../../components/records/RecordForm";
-import { CRITICALITY } from "../../constants/labels.js";
+import PhotosField from "../../components/media/PhotosField";
+import { EQUIPMENT_STATUS } from "../../constants/labels.js";
 import useGo from "../../hooks/useGo.js";
 import useWording from "../../hooks/useWording.js";
 
-export default function EquipmentEditScreen({ id }) {
+/** `newId` and `tag` come from a label that was scanned and not known. */
+export default function EquipmentEditScreen({ id, newId, tag }) {
   const { t, optionsOf } = useWording();
   const go = useGo();
   return (
-    <RecordForm
-      entity="Equipment"
+    <DeviceForm
       id={id}
+      newId={newId}
+      initial={tag && { tag }}
       onSaved={(savedId) => (id ? go.back() : go.replace("Equipment", { id: savedId }))}
     >
-      {(form) => (
+      {(form, device) => (
         <>
           <Card title={t("Identification")}>
-            <TextField form={form} name="tag" type="code" label={t("Tag")} />
-            <TextField form={form} name="name" label={t("Name")} />
-            <TextField form={form} name="manufacturer" label={t("Manufacturer")} />
-            <TextField form={form} name="model" label={t("Model")} />
-            <TextField form={form} name="serial" type="code" label={t("Serial")} />
-            <TextField
-              form={form}
-              name="regRegistration"
-              type="digits"
-              label={t("Registration number")}
-              hint={t("The ANVISA number on the nameplate. Alerts are matched by it.")}
-            />
+            <NameFields form={form} />
+            <PlateFields form={form} />
+            <TextField form={form} name="assetNumber" type="code" label={t("Asset number")} />
           </Card>
-          <Card title={t("Place and use")}>
-            <PlaceFields form={form} />
-            <ChipsField
-              form={form}
-              name="criticality"
-              label={t("Criticality")}
-              options={optionsOf(CRITICALITY)}
-            />
+          <PlaceAndUseCard form={form}>
+            {device ? (
+              <>
+                <Facts
+                  items={[
+                    [t("Status"), <Pill key="status" of={EQUIPMENT_STATUS[device.status]} />],
+                  ]}
+                />
+                <StatusButton device={device} />
+              </>
+            ) : (
+              <ChipsField
+                form={form}
+                name="status"
+                label={t("Status")}
+                options={optionsOf(EQUIPMENT_STATUS)}
+              />
+            )}
+          </PlaceAndUseCard>
+          <Card>
+            <PhotosField form={form} />
           </Card>
         </>
       )}
-    </RecordForm>
+    </DeviceForm>
   );
 }

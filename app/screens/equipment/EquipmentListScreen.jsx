@@ -5,34 +5,26 @@ import EmptyState from "../../components/common/EmptyState";
 import ListRow from "../../components/common/ListRow";
 import Pill from "../../components/common/Pill";
 import Screen from "../../components/common/Screen";
-import { sectorOptions } from "../../components/equipment/PlaceFields";
+import ListMenu from "../../components/equipment/ListMenu";
 import RecordList from "../../components/records/RecordList";
 import { EQUIPMENT_STATUS } from "../../constants/labels.js";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useGo from "../../hooks/useGo.js";
-import { useRecords } from "../../hooks/useLive.js";
+import { useOptions } from "../../hooks/useLive.js";
+import useSectors from "../../hooks/useSectors.js";
 import useWording from "../../hooks/useWording.js";
 
 export default function EquipmentListScreen({ selectedId }) {
   const { t, optionsOf } = useWording();
   const go = useGo();
-  const { user } = useWorkplace();
-  const sites = useRecords("Site", { orderBy: ["name"] });
-  const siteName = (id) => sites.find((site) => site.id === id)?.name;
+  const isManager = hasRole(useWorkplace().user, MANAGERS);
+  const sites = useOptions("Site");
+  const sectorsAt = useSectors();
+  const siteName = (id) => sites.find(({ value }) => value === id)?.label;
 
   const filters = ({ siteId }) => [
-    {
-      field: "siteId",
-      label: t("Site"),
-      options: sites.map(({ id, name }) => ({ value: id, label: name })),
-    },
-    {
-      field: "sector",
-      label: t("Sector"),
-      options: sectorOptions(
-        sites.filter(({ id }) => !siteId || id === siteId).flatMap((site) => site.sectors),
-      ),
-    },
+    { field: "siteId", label: t("Site"), options: sites },
+    { field: "sector", label: t("Sector"), options: sectorsAt(siteId) },
     { field: "status", label: t("Status"), options: optionsOf(EQUIPMENT_STATUS) },
   ];
 
@@ -40,7 +32,7 @@ export default function EquipmentListScreen({ selectedId }) {
     <Screen
       scroll={false}
       actions={
-        hasRole(user, MANAGERS) && (
+        isManager && (
           <Button
             label={t("Register equipment")}
             icon="add"
@@ -55,11 +47,29 @@ export default function EquipmentListScreen({ selectedId }) {
         entity="Equipment"
         orderBy={["tagKey"]}
         filters={filters}
+        tools={(query) => (
+          <>
+            <Button
+              label={t("Scan")}
+              icon="scan"
+              kind="outline"
+              iconOnly
+              onPress={() => go("Scan")}
+            />
+            <ListMenu query={query} />
+          </>
+        )}
         empty={
-          <EmptyState
-            icon="hardware-chip-outline"
-            title={t("No equipment yet – register or scan")}
-          />
+          <EmptyState icon="hardware-chip-outline" title={t("No equipment yet – register or scan")}>
+            {isManager && (
+              <Button
+                label={t("Import a spreadsheet")}
+                icon="cloud-upload-outline"
+                kind="outline"
+                onPress={() => go("InventoryImport")}
+              />
+            )}
+          </EmptyState>
         }
         renderRow={(device) => (
           <ListRow
@@ -72,6 +82,7 @@ export default function EquipmentListScreen({ selectedId }) {
             onPress={() => go("Equipment", { id: device.id })}
           >
             <Pill of={EQUIPMENT_STATUS[device.status]} />
+            {device.criticality === "high" && <Pill label={t("High criticality")} />}
           </ListRow>
         )}
       />

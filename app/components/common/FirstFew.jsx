@@ -1,0 +1,23 @@
+import { useState } from "react";
+import useWording from "../../hooks/useWording.js";
+import Button from "./Button";
+
+const PAGE = 15;
+
+/** The first of many `items`, each drawn by `children`, and a button for more. */
+export default function FirstFew({ items, children }) {
+  const { t } = useWording();
+  const [limit, setLimit] = useState(PAGE);
+  return (
+    <>
+      {items.slice(0, limit).map(children)}
+      {items.length > limit && (
+        <Button
+          label={t("Show more ({{total}} left)", { total: items.length - limit })}
+          kind="plain"
+          onPress={() => setLimit(limit + PAGE)}
+        />
+      )}
+    </>
+  );
+}

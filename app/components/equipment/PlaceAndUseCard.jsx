@@ -1,0 +1,21 @@
+import { CRITICALITY } from "../../constants/labels.js";
+import useWording from "../../hooks/useWording.js";
+import Card from "../common/Card";
+import ChipsField from "../form/ChipsField";
+import PlaceFields from "./PlaceFields";
+
+export default function PlaceAndUseCard({ form, children }) {
+  const { t, optionsOf } = useWording();
+  return (
+    <Card title={t("Place and use")}>
+      <PlaceFields form={form} />
+      <ChipsField
+        form={form}
+        name="criticality"
+        label={t("Criticality")}
+        options={optionsOf(CRITICALITY)}
+      />
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,22 @@
+import { useState } from "react";
+import useWording from "../../hooks/useWording.js";
+import Button from "../common/Button";
+import StatusSheet from "./StatusSheet";
+
+export default function StatusButton({ device, isRelease }) {
+  const { t } = useWording();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Button
+        label={isRelease ? t("Release to service") : t("Change status")}
+        icon={isRelease ? "shield-checkmark-outline" : "swap-horizontal"}
+        kind="outline"
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && (
+        <StatusSheet device={device} isRelease={isRelease} onClose={() => setOpen(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { COLUMNS } from "../../../core/inventory/columns.js";
+import useWording from "../../hooks/useWording.js";
+import Card from "../common/Card";
+import Notice from "../common/Notice";
+import Row from "../common/Row";
+import Text from "../common/Text";
+import LabelledSelect from "./LabelledSelect";
+
+/** Which column of the sheet gives each field, with a value from that column as an example. */
+export default function ColumnsStep({ name, sheets, sheet, onChange }) {
+  const { t } = useWording();
+  const { rows, headerIndex, mapping } = sheet;
+  const sample = rows.slice(headerIndex + 1, headerIndex + 50);
+  const exampleOf = (column) => sample.map((row) => row[column]).find(Boolean);
+  const columns = rows[headerIndex].map((heading, value) => ({
+    value,
+    label: heading || t("Column {{number}}", { number: value + 1 }),
+  }));
+  const map = (field, column) =>
+    onChange({ ...sheet, mapping: { ...mapping, [field]: column ?? undefined } });
+
+  return (
+    <Card title={name}>
+      {sheets.length > 1 && (
+        <LabelledSelect
+          label={t("Sheet")}
+          hint={t("One sheet is imported at a time.")}
+          options={sheets.map((each) => ({ value: each.name, label: each.name }))}
+          value={sheet.name}
+          onChange={(chosen) => onChange(sheets.find((each) => each.name === chosen))}
+        />
+      )}
+      <Text kind="small" muted>
+        {t("Row {{row}} is read as the header. Check which column gives each field.", {
+          row: headerIndex + 1,
+        })}
+      </Text>
+      <Row fill={240} gap={12} align="flex-start">
+        {Object.entries(COLUMNS).map(([field, { label }]) => (
+          <LabelledSelect
+            key={field}
+            label={t(label)}
+            hint={exampleOf(mapping[field])}
+            placeholder={t("Not in the file")}
+            options={columns}
+            value={mapping[field]}
+            onChange={(column) => map(field, column)}
+          />
+        ))}
+      </Row>
+      {mapping.regRegistration === undefined && (
+        <Notice
+          tone="warning"
+          message={t("Without a registration number, a device's recalls can be missed.")}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,84 @@
+import { StyleSheet, View } from "react-native";
+import QRCode from "react-native-qrcode-svg";
+import Button from "../../components/common/Button";
+import Notice from "../../components/common/Notice";
+import Screen from "../../components/common/Screen";
+import Text from "../../components/common/Text";
+import WithRecord from "../../components/records/WithRecord";
+import { RADIUS } from "../../constants/theme.js";
+import useLabels from "../../hooks/useLabels.js";
+import { useRecord } from "../../hooks/useLive.js";
+import useWording from "../../hooks/useWording.js";
+
+function Label({ device }) {
+  const { t } = useWording();
+  const preview = useLabels();
+  const site = useRecord("Site", device.siteId);
+  return (
+    <Screen
+      footer={
+        <Button
+          label={t("Print or share")}
+          icon="print-outline"
+          onPress={() => preview([device], "roll")}
+        />
+      }
+    >
+      <View style={styles.label}>
+        <View role="img" aria-label={t("QR code of {{tag}}", { tag: device.tag })}>
+          <QRCode value={device.id} size={116} />
+        </View>
+        <View style={styles.words}>
+          <Text kind="figure" style={styles.ink}>
+            {device.tag}
+          </Text>
+          <Text kind="small" numberOfLines={2} style={styles.ink}>
+            {device.model || device.name}
+          </Text>
+          {site?.onCallPhone ? (
+            <Text kind="label" style={styles.ink}>
+              {t("On call")}
+              {"\n"}
+              {site.onCallPhone}
+            </Text>
+          ) : null}
+        </View>
+      </View>
+      <Text kind="small" muted style={styles.note}>
+        {t("62 × 29 mm. For many labels at once, use the equipment list's menu.")}
+      </Text>
+      {site && !site.onCallPhone && (
+        <Notice
+          message={t("This site has no on-call phone to print. An admin adds it in Settings.")}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export default function LabelScreen({ equipmentId }) {
+  return (
+    <WithRecord entity="Equipment" id={equipmentId}>
+      {(device) => <Label device={device} />}
+    </WithRecord>
+  );
+}
+
+// Black on white in either theme, as on paper, so that it can be scanned from the screen.
+const styles = StyleSheet.create({
+  label: {
+    flexDirection: "row",
+    alignItems: "center",
+    alignSelf: "center",
+    gap: 16,
+    width: "100%",
+    maxWidth: 400,
+    padding: 16,
+    borderRadius: RADIUS.control,
+    backgroundColor: "white",
+    boxShadow: "0 1px 6px rgba(0, 0, 0, 0.2)",
+  },
+  words: { flex: 1, gap: 2 },
+  ink: { color: "black" },
+  note: { textAlign: "center" },
+});

@@ -1,0 +1,102 @@
+import { invalid } from "../change/rejection.js";
+import { phrase, wordsOf } from "../text.js";
+
+export const MAX_IMPORT_ROWS = 25_000;
+const HEADER_SEARCH_ROWS = 50;
+
+/** The fields that a file can give. `headings` are folded, without filler words, and best first. */
+export const COLUMNS = {
+  tag: {
+    label: phrase("Tag"),
+    headings: "tag|etiqueta|identificacao|identificador|codigo|cod|code|control|controle|id",
+  },
+  name: {
+    label: phrase("Name"),
+    headings:
+      "nome|name|equipamento|equipment|device|nome tecnico|tipo|type|descricao|description|familia|category",
+  },
+  manufacturer: {
+    label: phrase("Manufacturer"),
+    headings: "fabricante|manufacturer|marca|brand|make|maker|mfr",
+  },
+  model: { label: phrase("Model"), headings: "modelo|model" },
+  serial: { label: phrase("Serial"), headings: "serie|serial|sn|s n|ns|n s" },
+  assetNumber: {
+    label: phrase("Asset number"),
+    headings: "patrimonio|asset|tombamento|tombo|codigo patrimonio|asset id|inventory",
+  },
+  regRegistration: {
+    label: phrase("Registration number"),
+    headings:
+      "registro anvisa|anvisa|reg anvisa|anvisa registration|registro ms|reg ms|rms|reg registration|registration|registro",
+  },
+  site: {
+    label: phrase("Site"),
+    headings: "unidade|site|hospital|facility|estabelecimento|filial|campus",
+  },
+  sector: {
+    label: phrase("Sector"),
+    headings: "setor|sector|departamento|department|ward|localizacao|location|local",
+  },
+  criticality: {
+    label: phrase("Criticality"),
+    headings: "criticidade|criticality|risco|risk|prioridade|priority",
+  },
+  status: { label: phrase("Status"), headings: "situacao|status|estado|condicao|condition" },
+};
+
+const FILLER = /^(de|do|da|na|of|the|numero|num|nr|nro|no|number|equipamento|equipment|device)$/;
+
+/** The ways to read a heading: whole, without filler words, and as either half of "Marca/Fabricante". */
+function readingsOf(heading) {
+  const plain = heading.replace(/([a-z])([A-Z])/g, "$1 $2").replace(/\bn\.?[º°]|\(.*\)/gi, " ");
+  return [plain, ...plain.split("/")].flatMap((part) => {
+    const words = wordsOf(part);
+    const telling = words.filter((word) => !FILLER.test(word)).join(" ");
+    return [words.join(" "), telling, telling.replace(/^n /, "")];
+  });
+}
+
+/** `{field: column index}` for the headings that are recognized. */
+export function mappingOf(headings) {
+  const readings = headings.map((heading) => readingsOf(heading.slice(0, 80)));
+  const mapping = {};
+  const isFree = (index) => !Object.values(mapping).includes(index);
+  for (const [field, column] of Object.entries(COLUMNS)) {
+    const found = column.headings
+      .split("|")
+      .map((known) => readings.findIndex((ways, index) => ways.includes(known) && isFree(index)))
+      .find((index) => index >= 0);
+    if (found !== undefined) mapping[field] = found;
+  }
+  return mapping;
+}
+
+const filledCells = (row) => row.filter(Boolean).length;
+
+/** Where a sheet's header is: the row with most known headings, or else the first full one. */
+function withHeader(sheet) {
+  const candidates = sheet.rows.slice(0, HEADER_SEARCH_ROWS).map((row, headerIndex) => {
+    const mapping = mappingOf(row);
+    const known = Object.keys(mapping).length;
+    return { headerIndex, mapping, fit: known > 1 ? known : 1 - 1 / (filledCells(row) + 1) };
+  });
+  return {
+    ...sheet,
+    ...candidates.sort((a, b) => b.fit - a.fit || a.headerIndex - b.headerIndex)[0],
+  };
+}
+
+const rowCount = ({ rows, headerIndex }) => rows.slice(headerIndex + 1).filter(filledCells).length;
+
+/** The sheets that hold rows, likeliest first, each with its `headerIndex` and a proposed `mapping`. */
+export function inventorySheets(sheets) {
+  const usable = sheets.map(withHeader).filter(rowCount);
+  if (usable.length === 0) throw invalid("The file has no rows under a header");
+  if (usable.some((sheet) => rowCount(sheet) > MAX_IMPORT_ROWS)) {
+    throw invalid("A file can have at most {{limit}} rows. Split it.", {
+      params: { limit: MAX_IMPORT_ROWS },
+    });
+  }
+  return usable.sort((a, b) => b.fit - a.fit);
+}

@@ -1,0 +1,53 @@
+import { tagKeyOf } from "../entities/equipment.js";
+import { faultsOf } from "./rows.js";
+
+const GENERATED_PREFIX = "EQ-";
+
+/** A tag that nothing else has. It comes from the row's id, so that sites do not compete for one. */
+function generatedTag(id, isTaken) {
+  const digits = id.replace(/-/g, "").toUpperCase();
+  const tagOf = (length) => GENERATED_PREFIX + digits.slice(0, length);
+  return [6, 8, 12].map(tagOf).find((tag) => !isTaken(tag)) ?? tagOf(digits.length);
+}
+
+/**
+ * Applies the user's `decisions`, by row id: `{isSkipped}`, or any of `{cells, generatesTag,
+ * isChecked}`. Returns the rows that are `ready`, and the `doubtful` ones, decided or not, each with
+ * the faults that it has `left`.
+ */
+export function decideRows(rows, tagKeys, decisions) {
+  const taken = new Set(tagKeys);
+  const isTaken = (tag) => taken.has(tagKeyOf(tag));
+  const claim = (tag, faults) => {
+    if (faults.tag) return faults;
+    if (isTaken(tag)) return { ...faults, tag: "tagTaken" };
+    taken.add(tagKeyOf(tag));
+    return faults;
+  };
+
+  // The file's own tags are claimed first, so that no decision takes one from a later row.
+  const claimed = rows.map((row) => ({ ...row, faults: claim(row.cells.tag, row.faults) }));
+  const isDoubtful = ({ faults }) => Object.keys(faults).length > 0;
+
+  const doubtful = claimed.filter(isDoubtful).map((row) => {
+    const decision = decisions[row.id] ?? {};
+    if (decision.isSkipped) return { ...row, isSkipped: true, left: {} };
+    const cells = { ...row.cells, ...decision.cells };
+    if (decision.generatesTag) cells.tag = generatedTag(row.id, isTaken);
+    const faults = faultsOf(cells);
+    if (row.faults.row && !decision.isChecked) faults.row = row.faults.row;
+    const keepsTag = !row.faults.tag && tagKeyOf(cells.tag) === tagKeyOf(row.cells.tag);
+    const settled = row.faults.sector ? { ...row.settled, sector: cells.sector } : row.settled;
+    return { ...row, cells, settled, left: keepsTag ? faults : claim(cells.tag, faults) };
+  });
+
+  const isOpen = ({ left }) => Object.keys(left).length > 0;
+  return {
+    doubtful,
+    undecided: doubtful.filter(isOpen),
+    ready: [
+      ...claimed.filter((row) => !isDoubtful(row)),
+      ...doubtful.filter((row) => !row.isSkipped && !isOpen(row)),
+    ],
+  };
+}

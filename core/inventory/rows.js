@@ -1,0 +1,80 @@
+import { equipmentSchema, tagKeyOf } from "../entities/equipment.js";
+import { deriveId } from "../ids.js";
+import { phrase } from "../text.js";
+import { COLUMNS } from "./columns.js";
+import { isRounded, keyOf, registrationIn, saysNothing, serialKeyOf } from "./values.js";
+
+/** The fields that are copied from a cell as they are written. */
+export const TEXT_FIELDS = ["tag", "name", "manufacturer", "model", "serial", "assetNumber"];
+const CODES = ["tag", "serial", "assetNumber", "regRegistration"];
+
+export const FAULTS = {
+  noTag: phrase("It has no tag"),
+  tagTaken: phrase("Another device has this tag"),
+  noSerial: phrase("It has no serial"),
+  rounded: phrase("{{field}}: a spreadsheet rounded “{{value}}”, so digits are lost"),
+  registration: phrase("“{{value}}” is not a valid registration number"),
+  tooLong: phrase("{{field}}: the text is too long"),
+  shifted: phrase("It has more cells than the header, so its values may be in the wrong columns"),
+};
+
+const MAX_LENGTHS = [...TEXT_FIELDS, "sector"].map((field) => [
+  field,
+  equipmentSchema.fields[field].describe().tests.find(({ name }) => name === "max").params.max,
+]);
+
+/** `{field: fault}` for what cannot be stored as the file has it. */
+export function faultsOf(cells) {
+  const faults = {};
+  if (!cells.tag) faults.tag = "noTag";
+  if (saysNothing(cells.serial)) faults.serial = "noSerial";
+  if (registrationIn(cells.regRegistration) === undefined) faults.regRegistration = "registration";
+  for (const field of CODES) if (isRounded(cells[field])) faults[field] = "rounded";
+  for (const [field, max] of MAX_LENGTHS) if (cells[field].length > max) faults[field] = "tooLong";
+  return faults;
+}
+
+/** Equal for the same physical device under any tag. Empty when it has no serial to tell. */
+export function identityOf({ manufacturer, model, serial }) {
+  const serialKey = serialKeyOf(serial);
+  return serialKey && `${keyOf(manufacturer)}/${keyOf(model)}/${serialKey}`;
+}
+
+const tidy = (text = "") =>
+  text
+    .normalize("NFC")
+    .replace(/[\u200b\ufeff]/g, "")
+    .replace(/\s+/g, " ")
+    .trim();
+
+/**
+ * A sheet's devices, each `{number, id, cells, faults}`. The id comes from what the row says, so the
+ * same row imported again is recognized, even if it was given a tag or a serial the first time.
+ */
+export function readRows({ rows, headerIndex, mapping }, orgId) {
+  const fields = Object.keys(COLUMNS);
+  const cellsOf = (row) =>
+    Object.fromEntries(fields.map((field) => [field, tidy(row[mapping[field]])]));
+  const header = rows[headerIndex];
+  const headings = cellsOf(header);
+  const occurrences = new Map();
+
+  return rows.flatMap((row, index) => {
+    const cells = cellsOf(row);
+    const isBlank = fields.every((field) => !cells[field]);
+    const isHeader = fields.every((field) => cells[field] === headings[field]);
+    if (index <= headerIndex || isBlank || isHeader) return [];
+    if (saysNothing(cells.tag)) cells.tag = "";
+    // With neither tag nor serial, only its place tells a device from its like in another file.
+    const place = cells.tag || serialKeyOf(cells.serial) ? [] : ["site", "sector"];
+    const content = [...TEXT_FIELDS, ...place].map((field) => tagKeyOf(cells[field])).join("\n");
+    occurrences.set(content, (occurrences.get(content) ?? 0) + 1);
+    const isShifted = row.slice(header.length).some(Boolean);
+    return {
+      number: index + 1,
+      id: deriveId(orgId, "import", content, occurrences.get(content)),
+      cells,
+      faults: { ...faultsOf(cells), ...(isShifted && { row: "shifted" }) },
+    };
+  });
+}
