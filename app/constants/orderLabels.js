@@ -13,17 +13,18 @@ export const OUTCOME = {
   not_repaired: { label: phrase("Not repaired"), tone: "danger" },
 };
 
+/** `short` is for a chip, where the whole label would not leave room for the others. */
 export const FAILURE_CODE = {
   use_error: { label: phrase("Use error") },
-  accessory: { label: phrase("Accessory or cable") },
-  battery: { label: phrase("Battery failure") },
-  electrical: { label: phrase("Electrical fault") },
-  mechanical: { label: phrase("Mechanical fault") },
-  software: { label: phrase("Software fault") },
-  physical_damage: { label: phrase("Physical damage") },
+  accessory: { label: phrase("Accessory or cable"), short: phrase("Accessory") },
+  battery: { label: phrase("Battery failure"), short: phrase("Battery") },
+  electrical: { label: phrase("Electrical fault"), short: phrase("Electrical") },
+  mechanical: { label: phrase("Mechanical fault"), short: phrase("Mechanical") },
+  software: { label: phrase("Software fault"), short: phrase("Software") },
+  physical_damage: { label: phrase("Physical damage"), short: phrase("Damage") },
   wear: { label: phrase("Wear") },
   out_of_calibration: { label: phrase("Out of calibration") },
-  utility: { label: phrase("Power, gas or water supply") },
+  utility: { label: phrase("Power, gas or water supply"), short: phrase("Utilities") },
   other: { label: phrase("Other cause") },
 };
 

@@ -2,12 +2,12 @@
 import { getDocument, GlobalWorkerOptions } from "pdfjs-dist/legacy/build/pdf.mjs";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 
-const PAGE_PIXELS = 1600;
+const LONGEST_EDGE = 3000;
 
 GlobalWorkerOptions.workerSrc = "/tools/pdf.worker.min.mjs";
 
 /** Drawn only while near the view, so that a long document does not fill the memory. */
-function Page({ pdf, number, label, shape, onError }) {
+function Page({ pdf, number, label, shape, zoom, onError }) {
   const surface = useRef(null);
   const [isNear, setNear] = useState(false);
   const [drawn, setDrawn] = useState(null);
@@ -31,7 +31,9 @@ function Page({ pdf, number, label, shape, onError }) {
       const page = await pdf.getPage(number);
       if (!isWanted) return;
       const { width, height } = page.getViewport({ scale: 1 });
-      const viewport = page.getViewport({ scale: PAGE_PIXELS / Math.max(width, height / 1.5) });
+      const pixelsWide = canvas.parentElement.clientWidth * zoom * Math.max(2, devicePixelRatio);
+      const scale = Math.min(pixelsWide / width, LONGEST_EDGE / Math.max(width, height));
+      const viewport = page.getViewport({ scale });
       Object.assign(canvas, { width: viewport.width, height: viewport.height });
       drawing = page.render({ canvas, viewport });
       const [{ items }] = await Promise.all([page.getTextContent(), drawing.promise]);
@@ -43,7 +45,7 @@ function Page({ pdf, number, label, shape, onError }) {
       drawing?.cancel();
       Object.assign(canvas, { width: 1, height: 1 });
     };
-  }, [pdf, number, isNear]);
+  }, [pdf, number, isNear, zoom]);
 
   return (
     <canvas
@@ -82,7 +84,14 @@ export default function PdfPages({ data, zoom, pageLabel, onError }) {
   return (
     <div tabIndex={0} style={{ ...SCROLLER, gridTemplateColumns: `${zoom * 100}%` }}>
       {Array.from({ length: opened?.pdf.numPages ?? 0 }, (_, index) => (
-        <Page key={index} {...opened} number={index + 1} label={pageLabel} onError={onError} />
+        <Page
+          key={index}
+          {...opened}
+          number={index + 1}
+          label={pageLabel}
+          zoom={zoom}
+          onError={onError}
+        />
       ))}
     </div>
   );

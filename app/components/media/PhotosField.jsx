@@ -52,7 +52,7 @@ export default function PhotosField({ form, name = "photoUrls", label, hint, onD
             urls={value}
             onRemove={(url) => replace(urls().filter((other) => other !== url))}
           />
-          <Row fill={140} style={styles.sources}>
+          <Row fill={170} style={styles.sources}>
             <Button
               label={t("Take a photo")}
               icon="camera-outline"

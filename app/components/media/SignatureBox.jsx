@@ -40,24 +40,27 @@ export default function SignatureBox({ onChange, isMissing }) {
   return (
     <View style={[styles.field, isTyping && styles.folded]}>
       <Row spread>
-        <Text kind="label">{t("Signature")}</Text>
+        <Text
+          kind="label"
+          tone={isMissing && "danger"}
+          role={isMissing ? "alert" : undefined}
+          style={styles.label}
+        >
+          {isMissing ? t("Draw the signature in the box") : t("Signature")}
+        </Text>
         <Button label={t("Clear")} kind="plain" onPress={clear} />
       </Row>
       <View style={[styles.paper, { borderColor: isMissing ? colors.error : colors.field }]}>
         <InkSurface key={clearings} label={t("Sign here")} onChange={onChange} />
         <View style={styles.baseline} />
       </View>
-      {isMissing && (
-        <Text kind="small" tone="danger" role="alert">
-          {t("Draw the signature in the box")}
-        </Text>
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   field: { gap: 2, width: "100%", maxWidth: 520, alignSelf: "center" },
+  label: { flex: 1 },
   folded: { height: 0, overflow: "hidden" },
   paper: {
     height: 160,

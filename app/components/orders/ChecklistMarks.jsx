@@ -3,27 +3,36 @@ import { useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { checklistSchema, isMarked, markOf, withMark } from "../../../core/cycle/orderContent.js";
 import { MARK } from "../../constants/orderLabels.js";
+import useGo from "../../hooks/useGo.js";
 import useWording from "../../hooks/useWording.js";
 import Button from "../common/Button";
 import Card from "../common/Card";
 import Chips from "../common/Chips";
+import Notice from "../common/Notice";
 import Pill from "../common/Pill";
 import Row from "../common/Row";
 import Text from "../common/Text";
 import FormSheet from "../form/FormSheet";
 import TextField from "../form/TextField";
 
-/** Marks a checklist. The technician may add items, and remove any but the `planned` ones. */
-export default function ChecklistMarks({ form, planned, showsGaps }) {
+/** Marks a checklist. The technician may add items, and remove any that the order did not plan. */
+export default function ChecklistMarks({ form, order, showsGaps }) {
   const { t } = useWording();
+  const go = useGo();
   const { value: lines, onChange } = useController({
     control: form.control,
     name: "checklist",
   }).field;
   const [isAdding, setAdding] = useState(false);
   const marked = lines.filter(isMarked).length;
-  const plannedItems = new Set(planned.map(({ item }) => item));
+  const plannedItems = new Set(order.checklist.map(({ item }) => item));
+  const failed = lines.filter((line) => markOf(line) === "failed").map(({ item }) => item);
 
+  const report = () =>
+    go("TicketNew", {
+      equipmentId: order.equipmentId,
+      description: `${order.number}, ${t("Failed")}: ${failed.join("; ")}`,
+    });
   const mark = (index, value) =>
     onChange(
       form.getValues("checklist").map((line, at) => (at === index ? withMark(line, value) : line)),
@@ -50,13 +59,10 @@ export default function ChecklistMarks({ form, planned, showsGaps }) {
     >
       {lines.map((line, index) => (
         <View key={index} style={styles.line}>
-          <Text kind="strong">{line.item}</Text>
           <Row spread>
-            <Chips
-              options={marksFor(line)}
-              value={markOf(line)}
-              onChange={(value) => mark(index, value)}
-            />
+            <Text kind="strong" style={styles.item}>
+              {line.item}
+            </Text>
             {!plannedItems.has(line.item) && (
               <Button
                 label={t("Remove item {{number}}", { number: index + 1 })}
@@ -68,6 +74,11 @@ export default function ChecklistMarks({ form, planned, showsGaps }) {
               />
             )}
           </Row>
+          <Chips
+            options={marksFor(line)}
+            value={markOf(line)}
+            onChange={(value) => mark(index, value)}
+          />
           {showsGaps && !isMarked(line) && (
             <Text kind="small" tone="danger">
               {t("Not marked")}
@@ -75,6 +86,14 @@ export default function ChecklistMarks({ form, planned, showsGaps }) {
           )}
         </View>
       ))}
+      {order.type !== "corrective" && failed.length > 0 && (
+        <Notice
+          tone="warning"
+          message={t("A failed item does not take the device out of service. A ticket can.")}
+        >
+          <Button label={t("Report the fault")} kind="outline" onPress={report} />
+        </Notice>
+      )}
       <Button label={t("Add an item")} icon="add" kind="plain" onPress={() => setAdding(true)} />
       {isAdding && (
         <FormSheet
@@ -91,4 +110,4 @@ export default function ChecklistMarks({ form, planned, showsGaps }) {
   );
 }
 
-const styles = StyleSheet.create({ line: { gap: 6 } });
+const styles = StyleSheet.create({ line: { gap: 6 }, item: { flex: 1 } });

@@ -45,7 +45,10 @@ export default function DiagnosisFields({ form, isRepair }) {
     <Field form={form} name={name} label={label} hint={hint}>
       {({ value }) => (
         <Chips
-          options={optionsOf(labels)}
+          options={Object.entries(labels).map(([key, entry]) => ({
+            value: key,
+            label: t(entry.short ?? entry.label),
+          }))}
           value={name === "outcome" ? outcome : value}
           onChange={onChange}
         />

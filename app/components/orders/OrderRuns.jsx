@@ -5,6 +5,7 @@ import Button from "../common/Button";
 import Card from "../common/Card";
 import ListRow from "../common/ListRow";
 import Pill from "../common/Pill";
+import Text from "../common/Text";
 
 const HAS_PROCEDURE = ["calibration", "preventive"];
 
@@ -31,6 +32,11 @@ export default function OrderRuns({ order, canRun }) {
           />
         </ListRow>
       ))}
+      {runs.length === 0 && (
+        <Text kind="small" muted>
+          {t("No run yet. Only a run that passes moves the device's next due date.")}
+        </Text>
+      )}
       {offersRun && (
         <Button
           label={t("Run the procedure")}

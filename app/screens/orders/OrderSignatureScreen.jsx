@@ -92,7 +92,7 @@ function Signing({ shown, proposedName }) {
         {hasFailures && <Notice tone="warning" message={t("The checklist has failed items.")} />}
         <WorkSummary work={shown} />
         <Text kind="small" muted>
-          {`${shown.number} · ${shown.assigneeName}`}
+          {[shown.number, shown.assigneeName, shown.description].filter(Boolean).join(" · ")}
         </Text>
       </Card>
       {!isWaiting && (

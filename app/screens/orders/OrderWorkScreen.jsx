@@ -100,7 +100,7 @@ function Execution({ order, draft }) {
       {step === STEP.work ? (
         <>
           <OrderRuns order={order} canRun />
-          <ChecklistMarks form={form} planned={order.checklist} showsGaps={hasTried} />
+          <ChecklistMarks form={form} order={order} showsGaps={hasTried} />
           <DiagnosisFields form={form} isRepair={order.type === "corrective"} />
         </>
       ) : (
