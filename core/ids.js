@@ -9,3 +9,9 @@ export const deriveId = (...parts) => v5(JSON.stringify(parts), NAMESPACE);
 
 /** A number that people can read out, known offline because it comes from the id. */
 export const readableNumber = (prefix, id) => `${prefix}-${id.slice(0, 8).toUpperCase()}`;
+
+/** A random UUID remade as version 7, which sorts by time and so is cheap to add to an index. */
+export function timeOrdered(randomId, time) {
+  const stamp = Math.floor(time).toString(16).padStart(12, "0");
+  return `${stamp.slice(0, 8)}-${stamp.slice(8)}-7${randomId.slice(15)}`;
+}

@@ -12,5 +12,8 @@ export const fold = (text) =>
     .replace(/[\u0300-\u036f]/g, "")
     .toLowerCase();
 
+export const WORD_CHARACTERS = "a-z0-9\\u00df-\\u1fff\\u3040-\\ud7ff";
+const WORD = new RegExp(`[${WORD_CHARACTERS}]+`, "g");
+
 /** The folded words of a text, without punctuation. */
-export const wordsOf = (text) => fold(text).match(/[a-z0-9\u00df-\u1fff\u3040-\ud7ff]+/g) ?? [];
+export const wordsOf = (text) => fold(text).match(WORD) ?? [];

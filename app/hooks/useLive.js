@@ -1,4 +1,4 @@
-import { useContext, useEffect, useEffectEvent, useState } from "react";
+import { useContext, useEffect, useLayoutEffect, useRef, useState } from "react";
 import { PaneContext } from "../contexts/RouterContext.js";
 import { useWorkplace } from "../contexts/WorkplaceContext.js";
 import { ANYTHING } from "../utils/store/localStore.js";
@@ -43,16 +43,15 @@ export default function useLive(entities, read, key) {
   const { isFocused } = useContext(PaneContext);
   const identity = JSON.stringify([entities, key]);
   const [result, setResult] = useState({});
-  const watch = useEffectEvent(() =>
-    watchStore(
-      store,
-      entities,
-      async () => read(store),
-      (next) => setResult({ ...next, identity }),
-    ),
-  );
+  const latestRead = useRef(read);
+  useLayoutEffect(() => void (latestRead.current = read));
 
-  useEffect(() => (isFocused ? watch() : undefined), [identity, isFocused]);
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    const [topics] = JSON.parse(identity);
+    const run = async () => latestRead.current(store);
+    return watchStore(store, topics, run, (next) => setResult({ ...next, identity }));
+  }, [store, identity, isFocused]);
   return { data: result.data, error: result.error, isLoading: result.identity !== identity };
 }
 

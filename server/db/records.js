@@ -1,7 +1,8 @@
 import { sql } from "kysely";
 import { ENTITIES } from "../../core/entities/index.js";
 import { mediaHash, mediaUrlsIn } from "../../core/media.js";
-import { insertAll, selectIn } from "./chunks.js";
+import { selectIn } from "./chunks.js";
+import { insertCompiled, runCompiled } from "./compiled.js";
 
 export const jsonField = (field) => sql`data->>${sql.lit(field)}`;
 
@@ -11,16 +12,22 @@ const recordsOf = (db, orgId, entity) =>
 
 const parse = (row) => (row?.data ? JSON.parse(row.data) : null);
 
+const live = (db, orgId, entity) =>
+  recordsOf(db, orgId, entity).select("data").where("data", "is not", null);
+
 /** One organization's records, as core's rules read them. */
 export function recordReader(db, orgId) {
-  const select = (entity) =>
-    recordsOf(db, orgId, entity).select("data").where("data", "is not", null);
+  async function select(entity, field, value) {
+    const column = field === "id" ? "id" : jsonField(field);
+    const build = () => live(db, orgId, entity).where(column, "=", value);
+    return (await runCompiled(db, `${entity}.${field}`, build, [orgId, value])).map(parse);
+  }
   return {
-    get: async (entity, id) => parse(await select(entity).where("id", "=", id).executeTakeFirst()),
-    getMany: async (entity, ids) => (await selectIn(select(entity), "id", ids)).map(parse),
+    get: async (entity, id) => (await select(entity, "id", id))[0] ?? null,
+    getMany: async (entity, ids) => (await selectIn(live(db, orgId, entity), "id", ids)).map(parse),
     async find(entity, field, value) {
-      const query = field ? select(entity).where(jsonField(field), "=", value) : select(entity);
-      return (await query.execute()).map(parse);
+      if (!field) return (await live(db, orgId, entity).execute()).map(parse);
+      return value == null ? [] : select(entity, field, value);
     },
   };
 }
@@ -54,8 +61,8 @@ export async function saveRecords(db, orgId, writes, firstSeq) {
       record_id: id,
     })),
   );
-  await insertAll(db, "records", rows, replaceRecord);
-  await insertAll(db, "file_mentions", mentions);
+  await insertCompiled(db, "records", rows, replaceRecord);
+  await insertCompiled(db, "file_mentions", mentions);
 }
 
 export const recordsAfter = (db, orgId, seq, limit) =>

@@ -18,12 +18,16 @@ async function acceptedEarlier({ trx, orgId }, changes) {
   return new Map(rows.map((row) => [row.change_id, row.seq]));
 }
 
+/** Reads in bulk what nearly every rule asks for: the record that it changes, and the device that it names. */
 async function preloadTargets({ reader, records }, changes) {
+  const targets = changes.flatMap(({ entity, entityId, payload }) => [
+    [entity, entityId],
+    ["Equipment", payload?.equipmentId],
+  ]);
   for (const entity of Object.keys(ENTITIES)) {
-    const ids = changes
-      .filter((change) => change.entity === entity && typeof change.entityId === "string")
-      .map((change) => change.entityId)
-      .filter((id) => ID_PATTERN.test(id));
+    const ids = targets
+      .filter(([name, id]) => name === entity && typeof id === "string" && ID_PATTERN.test(id))
+      .map(([, id]) => id);
     for (const id of ids) records.preload(entity, id, null);
     for (const record of await reader.getMany(entity, ids))
       records.preload(entity, record.id, record);

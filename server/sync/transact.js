@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { sql } from "kysely";
 import { createWorkspace } from "../../core/change/workspace.js";
 import { matchChangedDevices } from "../alerts/matchDevices.js";
-import { insertAll } from "../db/chunks.js";
+import { insertCompiled } from "../db/compiled.js";
 import { recordReader, saveRecords } from "../db/records.js";
 
 /** Writers of one organization take turns on this row, so sequence numbers commit in order. */
@@ -53,7 +53,7 @@ export async function transactIn(trx, services, orgId, write) {
   const writes = batch.records.writes();
   if (writes.length > 0 || events.length > 0) {
     await saveRecords(trx, orgId, writes, seq + 1);
-    await insertAll(trx, "events", events);
+    await insertCompiled(trx, "events", events);
     await trx
       .updateTable("organizations")
       .set({ counter: seq + writes.length })

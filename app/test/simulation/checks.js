@@ -5,7 +5,7 @@ const byKey = (records) =>
   Object.fromEntries(records.map(({ entity, id, data }) => [`${entity}/${id}`, data]));
 
 async function checkCopy({ phone, client }) {
-  const rows = await phone.store.db.all("select entity, id, data from records");
+  const rows = await phone.store.db.all("select entity, id, json(data) as data from records");
   const shown = rows.map((row) => ({ ...row, data: JSON.parse(row.data) }));
   const served = (await client.pull()).records.filter(({ data }) => data);
   assert.deepEqual(

@@ -1,3 +1,4 @@
+import { timeOrdered } from "../../../core/ids.js";
 import { mediaUrlsIn } from "../../../core/media.js";
 import { changeQueue } from "./changeQueue.js";
 import { draftShelf } from "./drafts.js";
@@ -49,7 +50,16 @@ export async function openLocalStore({ db, user, newId, clock = Date.now }) {
       localAt: new Date(lastTime).toISOString(),
     };
     // Through JSON, so that the rule sees here exactly what it will see on the server.
-    return JSON.parse(JSON.stringify({ id: newId(), entity, op, entityId, payload, ...times }));
+    return JSON.parse(
+      JSON.stringify({
+        id: timeOrdered(newId(), lastTime),
+        entity,
+        op,
+        entityId,
+        payload,
+        ...times,
+      }),
+    );
   }
 
   const store = {

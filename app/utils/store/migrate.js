@@ -4,9 +4,9 @@ import { jsonField } from "./query.js";
 
 /** Released steps never change. The database's `user_version` counts those that it has had. */
 const MIGRATIONS = [
-  `create table records (entity text not null, id text not null, search text, data text not null, primary key (entity, id));
-   create table confirmed (entity text not null, id text not null, search text, data text, primary key (entity, id));
-   create table incoming (entity text not null, id text not null, search text, data text not null, primary key (entity, id));
+  `create table records (entity text not null, id text not null, search text, data blob not null, primary key (entity, id));
+   create table confirmed (entity text not null, id text not null, search text, data blob, primary key (entity, id));
+   create table incoming (entity text not null, id text not null, search text, data blob not null, primary key (entity, id));
    create table facts (name text primary key, value text not null);
    create table changes (
      position integer primary key autoincrement, id text not null unique, user_id text not null,

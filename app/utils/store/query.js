@@ -1,6 +1,7 @@
 import { ENTITIES } from "../../../core/entities/index.js";
-import { wordsOf } from "../../../core/text.js";
+import { fold, WORD_CHARACTERS, wordsOf } from "../../../core/text.js";
 
+const NOT_IN_WORDS = new RegExp(`[^\\0${WORD_CHARACTERS}]+`, "g");
 const OPERATORS = { lt: "<", lte: "<=", gt: ">", gte: ">=", not: "is not" };
 
 export function jsonField(field) {
@@ -10,8 +11,8 @@ export function jsonField(field) {
 
 /** What the search box matches against: the record's folded words, run together within each text. */
 export function searchColumn(entity, data) {
-  const texts = ENTITIES[entity]?.searchText?.(data);
-  return texts ? texts.map((text) => wordsOf(text).join("")).join(" ") : null;
+  const texts = ENTITIES[entity].searchText?.(data) ?? [];
+  return fold(texts.join("\0")).replace(NOT_IN_WORDS, "").replaceAll("\0", " ");
 }
 
 const toParam = (value) => (typeof value === "boolean" ? Number(value) : value);
@@ -64,7 +65,10 @@ export function recordQueries(db) {
   async function list(entity, { orderBy = [], limit = -1, ...filter } = {}) {
     const { sql, params } = fromWhere(entity, filter);
     const order = orderBy.length > 0 ? `order by ${orderBy.map(ordering).join(", ")}` : "";
-    const rows = await db.all(`select data ${sql} ${order} limit ?`, [...params, limit]);
+    const rows = await db.all(`select json(data) as data ${sql} ${order} limit ?`, [
+      ...params,
+      limit,
+    ]);
     return rows.map((row) => JSON.parse(row.data));
   }
 

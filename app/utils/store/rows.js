@@ -5,17 +5,26 @@ import { searchColumn } from "./query.js";
 const keysOf = (writes) => JSON.stringify(writes.map(({ entity, id }) => [entity, id]));
 const KEYS = "select value ->> 0, value ->> 1 from json_each(?)";
 
-/** Stores `{entity, id, data}` rows in `records` or `incoming`, in two statements however many there are. */
+// One JSON object carries all the rows of an entity. Its keys are `search|id`, which spares SQLite
+// a second parse of each record. Search text never holds a bar.
+const insertInto = (table) => `insert or replace into ${table}
+  select ?, substr(key, instr(key, '|') + 1), substr(key, 1, instr(key, '|') - 1), jsonb(value)
+  from json_each(?)`;
+
+/** Stores `{entity, id, data}` rows in `records` or `incoming`, in one statement to an entity. */
 export async function writeRows(tx, table, writes) {
-  const kept = writes.filter(({ data }) => data);
-  const removed = writes.filter(({ data }) => !data);
-  if (kept.length > 0) {
-    const rows = kept.map(({ entity, id, data }) => [entity, id, searchColumn(entity, data), data]);
-    await tx.run(
-      `insert or replace into ${table} select value ->> 0, value ->> 1, value ->> 2, value -> 3 from json_each(?)`,
-      [JSON.stringify(rows)],
-    );
+  const members = new Map();
+  for (const { entity, id, data } of writes) {
+    if (!data) continue;
+    if (!members.has(entity)) members.set(entity, []);
+    members
+      .get(entity)
+      .push(`${JSON.stringify(`${searchColumn(entity, data)}|${id}`)}:${JSON.stringify(data)}`);
   }
+  for (const [entity, rows] of members)
+    await tx.run(insertInto(table), [entity, `{${rows.join()}}`]);
+
+  const removed = writes.filter(({ data }) => !data);
   if (removed.length > 0)
     await tx.run(`delete from ${table} where (entity, id) in (${KEYS})`, [keysOf(removed)]);
 }

@@ -6,6 +6,8 @@ import { ANYTHING, QUEUE } from "../store/localStore.js";
 import { rebuild } from "../store/replay.js";
 import { clearIncoming, overlaidKeys, swapInIncoming, writeRows } from "../store/rows.js";
 
+const nextTurn = () => new Promise((resolve) => setTimeout(resolve));
+
 export const epochFact = (user) => `epoch:${user.id}`;
 
 /** A new epoch means that the server was restored, and may have lost what it once accepted. */
@@ -91,7 +93,7 @@ export async function pull({ store, api, onRecords }) {
 
     // The next page travels while this one is written. Its failure is met when it is awaited.
     upcoming = page.hasMore && fetchPage(page.cursor);
-    if (upcoming) upcoming.catch(() => {});
+    if (upcoming) await Promise.race([upcoming.catch(() => {}), nextTurn()]);
     const saved = await store.db.transaction(async (tx) => {
       const { copy, topics } = await savePage(tx, store, page, since);
       await writeFact(tx, "copy", { ...copy, ...times });
