@@ -65,7 +65,7 @@ function actionsOn(page, server) {
  * Chromium, with one context to each person. `cameraFile` is a JPEG, named `.mjpeg`, that the
  * camera shows. Closing fails if a page threw, or called anything but the server.
  */
-export async function openBrowser(server, { cameraFile } = {}) {
+export async function openBrowser(server, { cameraFile, patience = PATIENCE_MS } = {}) {
   const camera = [
     "--use-fake-device-for-media-stream",
     ...(cameraFile ? [`--use-file-for-fake-video-capture=${cameraFile}`] : []),
@@ -84,7 +84,7 @@ export async function openBrowser(server, { cameraFile } = {}) {
       permissions: ["camera"],
       ...options,
     });
-    context.setDefaultTimeout(PATIENCE_MS);
+    context.setDefaultTimeout(patience);
     context.on("weberror", (event) => faults.push(event.error().stack));
     context.on(
       "request",

@@ -43,7 +43,7 @@ test("on a full disk the save fails, and neither its change nor its effects rema
   const equipmentId = await addDevice();
   const { store } = await phoneOf(requester);
   const [{ page_count: pages }] = await store.db.all("pragma page_count");
-  await store.db.all(`pragma max_page_count = ${pages + 3}`);
+  await store.db.all(`pragma max_page_count = ${pages}`);
   await assert.rejects(
     store.create("Ticket", ticketFor(equipmentId, { description: "x ".repeat(5000) })),
     /disk is full/,
