@@ -45,7 +45,7 @@ test("on a full disk the save fails, and neither its change nor its effects rema
   const [{ page_count: pages }] = await store.db.all("pragma page_count");
   await store.db.all(`pragma max_page_count = ${pages}`);
   await assert.rejects(
-    store.create("Ticket", ticketFor(equipmentId, { description: "x ".repeat(5000) })),
+    store.create("Ticket", ticketFor(equipmentId, { description: "ç".repeat(10_000) })),
     /disk is full/,
   );
   assert.deepEqual(await store.changes.counts(), NOTHING_PENDING);
