@@ -3,7 +3,7 @@ import useLive from "./useLive.js";
 
 const isTechnician = (user) => Number(user.role === "technician");
 
-async function readAssignees(store, siteId) {
+export async function readAssignees(store, siteId) {
   const users = await store.list("User", { orderBy: ["name"] });
   const loads = await store.countBy("WorkOrder", "assigneeId", { where: { isLive: true } });
   return users

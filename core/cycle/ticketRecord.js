@@ -36,7 +36,6 @@ export function withTicketKeys(ticket) {
     isLive,
     deadline: isLive ? deadline : null,
     triageKey: `${rankIn(PRIORITIES, ticket.priority)}${CRITICALITY_RANK[ticket.criticality]}${deadline}`,
-    activity: ticket.timeline.length + ticket.comments.length,
   };
 }
 

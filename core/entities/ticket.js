@@ -77,7 +77,7 @@ export default defineEntity({
   schema: ticketSchema,
   itemLists: { photoUrls: byValue },
   indexes: ["equipmentId", "status"],
-  listIndexes: [["isLive", "triageKey"], ["createdAt"]],
+  listIndexes: [["isLive", "triageKey"], ["createdAt"], ["openedBy", "updatedAt"]],
   audience: (ticket) => everyoneAt(ticket.siteId),
   searchText: (ticket) => [
     ticket.number,

@@ -2,22 +2,30 @@ import { StyleSheet } from "react-native";
 import { useTheme } from "react-native-paper";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useGo from "../../hooks/useGo.js";
-import { useCount } from "../../hooks/useLive.js";
+import useLive from "../../hooks/useLive.js";
 import useObserved from "../../hooks/useObserved.js";
 import useWording from "../../hooks/useWording.js";
 import Card from "../common/Card";
 import IconTile from "../common/IconTile";
 import Text from "../common/Text";
 
-/** A route's `homeCount`: how many records match `where(workplace)`, opening the list that shows them. */
-export default function CountCard({ route, params, label, icon, entity, where, Caveat }) {
+/**
+ * A route's `homeCount`, opening its list: how many records match `where(workplace)`, or what
+ * `count(store, workplace)` gives.
+ */
+export default function CountCard({ route, params, label, icon, entity, where, count, Caveat }) {
   const { t } = useWording();
   const { colors } = useTheme();
   const go = useGo();
   const workplace = useWorkplace();
   const { isComplete } = useObserved(workplace.engine.status);
-  const count = useCount(entity, { where: where(workplace) });
-  const figure = isComplete && count !== undefined ? count : "…";
+  const filter = { where: where?.(workplace) };
+  const { data } = useLive(
+    [entity].flat(),
+    (store) => (count ? count(store, workplace) : store.count(entity, filter)),
+    [filter, workplace.today, workplace.user],
+  );
+  const figure = isComplete && data !== undefined ? data : "…";
 
   return (
     <Card

@@ -1,23 +1,59 @@
+import { hasRole, MANAGERS, ROLES } from "../../../core/access.js";
+import Button from "../../components/common/Button";
+import Notice from "../../components/common/Notice";
 import Row from "../../components/common/Row";
 import Screen from "../../components/common/Screen";
 import Text from "../../components/common/Text";
 import CountCard from "../../components/home/CountCard";
+import FirstSteps from "../../components/home/FirstSteps";
+import TicketCharts from "../../components/home/TicketCharts";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useGo from "../../hooks/useGo.js";
+import useObserved from "../../hooks/useObserved.js";
 import useRouteSlots from "../../hooks/useRouteSlots.js";
 import useWording from "../../hooks/useWording.js";
 
 export default function HomeScreen() {
   const { t } = useWording();
-  const { user } = useWorkplace();
-  const counts = useRouteSlots("homeCount");
+  const go = useGo();
+  const { user, engine } = useWorkplace();
+  const { isComplete } = useObserved(engine.status);
+  const isMine = ({ roles = ROLES }) => hasRole(user, roles);
+  const actions = useRouteSlots("homeAction").filter(isMine);
+  const counts = useRouteSlots("homeCount").filter(isMine);
+  const cards = useRouteSlots("homeCard").filter(isMine);
+
   return (
     <Screen>
       <Text kind="figure">{t("Hello, {{name}}", { name: user.name.split(" ")[0] })}</Text>
+      {!isComplete && (
+        <Notice
+          icon="cloud-download-outline"
+          title={t("Still downloading")}
+          message={t("This device has not finished its first sync. Stay connected.")}
+        />
+      )}
+      <Row fill={200}>
+        {actions.map(({ route, params, label, icon }, index) => (
+          <Button
+            key={label}
+            label={t(label)}
+            icon={icon}
+            kind={index === 0 ? "main" : "outline"}
+            onPress={() => go(route, params)}
+          />
+        ))}
+      </Row>
       <Row fill={135} gap={12} align="stretch">
         {counts.map((count) => (
           <CountCard key={count.label} {...count} />
         ))}
       </Row>
+      {isComplete && <FirstSteps />}
+      {cards.map(({ Component }, index) => (
+        <Component key={index} />
+      ))}
+      {isComplete && hasRole(user, MANAGERS) && <TicketCharts />}
     </Screen>
   );
 }

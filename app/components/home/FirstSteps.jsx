@@ -1,0 +1,82 @@
+import { useContext } from "react";
+import { hasRole, MANAGERS } from "../../../core/access.js";
+import { phrase } from "../../../core/text.js";
+import { RouterContext } from "../../contexts/RouterContext.js";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useGo from "../../hooks/useGo.js";
+import useLive from "../../hooks/useLive.js";
+import useWording from "../../hooks/useWording.js";
+import ListRow from "../common/ListRow";
+import Notice from "../common/Notice";
+import Text from "../common/Text";
+
+const STEPS = [
+  {
+    entity: "Site",
+    route: "Sites",
+    icon: "business-outline",
+    title: phrase("Add your first site"),
+    line: phrase("With its sectors and on-call phone."),
+  },
+  {
+    entity: "Equipment",
+    route: "EquipmentList",
+    icon: "hardware-chip-outline",
+    title: phrase("Bring in your equipment"),
+    line: phrase("Import a spreadsheet, or register one item at a time."),
+  },
+  {
+    entity: "User",
+    atLeast: 2,
+    route: "Users",
+    icon: "people-outline",
+    title: phrase("Invite your team"),
+    line: phrase("Coordinators, technicians and ward staff."),
+  },
+];
+
+async function stepsLeft(store) {
+  const left = [];
+  for (const step of STEPS) {
+    const limit = step.atLeast ?? 1;
+    if ((await store.list(step.entity, { limit })).length < limit) left.push(step);
+  }
+  return left;
+}
+
+/** What a new organization still lacks, for those who can add it. */
+export default function FirstSteps() {
+  const { t } = useWording();
+  const go = useGo();
+  const { user } = useWorkplace();
+  const { routes } = useContext(RouterContext);
+  const left =
+    useLive(
+      STEPS.map(({ entity }) => entity),
+      stepsLeft,
+    ).data ?? [];
+  if (user.role !== "admin" && user.siteIds.length === 0) {
+    return (
+      <Notice
+        title={t("You have no site yet")}
+        message={t("Ask an admin to add you to the sites where you work.")}
+      />
+    );
+  }
+  const steps = left.filter(({ route }) => routes.some(({ name }) => name === route));
+  if (!hasRole(user, MANAGERS) || steps.length === 0) return null;
+  return (
+    <>
+      <Text kind="heading">{t("Get started")}</Text>
+      {steps.map(({ route, icon, title, line }) => (
+        <ListRow
+          key={route}
+          icon={icon}
+          title={t(title)}
+          lines={[t(line)]}
+          onPress={() => go(route)}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import useGo from "../../hooks/useGo.js";
+import useLive from "../../hooks/useLive.js";
+import useWording from "../../hooks/useWording.js";
+import { describeError } from "../../utils/language.js";
+import { QUEUE } from "../../utils/store/localStore.js";
+import { refusedChanges } from "../../utils/tickets/readTickets.js";
+import Button from "../common/Button";
+import Notice from "../common/Notice";
+
+/** A refused ticket leaves the lists, so this says where it went. `id` narrows it to one ticket. */
+export default function RefusedNotice({ id }) {
+  const { t } = useWording();
+  const go = useGo();
+  const refused = useLive([QUEUE], (store) => refusedChanges(store, id), id).data ?? [];
+  const change = refused.find(({ op }) => op === "create") ?? refused[0];
+  if (!change) return null;
+  return (
+    <Notice
+      tone="danger"
+      title={
+        change.op === "create"
+          ? t("A ticket was refused, and nobody has received it")
+          : t("A change to a ticket was refused")
+      }
+      message={describeError(change.rejection)}
+    >
+      <Button
+        label={t("Open Sync Status")}
+        kind="outline"
+        danger
+        onPress={() => go("SyncStatus")}
+      />
+    </Notice>
+  );
+}

@@ -1,0 +1,52 @@
+import { hasRole, MANAGERS } from "../../../core/access.js";
+import { equipmentTitle } from "../../../core/entities/equipment.js";
+import { EQUIPMENT_STATUS, ORDER_STATUS } from "../../constants/labels.js";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useGo from "../../hooks/useGo.js";
+import { useRecord, useRecords } from "../../hooks/useLive.js";
+import useWording from "../../hooks/useWording.js";
+import ListRow from "../common/ListRow";
+import Pill from "../common/Pill";
+import { ticketTitle } from "./TicketRow";
+
+/** The ticket's device with its status, and the work orders that this user can open, latest first. */
+export default function TicketLinks({ ticket, device }) {
+  const { t } = useWording();
+  const go = useGo();
+  const { user } = useWorkplace();
+  const site = useRecord("Site", ticket.siteId);
+  const ids = [...ticket.orderIds, ...ticket.otherOrders.map(({ id }) => id)];
+  const orders = useRecords("WorkOrder", { where: { id: ids } });
+  const mayRelease =
+    hasRole(user, MANAGERS) && device?.status === "out_of_service" && !ticket.isLive;
+
+  return (
+    <>
+      <ListRow
+        icon="hardware-chip-outline"
+        title={device ? equipmentTitle(device) : ticketTitle(ticket)}
+        lines={[
+          [site?.name, ticket.sector].filter(Boolean).join(" · "),
+          device && device.siteId !== ticket.siteId && t("It has since moved to another site."),
+          mayRelease && t("Open it to release it to service."),
+        ]}
+        onPress={device ? () => go("Equipment", { id: device.id }) : undefined}
+      >
+        {device && <Pill of={EQUIPMENT_STATUS[device.status]} />}
+      </ListRow>
+      {[...orders]
+        .sort((a, b) => ids.indexOf(b.id) - ids.indexOf(a.id))
+        .map((order) => (
+          <ListRow
+            key={order.id}
+            icon="construct-outline"
+            title={`${t("Work order")} ${order.number}`}
+            lines={[order.assigneeName, order.finishedAt && order.diagnosis]}
+            onPress={() => go("WorkOrder", { id: order.id })}
+          >
+            <Pill of={ORDER_STATUS[order.status]} />
+          </ListRow>
+        ))}
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { hasRole, STAFF } from "../../../core/access.js";
+import { ORDER_STATUS, PRIORITY, TICKET_STATUS } from "../../constants/labels.js";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useWording from "../../hooks/useWording.js";
+import Pill from "../common/Pill";
+
+function TimeLeft({ deadline, now }) {
+  const { t, format } = useWording();
+  const left = Date.parse(deadline) - Date.parse(now);
+  const time = format.duration(Math.max(Math.abs(left), 60_000));
+  return left < 0 ? (
+    <Pill tone="danger" icon="alarm-outline" label={t("{{time}} past target", { time })} />
+  ) : (
+    <Pill icon="time-outline" label={t("{{time}} left", { time })} />
+  );
+}
+
+/** A ticket's status and flags. Staff also see the time left against its target. */
+export default function TicketPills({ ticket }) {
+  const { t } = useWording();
+  const { user, store } = useWorkplace();
+  const isForStaff = ticket.isLive && hasRole(user, STAFF);
+  return (
+    <>
+      {ticket.unsent === "ticket" ? (
+        <Pill tone="danger" icon="cloud-offline-outline" label={t("Not sent yet")} />
+      ) : (
+        <Pill of={TICKET_STATUS[ticket.status]} />
+      )}
+      {ticket.orderStatus === "awaiting_signature" && <Pill of={ORDER_STATUS.awaiting_signature} />}
+      {ticket.holdReason ? <Pill tone="warning" icon="pause" label={t("On hold")} /> : null}
+      {ticket.isLive && ticket.priority === "urgent" && <Pill of={PRIORITY.urgent} />}
+      {ticket.patientAffected && (
+        <Pill tone="danger" icon="medkit-outline" label={t("Patient affected")} />
+      )}
+      {isForStaff && ticket.criticality === "high" && (
+        <Pill tone="warning" label={t("Critical device")} />
+      )}
+      {isForStaff && ticket.isRepeat && <Pill icon="repeat" label={t("Repeat failure")} />}
+      {isForStaff && <TimeLeft deadline={ticket.deadline} now={store.now()} />}
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { ticketAt } from "../../../core/cycle/ticketRecord.js";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useGo from "../../hooks/useGo.js";
+import useWording from "../../hooks/useWording.js";
+import ListRow from "../common/ListRow";
+import Pill from "../common/Pill";
+import TicketPills from "./TicketPills";
+
+const joined = (...parts) => parts.filter(Boolean).join(" · ");
+
+export const ticketTitle = ({ deviceTag, deviceName }) => joined(deviceTag, deviceName);
+
+/** With `onDevice`, the row is on its device's own screen and does not name it again. */
+export default function TicketRow({ record, selected, onDevice }) {
+  const { t, format } = useWording();
+  const go = useGo();
+  const ticket = ticketAt(record, useWorkplace().store.now());
+  return (
+    <ListRow
+      icon={onDevice && "chatbox-ellipses-outline"}
+      title={onDevice ? `${t("Ticket")} ${ticket.number}` : ticketTitle(ticket)}
+      lines={[
+        ticket.description,
+        joined(ticket.sector, format.ago(ticket.createdAt), ticket.assigneeName),
+      ]}
+      selected={selected}
+      onPress={() => go("Ticket", { id: ticket.id })}
+    >
+      {ticket.unread?.length > 0 && <Pill tone="info" icon="ellipse" label={t("Unread")} />}
+      <TicketPills ticket={ticket} />
+    </ListRow>
+  );
+}

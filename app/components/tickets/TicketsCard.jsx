@@ -1,0 +1,68 @@
+import { hasRole, MANAGERS } from "../../../core/access.js";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useGo from "../../hooks/useGo.js";
+import { useFollowedTickets, useTickets } from "../../hooks/useTickets.js";
+import useWording from "../../hooks/useWording.js";
+import { TO_TRIAGE } from "../../utils/tickets/ticketViews.js";
+import Button from "../common/Button";
+import Row from "../common/Row";
+import Text from "../common/Text";
+import RefusedNotice from "./RefusedNotice";
+import TicketRow from "./TicketRow";
+
+const SHOWN = 3;
+
+function FirstTickets({ title, tickets, view }) {
+  const { t } = useWording();
+  const go = useGo();
+  if (!tickets?.length) return null;
+  return (
+    <>
+      <Row spread>
+        <Text kind="heading">{title}</Text>
+        <Button label={t("See all")} kind="plain" onPress={() => go("Tickets", { view })} />
+      </Row>
+      {tickets.slice(0, SHOWN).map((ticket) => (
+        <TicketRow key={ticket.id} record={ticket} />
+      ))}
+    </>
+  );
+}
+
+function Triage() {
+  const { t } = useWording();
+  const go = useGo();
+  const queue = useTickets({ where: TO_TRIAGE, orderBy: ["triageKey"], limit: SHOWN });
+  const incidents = useTickets({ where: { isLive: true, patientAffected: true } }) ?? [];
+  return (
+    <>
+      {incidents.length > 0 && (
+        <Button
+          label={t("Open tickets where a patient was affected: {{total}}", {
+            total: incidents.length,
+          })}
+          icon="medkit"
+          danger
+          onPress={() => go("Tickets", { view: "incidents" })}
+        />
+      )}
+      <FirstTickets title={t("Next to triage")} tickets={queue} view="triage" />
+    </>
+  );
+}
+
+function Followed() {
+  const { t } = useWording();
+  return <FirstTickets title={t("My tickets")} tickets={useFollowedTickets()} view="mine" />;
+}
+
+/** Home's tickets: the head of the queue for a coordinator, and for everyone else their own. */
+export default function TicketsCard() {
+  const { user } = useWorkplace();
+  return (
+    <>
+      <RefusedNotice />
+      {hasRole(user, MANAGERS) ? <Triage /> : <Followed />}
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+import { useEffect, useEffectEvent, useState } from "react";
+import { View } from "react-native";
+import { phrase } from "../../../core/text.js";
+import { PRIORITY } from "../../constants/labels.js";
+import { useFeedback } from "../../contexts/FeedbackContext.js";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useWording from "../../hooks/useWording.js";
+import { markSeen } from "../../utils/tickets/seen.js";
+import Card from "../common/Card";
+import CommentBox from "./CommentBox";
+import TimelineEntry from "./TimelineEntry";
+
+const STEPS = {
+  opened: [phrase("Ticket opened"), "flag-outline", "info"],
+  unusable: [phrase("Reported as unfit for use"), "ban-outline", "danger"],
+  incident: [phrase("Reported to have affected a patient"), "medkit-outline", "danger"],
+  edited: [phrase("Description changed. It read:"), "create-outline"],
+  priority: [phrase("Priority changed to {{priority}}"), "swap-vertical"],
+  other_order: [phrase("Repair {{number}} ordered from the device"), "construct-outline", "info"],
+  merged: [phrase("Also reported in {{number}}"), "git-merge-outline"],
+  accepted: [phrase("Accepted as work order {{number}}"), "checkmark", "info"],
+  assigned: [phrase("Assigned to {{assigneeName}}"), "person-outline", "info"],
+  rescheduled: [phrase("Now expected by {{day}}"), "calendar-outline"],
+  started: [phrase("Work started"), "construct-outline", "info"],
+  held: [phrase("Put on hold"), "pause", "warning"],
+  resumed: [phrase("Work resumed"), "play", "info"],
+  awaiting_signature: [phrase("Work finished, awaiting a signature"), "pencil", "warning"],
+  resolved: [phrase("Signed by {{signerName}}"), "checkmark-done", "success"],
+  order_cancelled: [
+    phrase("Work order {{number}} cancelled; back in the queue"),
+    "arrow-undo",
+    "warning",
+  ],
+  reopened: [phrase("Reported as still broken"), "refresh", "danger"],
+  closed: [phrase("Ticket closed"), "lock-closed-outline"],
+  auto_closed: [phrase("Closed automatically after 7 days"), "lock-closed-outline"],
+  declined: [phrase("Ticket declined"), "close"],
+  duplicate: [phrase("Cancelled as a duplicate of {{number}}"), "git-merge-outline"],
+  retired: [phrase("Cancelled because the equipment was retired"), "close"],
+};
+
+const keyOf = ({ id, kind, at }) => id ?? `${kind}/${at}`;
+
+/** Marks the ticket as seen, and returns the keys of what was unread during this visit. */
+function useReading(ticket) {
+  const { store } = useWorkplace();
+  const { fail } = useFeedback();
+  const [fresh, setFresh] = useState([]);
+  const arrived = ticket.unread.map(keyOf).filter((key) => !fresh.includes(key));
+  if (arrived.length > 0) setFresh([...fresh, ...arrived]);
+  const mark = useEffectEvent(
+    () => ticket.unread.length > 0 && markSeen(store, ticket).catch(fail),
+  );
+  useEffect(() => void mark(), [ticket.unread]);
+  return fresh;
+}
+
+export default function Timeline({ ticket }) {
+  const { t, format } = useWording();
+  const fresh = useReading(ticket);
+
+  function described(step) {
+    const [text, icon, tone] = STEPS[step.kind];
+    const replace = {
+      ...step,
+      priority: step.priority && t(PRIORITY[step.priority].label),
+      day: format.day(step.dueDate),
+    };
+    return { ...step, title: t(text, { replace }), text: step.reason, icon, tone };
+  }
+
+  const entries = [...ticket.timeline.map(described), ...ticket.comments].sort(
+    (a, b) => Date.parse(a.at) - Date.parse(b.at),
+  );
+  return (
+    <Card title={t("Timeline")}>
+      <View>
+        {entries.map((entry, index) => (
+          <TimelineEntry
+            key={index}
+            {...entry}
+            isNew={fresh.includes(keyOf(entry))}
+            isLast={index === entries.length - 1}
+          />
+        ))}
+      </View>
+      <CommentBox entity="Ticket" id={ticket.id} />
+    </Card>
+  );
+}

@@ -1,0 +1,55 @@
+import { StyleSheet, View } from "react-native";
+import { useTheme } from "react-native-paper";
+import useWording from "../../hooks/useWording.js";
+import Icon from "../common/Icon";
+import Pill from "../common/Pill";
+import Row from "../common/Row";
+import Text from "../common/Text";
+import PhotoStrip from "../media/PhotoStrip";
+
+/** One step or comment, joined by a line to the next. */
+export default function TimelineEntry({
+  icon = "chatbubble-outline",
+  tone = "neutral",
+  title,
+  text,
+  photoUrls,
+  at,
+  byName,
+  isNew,
+  isLast,
+}) {
+  const { t, format } = useWording();
+  const { colors, tones } = useTheme();
+  return (
+    <View style={styles.entry}>
+      <View style={styles.rail}>
+        <View style={[styles.disc, { backgroundColor: tones[tone].background }]}>
+          <Icon name={icon} size={16} color={tones[tone].text} />
+        </View>
+        {!isLast && <View style={[styles.line, { backgroundColor: colors.border }]} />}
+      </View>
+      <View style={[styles.body, !isLast && styles.spaced]}>
+        {title ? <Text kind="strong">{title}</Text> : null}
+        {text ? <Text selectable>{text}</Text> : null}
+        <PhotoStrip urls={photoUrls} />
+        <Row gap={6}>
+          <Text kind="small" muted style={styles.stamp}>
+            {[byName, format.dateTime(at)].filter(Boolean).join(" · ")}
+          </Text>
+          {isNew && <Pill label={t("Unread")} tone="info" />}
+        </Row>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: { flexDirection: "row", gap: 10 },
+  rail: { alignItems: "center" },
+  disc: { width: 28, height: 28, borderRadius: 14, alignItems: "center", justifyContent: "center" },
+  line: { flex: 1, width: 2 },
+  body: { flex: 1, gap: 2, paddingTop: 3 },
+  spaced: { paddingBottom: 14 },
+  stamp: { flexShrink: 1 },
+});

@@ -1,0 +1,58 @@
+import { useState } from "react";
+import { dayOf } from "../../core/calendar.js";
+import { proposedAssignee, proposedChecklist } from "../../core/cycle/proposals.js";
+import { proposedDueDate } from "../../core/cycle/ticketMoves.js";
+import { useWorkplace } from "../contexts/WorkplaceContext.js";
+import { readAssignees } from "./useAssignees.js";
+import useLive from "./useLive.js";
+import useWording from "./useWording.js";
+
+async function readTeam(store, { siteId, equipmentId }) {
+  const people = await readAssignees(store, siteId);
+  const repairs = await store.list("WorkOrder", {
+    where: { equipmentId, type: "corrective", status: "done" },
+    orderBy: ["-completedAt"],
+    limit: 1,
+  });
+  return { people, assigneeId: proposedAssignee(people, repairs[0]?.assigneeId) };
+}
+
+/**
+ * The order that accepting a ticket would open, as proposed and then changed. Null until it is
+ * known, and while `isWanted` is false. A repair that is already under way is proposed first.
+ */
+export default function useAcceptance(ticket, isWanted) {
+  const { t } = useWording();
+  const { store, organization } = useWorkplace();
+  const [changes, setChanges] = useState({});
+  const { data: team } = useLive(
+    ["User", "WorkOrder"],
+    () => isWanted && readTeam(store, ticket),
+    isWanted,
+  );
+  if (!isWanted || !team) return null;
+
+  const plan = {
+    assigneeId: team.assigneeId,
+    dueDate: proposedDueDate(ticket, store.now(), (instant) =>
+      dayOf(instant, organization?.timeZone),
+    ),
+    checklist: proposedChecklist(t),
+    useOrderId: ticket.otherOrders[0]?.id ?? null,
+    ...changes,
+  };
+  const { useOrderId, ...newOrder } = plan;
+  return {
+    plan,
+    people: team.people,
+    change: (changed) => setChanges({ ...changes, ...changed }),
+    async accept() {
+      await store.update("Ticket", ticket.id, {
+        status: "accepted",
+        orderCount: ticket.orderIds.length,
+        ...(useOrderId ? { useOrderId } : newOrder),
+      });
+      setChanges({});
+    },
+  };
+}

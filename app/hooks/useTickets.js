@@ -1,0 +1,25 @@
+import { hasRole, MANAGERS } from "../../core/access.js";
+import { useWorkplace } from "../contexts/WorkplaceContext.js";
+import { readFollowedTickets, readTickets, TICKET_TOPICS } from "../utils/tickets/readTickets.js";
+import { TO_TRIAGE } from "../utils/tickets/ticketViews.js";
+import useLive from "./useLive.js";
+
+const TOPICS = ["Ticket", ...TICKET_TOPICS];
+
+/** The tickets of a query, as `readTickets` gives them; undefined while they load. */
+export function useTickets(query) {
+  const { data, isLoading } = useLive(TOPICS, (store) => readTickets(store, query), query);
+  return isLoading ? undefined : data;
+}
+
+export const useFollowedTickets = () => useLive(TOPICS, readFollowedTickets).data;
+
+/** The number beside Tickets: those to triage, or for everyone else, their own with news. */
+export function useTicketBadge() {
+  const isManager = hasRole(useWorkplace().user, MANAGERS);
+  const read = async (store) =>
+    isManager
+      ? store.count("Ticket", { where: TO_TRIAGE })
+      : (await readFollowedTickets(store)).filter(({ unread }) => unread.length > 0).length;
+  return useLive(TOPICS, read, isManager).data;
+}

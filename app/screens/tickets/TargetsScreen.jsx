@@ -1,0 +1,56 @@
+import { PRIORITIES } from "../../../core/cycle/states.js";
+import { targetsOf, targetsSchema } from "../../../core/cycle/targets.js";
+import { shape } from "../../../core/fields.js";
+import Card from "../../components/common/Card";
+import Row from "../../components/common/Row";
+import Text from "../../components/common/Text";
+import TextField from "../../components/form/TextField";
+import RecordForm from "../../components/records/RecordForm";
+import { PRIORITY } from "../../constants/labels.js";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useWording from "../../hooks/useWording.js";
+
+const formSchema = shape({ targets: targetsSchema });
+
+export default function TargetsScreen() {
+  const { t } = useWording();
+  const { user, organization } = useWorkplace();
+
+  const hoursField = (form, priority, name, label) => (
+    <TextField
+      form={form}
+      name={`targets.${priority}.${name}`}
+      type="decimal"
+      label={label}
+      aria-label={`${t(PRIORITY[priority].label)}: ${label}`}
+    />
+  );
+
+  return (
+    <RecordForm
+      entity="Organization"
+      id={user.orgId}
+      draftName="Organization/targets"
+      schema={formSchema}
+      initial={{ targets: targetsOf(organization) }}
+    >
+      {(form) => (
+        <>
+          <Text muted>
+            {t(
+              "Both count from when a ticket is opened, nights and weekends included. They order the triage queue and propose due dates. Tickets that are already open keep their targets.",
+            )}
+          </Text>
+          {[...PRIORITIES].reverse().map((priority) => (
+            <Card key={priority} title={t(PRIORITY[priority].label)}>
+              <Row fill={150} gap={12} align="flex-start">
+                {hoursField(form, priority, "respondHours", t("Hours to respond"))}
+                {hoursField(form, priority, "repairHours", t("Hours to repair"))}
+              </Row>
+            </Card>
+          ))}
+        </>
+      )}
+    </RecordForm>
+  );
+}

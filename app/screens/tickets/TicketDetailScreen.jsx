@@ -1,0 +1,73 @@
+import { hasRole, MANAGERS } from "../../../core/access.js";
+import Card from "../../components/common/Card";
+import EmptyState from "../../components/common/EmptyState";
+import Loading from "../../components/common/Loading";
+import Row from "../../components/common/Row";
+import Screen from "../../components/common/Screen";
+import Text from "../../components/common/Text";
+import PhotoStrip from "../../components/media/PhotoStrip";
+import AcceptCard from "../../components/tickets/AcceptCard";
+import RefusedNotice from "../../components/tickets/RefusedNotice";
+import TicketActions, { mainAction } from "../../components/tickets/TicketActions";
+import TicketLinks from "../../components/tickets/TicketLinks";
+import TicketNotices from "../../components/tickets/TicketNotices";
+import TicketPills from "../../components/tickets/TicketPills";
+import TicketProgress from "../../components/tickets/TicketProgress";
+import { ticketTitle } from "../../components/tickets/TicketRow";
+import Timeline from "../../components/tickets/Timeline";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useAcceptance from "../../hooks/useAcceptance.js";
+import { useRecord } from "../../hooks/useLive.js";
+import { useTickets } from "../../hooks/useTickets.js";
+import useWording from "../../hooks/useWording.js";
+
+function Detail({ ticket }) {
+  const { t, format } = useWording();
+  const { user } = useWorkplace();
+  const device = useRecord("Equipment", ticket.equipmentId);
+  const isManager = hasRole(user, MANAGERS);
+  const canBeRepaired = device?.status !== "retired" || ticket.otherOrders.length > 0;
+  const isToAccept = isManager && ticket.status === "open" && canBeRepaired;
+  const acceptance = useAcceptance(ticket, isToAccept);
+
+  return (
+    <Screen title={ticket.number} footer={mainAction({ ticket, user, acceptance, t })}>
+      <TicketNotices ticket={ticket} device={device} />
+      <Card title={ticketTitle(ticket)} style={{ gap: 8 }}>
+        <Row gap={6}>
+          <TicketPills ticket={ticket} />
+        </Row>
+        <Text selectable>{ticket.description}</Text>
+        <PhotoStrip urls={ticket.photoUrls} />
+        <Text kind="small" muted>
+          {ticket.openedByName} · {format.dateTime(ticket.createdAt)}
+        </Text>
+      </Card>
+      {acceptance && <AcceptCard ticket={ticket} acceptance={acceptance} />}
+      {!isToAccept && <TicketProgress ticket={ticket} />}
+      {isManager && ticket.isLive && <TicketActions ticket={ticket} />}
+      <TicketLinks ticket={ticket} device={device} />
+      <Timeline ticket={ticket} />
+    </Screen>
+  );
+}
+
+export default function TicketDetailScreen({ id }) {
+  const { t } = useWording();
+  const found = useTickets({ where: { id } });
+  if (found?.[0]) return <Detail ticket={found[0]} />;
+  return (
+    <Screen>
+      <RefusedNotice id={id} />
+      {found ? (
+        <EmptyState
+          icon="help-circle-outline"
+          title={t("Not on this device")}
+          message={t("It may not have synced yet, or you may have no access to it.")}
+        />
+      ) : (
+        <Loading />
+      )}
+    </Screen>
+  );
+}

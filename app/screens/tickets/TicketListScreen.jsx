@@ -1,0 +1,82 @@
+import Button from "../../components/common/Button";
+import EmptyState from "../../components/common/EmptyState";
+import Screen from "../../components/common/Screen";
+import { sectorOptions } from "../../components/equipment/PlaceFields";
+import ExportButton from "../../components/records/ExportButton";
+import RecordList from "../../components/records/RecordList";
+import RefusedNotice from "../../components/tickets/RefusedNotice";
+import TicketRow from "../../components/tickets/TicketRow";
+import { PRIORITY } from "../../constants/labels.js";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useGo from "../../hooks/useGo.js";
+import { useRecords } from "../../hooks/useLive.js";
+import useNow from "../../hooks/useNow.js";
+import useWording from "../../hooks/useWording.js";
+import { readTickets, TICKET_TOPICS } from "../../utils/tickets/readTickets.js";
+import { ticketRows } from "../../utils/tickets/ticketRows.js";
+import { ticketViews } from "../../utils/tickets/ticketViews.js";
+
+const LIST = "tickets";
+
+export default function TicketListScreen({ view, selectedId }) {
+  const { t, format, optionsOf } = useWording();
+  const go = useGo();
+  const workplace = useWorkplace();
+  const now = useNow();
+  const sites = useRecords("Site", { orderBy: ["name"] });
+  const asked = view ?? workplace.listChoices.get(LIST)?.view;
+  const timeZone = workplace.organization?.timeZone;
+
+  const filters = ({ siteId }) =>
+    [
+      sites.length > 1 && {
+        field: "siteId",
+        label: t("Site"),
+        options: sites.map(({ id, name }) => ({ value: id, label: name })),
+      },
+      {
+        field: "sector",
+        label: t("Sector"),
+        options: sectorOptions(
+          sites.flatMap(({ id, sectors }) => (!siteId || id === siteId ? sectors : [])),
+        ),
+      },
+      { field: "priority", label: t("Priority"), options: optionsOf(PRIORITY) },
+    ].filter(Boolean);
+
+  return (
+    <Screen
+      scroll={false}
+      actions={
+        <Button label={t("New ticket")} icon="add" iconOnly onPress={() => go("TicketNew")} />
+      }
+    >
+      <RecordList
+        name={LIST}
+        entity="Ticket"
+        views={ticketViews(asked, { ...workplace, t, format, now })}
+        view={view}
+        filters={filters}
+        read={readTickets}
+        watch={TICKET_TOPICS}
+        header={<RefusedNotice />}
+        tools={(query) => (
+          <ExportButton
+            name={t("Tickets")}
+            entity="Ticket"
+            query={query}
+            toRows={(tickets) => ticketRows(tickets, { t, sites, timeZone, now })}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="chatbox-ellipses-outline"
+            title={t("No tickets here")}
+            message={t("When a device fails, scan its label to report the problem.")}
+          />
+        }
+        renderRow={(ticket) => <TicketRow record={ticket} selected={ticket.id === selectedId} />}
+      />
+    </Screen>
+  );
+}

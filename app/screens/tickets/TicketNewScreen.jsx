@@ -1,0 +1,53 @@
+import { ticketSchema } from "../../../core/entities/ticket.js";
+import { line, list, paragraph, reference } from "../../../core/fields.js";
+import RecordForm from "../../components/records/RecordForm";
+import TicketFields from "../../components/tickets/TicketFields";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useGo from "../../hooks/useGo.js";
+import useWording from "../../hooks/useWording.js";
+import { newId } from "../../utils/newId.js";
+
+/** Symptoms stand in for a description, and a priority that nobody chose is left to the rule. */
+const formSchema = ticketSchema.shape({
+  symptoms: list(line()),
+  description: ticketSchema.fields.description.when("symptoms", ([symptoms], required) =>
+    symptoms?.length > 0 ? paragraph() : required,
+  ),
+  priority: ticketSchema.fields.priority.nullable().default(null),
+  addTo: reference(),
+});
+
+export default function TicketNewScreen({ equipmentId = null, description = "" }) {
+  const { t } = useWording();
+  const go = useGo();
+  const { store } = useWorkplace();
+  const draftName = `Ticket/new/${equipmentId}/${description}`;
+  const show = (id) => go.replace("Ticket", { id });
+
+  async function prepare({ symptoms, addTo, priority, ...fields }) {
+    const text = [symptoms.map((symptom) => t(symptom)).join("; "), fields.description]
+      .filter(Boolean)
+      .join("\n");
+    const existing = await store.get("Ticket", addTo);
+    if (!existing?.isLive || existing.equipmentId !== fields.equipmentId) {
+      return { ...fields, description: text, priority: priority ?? undefined };
+    }
+    const { usable, patientAffected, photoUrls } = fields;
+    const addition = { usable, patientAffected, comments: [{ id: newId(), text, photoUrls }] };
+    show(await store.update("Ticket", addTo, addition, { draft: draftName }));
+  }
+
+  return (
+    <RecordForm
+      entity="Ticket"
+      schema={formSchema}
+      initial={{ equipmentId, description }}
+      draftName={draftName}
+      action={t("Send")}
+      prepare={prepare}
+      onSaved={show}
+    >
+      {(form) => <TicketFields form={form} />}
+    </RecordForm>
+  );
+}

@@ -1,0 +1,45 @@
+import { ticketAt } from "../../../core/cycle/ticketRecord.js";
+import { UNANSWERED } from "../store/changeQueue.js";
+import { QUEUE } from "../store/localStore.js";
+import { newsSince, readSeen, SEEN, unreadEntries } from "./seen.js";
+
+/** What `readTickets` depends on, besides tickets. */
+export const TICKET_TOPICS = [QUEUE, SEEN, "clock"];
+
+const ticketChanges = async (store, states) =>
+  (await store.changes.inStates(states)).filter(({ entity }) => entity === "Ticket");
+
+/** This user's refused changes to tickets, or to the one with `id`. */
+export const refusedChanges = async (store, id) =>
+  (await ticketChanges(store, ["rejected"])).filter(({ entityId }) => !id || entityId === id);
+
+/**
+ * Tickets as this device shows them: auto-closed when due, with their `unread` entries, and with
+ * `unsent` as "ticket" or "change" while the server has not answered for it.
+ */
+export async function readTickets(store, query) {
+  const tickets = await store.list("Ticket", query);
+  const seen = await readSeen(store);
+  const unsent = new Map();
+  for (const { entityId, op } of await ticketChanges(store, UNANSWERED)) {
+    if (!unsent.has(entityId)) unsent.set(entityId, op === "create" ? "ticket" : "change");
+  }
+  const now = store.now();
+  return tickets.map((stored) => {
+    const ticket = ticketAt(stored, now);
+    const unread = unreadEntries(ticket, seen, { userId: store.user.id, now });
+    return { ...ticket, unread, unsent: unsent.get(ticket.id) ?? null };
+  });
+}
+
+/** The user's own tickets that are live, await their word, or have news, latest first. */
+export async function readFollowedTickets(store) {
+  const where = {
+    openedBy: store.user.id,
+    anyOf: [{ isLive: true }, { updatedAt: { gte: newsSince(store.now()) } }],
+  };
+  const tickets = await readTickets(store, { where, orderBy: ["-updatedAt"], limit: 100 });
+  return tickets.filter(
+    ({ isLive, status, unread }) => isLive || status === "resolved" || unread.length > 0,
+  );
+}

@@ -1,0 +1,28 @@
+import { phrase } from "../text.js";
+
+export const COMMON_SYMPTOMS = [
+  phrase("Does not turn on"),
+  phrase("Alarm or error message"),
+  phrase("Wrong readings"),
+  phrase("Battery problem"),
+  phrase("Cable or accessory"),
+  phrase("Broken part"),
+  phrase("Noise, smell or leak"),
+];
+
+const REPAIR_CHECKS = [
+  phrase("Visual inspection"),
+  phrase("Functional test"),
+  phrase("Electrical safety"),
+  phrase("Cleaned and ready for use"),
+];
+
+/** A repair's usual checklist, in the language of `t`. */
+export const proposedChecklist = (t) => REPAIR_CHECKS.map((text) => ({ item: t(text), ok: null }));
+
+/** The least loaded technician of `people`. Between equals, the one who last repaired the device. */
+export function proposedAssignee(people, lastRepairerId) {
+  const isNew = ({ id }) => Number(id !== lastRepairerId);
+  const technicians = people.filter(({ role }) => role === "technician");
+  return technicians.sort((a, b) => a.load - b.load || isNew(a) - isNew(b))[0]?.id ?? null;
+}
