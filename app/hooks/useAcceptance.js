@@ -1,7 +1,8 @@
 import { useState } from "react";
 import { dayOf } from "../../core/calendar.js";
-import { proposedAssignee, proposedChecklist } from "../../core/cycle/proposals.js";
+import { proposedAssignee } from "../../core/cycle/proposals.js";
 import { proposedDueDate } from "../../core/cycle/ticketMoves.js";
+import { usualChecklist } from "../constants/orderLabels.js";
 import { useWorkplace } from "../contexts/WorkplaceContext.js";
 import { readAssignees } from "./useAssignees.js";
 import useLive from "./useLive.js";
@@ -37,7 +38,7 @@ export default function useAcceptance(ticket, isWanted) {
     dueDate: proposedDueDate(ticket, store.now(), (instant) =>
       dayOf(instant, organization?.timeZone),
     ),
-    checklist: proposedChecklist(t),
+    checklist: usualChecklist("corrective", t),
     useOrderId: ticket.otherOrders[0]?.id ?? null,
     ...changes,
   };

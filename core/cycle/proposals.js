@@ -10,16 +10,6 @@ export const COMMON_SYMPTOMS = [
   phrase("Noise, smell or leak"),
 ];
 
-const REPAIR_CHECKS = [
-  phrase("Visual inspection"),
-  phrase("Functional test"),
-  phrase("Electrical safety"),
-  phrase("Cleaned and ready for use"),
-];
-
-/** A repair's usual checklist, in the language of `t`. */
-export const proposedChecklist = (t) => REPAIR_CHECKS.map((text) => ({ item: t(text), ok: null }));
-
 /** The least loaded technician of `people`. Between equals, the one who last repaired the device. */
 export function proposedAssignee(people, lastRepairerId) {
   const isNew = ({ id }) => Number(id !== lastRepairerId);

@@ -9,8 +9,7 @@ import PickerButton from "../common/PickerButton";
 import Row from "../common/Row";
 import Text from "../common/Text";
 import FormSheet from "../form/FormSheet";
-import ListField from "../form/ListField";
-import TextField from "../form/TextField";
+import ChecklistField from "../orders/ChecklistField";
 import AssigneeChips from "./AssigneeChips";
 
 const checklistForm = orderPlanSchema.pick(["checklist"]);
@@ -34,22 +33,7 @@ function ChecklistSheet({ checklist, ...sheet }) {
       schema={checklistForm}
       initial={{ checklist }}
     >
-      {(form) => (
-        <ListField
-          form={form}
-          name="checklist"
-          label={t("The technician marks each item before finishing.")}
-          addLabel={t("Add item")}
-          newItem={() => ({ item: "", ok: null })}
-          renderItem={(name, index) => (
-            <TextField
-              form={form}
-              name={`${name}.item`}
-              label={t("Item {{number}}", { number: index + 1 })}
-            />
-          )}
-        />
-      )}
+      {(form) => <ChecklistField form={form} />}
     </FormSheet>
   );
 }
@@ -76,7 +60,6 @@ export default function AcceptCard({ ticket, acceptance: { plan, people, change 
         <>
           <Labelled label={t("Assignee")}>
             <AssigneeChips
-              allowNobody
               people={people}
               value={plan.assigneeId}
               onChange={(assigneeId) => change({ assigneeId })}

@@ -4,7 +4,7 @@ import Button from "../common/Button";
 import Chips from "../common/Chips";
 
 /** Technicians with their load. Coordinators and admins, who can take an order too, show on request. */
-export default function AssigneeChips({ people, value, onChange, allowNobody }) {
+export default function AssigneeChips({ people, value, onChange }) {
   const { t } = useWording();
   const [showsAll, setShowsAll] = useState(false);
   const hasTechnicians = people.some(({ role }) => role === "technician");
@@ -13,9 +13,9 @@ export default function AssigneeChips({ people, value, onChange, allowNobody }) 
   );
   const options = shown.map(({ id, name, load }) => ({
     value: id,
-    label: t("{{name}} · {{load}} to do", { name, load }),
+    label: t("{{name}} ({{load}} open)", { name, load }),
   }));
-  if (allowNobody) options.push({ value: null, label: t("Assign later") });
+  options.push({ value: null, label: t("Assign later") });
   return (
     <>
       <Chips options={options} value={value ?? null} onChange={onChange} />

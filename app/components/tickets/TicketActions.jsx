@@ -8,13 +8,13 @@ import useTask from "../../hooks/useTask.js";
 import useWording from "../../hooks/useWording.js";
 import Button from "../common/Button";
 import ListRow from "../common/ListRow";
+import ReasonSheet from "../common/ReasonSheet";
 import Row from "../common/Row";
 import Sheet from "../common/Sheet";
 import Text from "../common/Text";
 import ChipsField from "../form/ChipsField";
 import FormSheet from "../form/FormSheet";
 import { useLiveTickets } from "./DeviceTickets";
-import ReasonSheet from "./ReasonSheet";
 
 const priorityForm = ticketSchema.pick(["priority"]);
 
@@ -147,7 +147,7 @@ export default function TicketActions({ ticket }) {
           danger
           title={declineLabel}
           action={declineLabel}
-          hint={
+          message={
             isOpen
               ? t("The requester sees this reason.")
               : t("The requester sees this reason. The work order is cancelled too.")

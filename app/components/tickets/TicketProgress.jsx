@@ -70,7 +70,7 @@ export default function TicketProgress({ ticket }) {
     <Card style={{ gap: 4 }}>
       {ticket.status !== "cancelled" && (
         <Stepper
-          steps={[t("Reported"), t("Taken on"), t("In repair"), t("Finished")]}
+          steps={[t("Reported"), t("Accepted"), t("In repair"), t("Resolved")]}
           current={STEP_OF[ticket.status]}
         />
       )}

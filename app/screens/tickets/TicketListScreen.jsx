@@ -1,7 +1,6 @@
 import Button from "../../components/common/Button";
 import EmptyState from "../../components/common/EmptyState";
 import Screen from "../../components/common/Screen";
-import { sectorOptions } from "../../components/equipment/PlaceFields";
 import ExportButton from "../../components/records/ExportButton";
 import RecordList from "../../components/records/RecordList";
 import RefusedNotice from "../../components/tickets/RefusedNotice";
@@ -11,6 +10,7 @@ import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useGo from "../../hooks/useGo.js";
 import { useRecords } from "../../hooks/useLive.js";
 import useNow from "../../hooks/useNow.js";
+import useSectors from "../../hooks/useSectors.js";
 import useWording from "../../hooks/useWording.js";
 import { readTickets, TICKET_TOPICS } from "../../utils/tickets/readTickets.js";
 import { ticketRows } from "../../utils/tickets/ticketRows.js";
@@ -24,6 +24,7 @@ export default function TicketListScreen({ view, selectedId }) {
   const workplace = useWorkplace();
   const now = useNow();
   const sites = useRecords("Site", { orderBy: ["name"] });
+  const sectorsAt = useSectors();
   const asked = view ?? workplace.listChoices.get(LIST)?.view;
   const timeZone = workplace.organization?.timeZone;
 
@@ -37,9 +38,7 @@ export default function TicketListScreen({ view, selectedId }) {
       {
         field: "sector",
         label: t("Sector"),
-        options: sectorOptions(
-          sites.flatMap(({ id, sectors }) => (!siteId || id === siteId ? sectors : [])),
-        ),
+        options: sectorsAt(siteId),
       },
       { field: "priority", label: t("Priority"), options: optionsOf(PRIORITY) },
     ].filter(Boolean);
