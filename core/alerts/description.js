@@ -25,6 +25,8 @@ const LABEL = new RegExp(
   "gi",
 );
 
+const WORDS_ONLY = ["kind", "riskClass", "distribution", "technicalName"];
+
 function sectionsOf(text) {
   const sections = [{ key: "description", start: 0 }];
   for (const match of text.matchAll(LABEL)) {
@@ -36,7 +38,14 @@ function sectionsOf(text) {
     const keepsLabel = key === "serials" && !/s[ée]ri/i.test(match[0]);
     sections.push({ key, start: match.index + (keepsLabel ? 0 : match[0].length) });
   }
-  return sections.map(({ key, start, end }) => ({ key, text: text.slice(start, end).trim() }));
+  let afterSerials = false;
+  return sections.map(({ key, start, end }) => {
+    const own = text.slice(start, end).trim();
+    afterSerials ||= key === "serials";
+    // These labels take a word or two, so codes after one are the list of serials going on.
+    const goesOn = afterSerials && WORDS_ONLY.includes(key) && /\d/.test(own);
+    return { key: goesOn ? "serials" : key, text: own };
+  });
 }
 
 function registrationsIn(labelled, sections) {

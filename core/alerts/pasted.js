@@ -86,7 +86,7 @@ export function readPastedAlert(pasted) {
     action: facts.action,
     recommendations: facts.recommendations,
     sourceUrl: webLink(
-      text.match(/https?:\/\/consultas\.anvisa\.gov\.br\/\S*alertas\S*[\w/]/)?.[0],
+      text.match(/https?:\/\/consultas\.anvisa\.gov\.br\/\S{0,20}alertas\S{0,200}[\w/]/)?.[0],
     ),
     revoked: facts.revoked,
   };

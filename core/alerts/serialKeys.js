@@ -20,7 +20,7 @@ export function partsOf(key) {
 const OWN_LABEL =
   /^(?:s\/?n|n\/?s|s[ée]rie|serial|n[º°o]\.?(?: de s[ée]rie)?|lote?|\(21\))[\s:.#º°-]*/i;
 const PLACEHOLDER =
-  /^(?:s?n[aocdit]?|ns|x+|sem(?:num|ser|id|pla|etiq).*|nao.*|desconhecid.*|ilegivel.*|todos|none|null|unknown)$/;
+  /^(?:s?n[aocdit]?|ns|x+|sem(?:num|ser|id|pla|etiq).*|nao[a-z]{3}.*|desconhecid.*|ilegivel.*|todos|none|null|unknown)$/;
 const DAMAGED = /[?*]|\d[.,]\d+e\+\d/i;
 
 /**

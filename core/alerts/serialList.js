@@ -5,8 +5,8 @@ import * as WORDS from "./serialWords.js";
 const QUANTITY = /\(\d{1,5} ?(?:un|und|unid|unidades?|p[çc]s?|pe[çc]as?|cxs?|caixas?|kits?)\.?\)/gi;
 const SEGMENT_END = /([;,:|\n()[\]•]|\.(?= |\n|$))/;
 const NOT_A_SERIAL =
-  /^v?\d\d?(?:\.\d\d?)+(?:\.\d+)*[a-z]?$|^v?\d\.\d+\.\d|^v\d\d?$|^\d\d?[/.-](?:\d\d?[/.-])?(?:19|20)\d\d$|^\d\d\/\d\d\/\d\d$|^(?:19|20)\d\d-\d\d-\d\d$/i;
-const WILDCARD = /x{2,}|[*?#<>≤≥+…]|\.\./i;
+  /^v?\d\d?\.\d\d?(?:\.\d+)*[a-z]?$|^v?\d\.\d+\.\d|^v\d\d?$|^\d\d?[/.-](?:\d\d?[/.-])?(?:19|20)\d\d$|^\d\d\/\d\d\/\d\d$|^(?:19|20)\d\d-\d\d-\d\d$/i;
+const WILDCARD = /x{2,}|[*?#<>≤≥+…]|\.\.|-$|\dat[ée]\d|^\d{3,}a\d{3,}$/i;
 const WORDS_IN_A_SERIAL = 4;
 const WORDS_IN_A_LABEL = 12;
 
@@ -32,21 +32,30 @@ function segmentsOf(text) {
   return segments;
 }
 
-/** Every word and short run of words, so that "469 402" and a serial inside prose are both found. */
-function collectItems({ words }, { items, lookalikes }) {
-  words.forEach((word, at) => {
+function addRuns(keys, words) {
+  words.forEach((_, at) => {
     for (let end = at + 1; end <= Math.min(words.length, at + WORDS_IN_A_SERIAL); end++) {
       const run = words.slice(at, end).join("");
-      if (hasDigit(run) || run === run.toUpperCase()) items.add(serialKey(run));
+      if (hasDigit(run) || run === run.toUpperCase()) keys.add(serialKey(run));
     }
-    if (!hasDigit(word) || /^\w+$/.test(word)) return;
-    const [first, ...others] = word.split("/");
-    for (const piece of [first, ...others]) items.add(serialKey(piece));
+  });
+}
+
+/**
+ * Every word and short run of words, so that "469 402" and a serial inside prose are both found. A
+ * slash may part two serials or be inside one. Other punctuation only may part them.
+ */
+function collectItems({ words }, { items, lookalikes }) {
+  const text = words.join(" ");
+  addRuns(items, [text]);
+  if (/^\w+$/.test(text)) return;
+  addRuns(items, words);
+  if (text.includes("/")) addRuns(items, text.split(/[ /]+/));
+  if (/[^\w ]/.test(text)) addRuns(lookalikes, text.split(/[^A-Za-z0-9]+/));
+  for (const [first, ...others] of words.map((word) => word.split("/"))) {
     for (const other of others)
       lookalikes.add(serialKey(completeTail(first.slice(-60), other) ?? ""));
-    for (const piece of word.split(/[^A-Za-z0-9]+/)) lookalikes.add(serialKey(piece));
-  });
-  items.add(serialKey(words.join("")));
+  }
 }
 
 /** "AB 100 - AB 200" becomes the one word "AB100-AB200", and "1 / 2" two words. */
@@ -59,14 +68,14 @@ const joinCodes = (words) =>
     .filter((word) => !/^[/&-]$/.test(word));
 
 function readCode(code, found) {
-  found.codes++;
-  found.lengths.add(code.length);
+  found.codes.push(code);
   if (WILDCARD.test(code)) found.isClear = false;
   for (const piece of code.split("/")) {
+    if (!hasDigit(piece) && WORDS.QUALIFIES.test(compact(piece))) found.isClear = false;
     if (!piece.includes("-")) continue;
-    const { range, from, maybe, unclear } = readHyphenated(piece);
+    const { range, from, maybes, unclear } = readHyphenated(piece);
     if (range) found.hyphenated.push({ range, from });
-    if (maybe) found.maybeRanges.push(maybe);
+    for (const maybe of maybes) found.maybeRanges.push(maybe);
     if (unclear) found.isClear = false;
   }
 }
@@ -96,8 +105,9 @@ function readSegment(segment, found) {
       if (upward) found.ranges.push(upward);
     }
   }
-  // "123 e seguintes" and "123 ou" go on beyond what is written.
-  if (/^(?:seguintes?|ou|entre|de)$/.test(plain.at(-1)) && !segment.isLabel) found.isClear = false;
+  // "123 e seguintes" and "123 -" go on beyond what is written.
+  const isUnfinished = /^(?:seguintes?|ou|entre|de|-)$/i.test(segment.words.at(-1));
+  if (isUnfinished && !segment.isLabel) found.isClear = false;
 }
 
 const isPlainLabel = ({ words, isLabel }) =>
@@ -115,23 +125,29 @@ function meansAll(segments) {
   return words.some((word) => WORDS.MEANS_ALL.test(word)) && words.every(fits);
 }
 
+const nothingFound = () => ({
+  items: new Set(),
+  lookalikes: new Set(),
+  codes: [],
+  lettered: [],
+  ranges: [],
+  maybeRanges: [],
+  hyphenated: [],
+  isClear: true,
+});
+
 function readSegments(segments) {
-  const found = {
-    items: new Set(),
-    lookalikes: new Set(),
-    lengths: new Set(),
-    codes: 0,
-    isClear: true,
-  };
-  Object.assign(found, { ranges: [], maybeRanges: [], hyphenated: [], lettered: [] });
+  const [found, inLabels] = [nothingFound(), nothingFound()];
   let isModelName = false;
   for (const segment of segments) {
     collectItems(segment, found);
-    const isLabel = isPlainLabel(segment);
-    if (!isLabel && !(isModelName && isPlainLabel({ ...segment, isLabel: true })))
-      readSegment(segment, found);
-    isModelName = isLabel && WORDS.NAMES_A_MODEL.test(compact(segment.words.at(-1)));
+    const isLabel = isPlainLabel({ ...segment, isLabel: segment.isLabel || isModelName });
+    readSegment(segment, isLabel ? inLabels : found);
+    isModelName = segment.isLabel && WORDS.NAMES_A_MODEL.test(compact(segment.words.at(-1)));
   }
+  // With no mark before the next label ("100-200 Modelo B:"), a list's last item is read as part of it.
+  for (const { range } of inLabels.hyphenated) found.maybeRanges.push(range);
+  for (const range of inLabels.maybeRanges) found.maybeRanges.push(range);
   // Several codes that begin alike ("1201-3393; 1201-3406") are serials rather than ranges.
   const starts = new Map();
   for (const { from } of found.hyphenated) starts.set(from, (starts.get(from) ?? 0) + 1);
@@ -151,15 +167,17 @@ export function readSerialList(text) {
   const excepted = exception < 0 ? null : readSegments(segmentsOf(text.slice(exception))).items;
   const inRange = rangeFinder(ranges);
   const nearRange = rangeFinder([...ranges, ...maybeRanges], () => "");
+  const lengths = new Set(found.codes.map((code) => code.length));
   let alike;
 
   return {
+    codes: found.codes,
     isAll: !excepted && meansAll(segments),
     isComplete:
       !excepted &&
       found.isClear &&
-      found.codes > found.lettered.length &&
-      found.lettered.every((word) => found.lengths.has(word.length)) &&
+      found.codes.length > found.lettered.length &&
+      found.lettered.every((word) => lengths.has(word.length)) &&
       !segments.at(-1).isLabel,
     lists: ({ keys }) => keys.some((key) => items.has(key) || inRange(key)),
     excepts: ({ keys }) => keys.some((key) => excepted?.has(key)),

@@ -20,19 +20,23 @@ export function completeTail(first, tail) {
 
 /**
  * What a hyphenated code may mean besides itself. Ends that are written alike and ascend are a
- * `range`; "7201-0373" descends, so it is only a serial. Ends of unequal length are a `maybe`, and
- * ends that are alike but of two series are `unclear`.
+ * `range`; "7201-0373" descends, so it is only a serial. Other readings that ascend are `maybes`,
+ * and ends that are alike but of two series are `unclear`.
  */
 export function readHyphenated(code) {
-  const pieces = code.split("-");
-  if (pieces.length % 2 === 1 || pieces.includes("")) return {};
+  const pieces = code.split("-").filter(Boolean);
+  const neighbours = pieces.length > 2 ? pieces.slice(1).map((to, at) => [pieces[at], to]) : [];
+  const maybes = neighbours.flatMap(
+    ([from, to]) => (from.length === to.length && rangeBetween(from, to)) || [],
+  );
+  if (pieces.length % 2 === 1) return { maybes };
   const from = pieces.slice(0, pieces.length / 2).join("");
   const to = pieces.slice(pieces.length / 2).join("");
   const range = rangeBetween(from, to);
   if (patternOf(from) === patternOf(to))
-    return { range, from, unclear: !range && /[a-z]/i.test(from) && /\d/.test(from) };
+    return { range, from, maybes, unclear: !range && /[a-z]/i.test(from) && /\d/.test(from) };
   const completed = completeTail(from, to);
-  return { maybe: range ?? (completed && rangeBetween(from, completed)) };
+  return { maybes: maybes.concat(range ?? (completed && rangeBetween(from, completed)) ?? []) };
 }
 
 /** Ranges sorted and merged by series, so that looking a serial up does not depend on how many there are. */

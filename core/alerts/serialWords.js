@@ -7,7 +7,7 @@ export const FILLER = anyOf(`
   seguintes? sao afetad[oa]s? envolvid[oa]s? unidades? equipamentos? apenas somente entre`);
 
 /** Words after which comes the name of a model, not a serial. */
-export const NAMES_A_MODEL = anyOf("modelos? catalogos? cat codigos? cod ref referencias? pn");
+export const NAMES_A_MODEL = anyOf("modelo catalogo cat codigo cod ref referencia pn");
 
 export const JOINS_A_RANGE = anyOf("a ao ate to ~");
 
@@ -20,7 +20,8 @@ export const QUALIFIES = anyOf(`
   superior(?:es)? inferior(?:es)? maior(?:es)? menor(?:es)? subsequentes? intervalos? faixas?
   inici\\w+ comec\\w+ termin\\w+ final finais fim prefixos? sufixos? digitos? contendo formato
   primeir[oa]s? ultim[oa]s? fabricad[oa]s? fabricacao produzid[oa]s? datas? validade
-  nao nenhum exceto excecao exclu\\w+ inclu\\w+ exemplos? ex como parcial na nd udi gtin ean`);
+  nao nenhum exceto excecao exclu\\w+ inclu\\w+ exemplos? ex como parcial na nd udi gtin ean
+  codigos catalogos referencias`);
 
 export const MEANS_ALL = anyOf("tod[oa]s all qualquer");
 

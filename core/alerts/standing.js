@@ -1,7 +1,7 @@
 import { fold } from "../text.js";
 
 const REMOVAL =
-  /\b(?:recolh\w+|devolu\w+|devolv\w+|destrui\w*|destrua\w*|inutiliza\w*)(?! (?:d?[oa]s? )?(?:formulario|carta|ficha|resposta|confirmacao|assinatura))/g;
+  /\b(?:recolh\w+|devolu\w+|devolv\w+|destrui\w*|destrua\w*|inutiliza\w*)\b(?! (?:d?[oa]s? )?(?:formulario|carta|ficha|resposta|confirmacao|assinatura))/g;
 const DENIAL = /\b(?:nao|sem|nem|nenhum|nenhuma)\b(?: [a-z]+){0,5} $/;
 const DENIAL_AFTER = /^(?: [a-z]+){0,3} nao (?:e|sera|se faz) necessari/;
 

@@ -39,7 +39,8 @@ function textsByRegistration(text, registrations) {
     waiting.add(registrationKey(marker[1]));
     const own = whole ?? textAfter(marker, index);
     if (!whole && /^[\s;,/e]*$/.test(own)) return;
-    for (const key of waiting) texts.set(key, whole ?? `${texts.get(key) ?? ""}; ${own}`);
+    for (const key of waiting)
+      texts.set(key, whole ?? (texts.has(key) ? `${texts.get(key)}; ${own}` : own));
     waiting = new Set();
   });
   return markers.length > 0 ? texts : new Map([...registrations, ""].map((key) => [key, text]));
@@ -77,6 +78,15 @@ export function prepareJudgement({ alert, notice }) {
   const mentioned = once(() =>
     codesInProse(notice ? PROSE_PARTS.map((part) => notice[part]).join("\n") : alert.summary),
   );
+  // Some alerts repeat their models or catalogue numbers where the serials belong.
+  const complete = once(() => {
+    const models = codesInProse(notice.models);
+    return new Set(
+      everyList.filter(
+        (list) => list.isComplete && !list.codes.every((code) => models.has(serialKey(code))),
+      ),
+    );
+  });
   const answer = (verdict, reason) => ({ verdict, reason });
 
   return ({ registration, serial: typed }) => {
@@ -95,7 +105,8 @@ export function prepareJudgement({ alert, notice }) {
     const mention = serial.keys.find((code) => code.length >= 3 && mentioned().has(code));
     if (mention?.length >= TELLING_LENGTH) return answer("affected", "listed");
     if (mention) return answer("check", "mentioned");
-    if (!isKnown || !own.every((list) => list.isComplete)) return answer("check", "unclear_list");
+    if (!isKnown || !own.every((list) => complete().has(list)))
+      return answer("check", "unclear_list");
     if (!serial.isUsable) return answer("check", "no_serial");
     if (own.some((list) => list.resembles(serial))) return answer("check", "similar");
     return answer("not_listed", "not_listed");

@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet } from "react-native";
 import { squash } from "../../../core/alerts/query.js";
 import useAnswer from "../../hooks/useAnswer.js";
+import useIsWide from "../../hooks/useIsWide.js";
 import useWording from "../../hooks/useWording.js";
 import { alertLookup } from "../../utils/alerts/alertService.js";
 import Button from "../common/Button";
@@ -8,6 +9,7 @@ import Button from "../common/Button";
 /** Company names to tap: completions of what was typed, and another spelling of it. */
 export default function CompanyHints({ text, onChoose }) {
   const { t } = useWording();
+  const isWide = useIsWide();
   const { data } = useAnswer(alertLookup.suggest, text);
   const { companies = [], didYouMean } = data ?? {};
   const others = companies.filter((name) => squash(name) !== squash(text));
@@ -17,7 +19,7 @@ export default function CompanyHints({ text, onChoose }) {
       horizontal
       keyboardShouldPersistTaps="handled"
       style={styles.strip}
-      contentContainerStyle={styles.hints}
+      contentContainerStyle={[styles.hints, isWide && styles.wrapped]}
     >
       {didYouMean && (
         <Button
@@ -38,4 +40,8 @@ export default function CompanyHints({ text, onChoose }) {
   );
 }
 
-const styles = StyleSheet.create({ strip: { flexGrow: 0 }, hints: { gap: 8 } });
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0 },
+  hints: { gap: 8 },
+  wrapped: { flex: 1, flexWrap: "wrap" },
+});

@@ -9,6 +9,7 @@ const SECTIONS = [
   { part: "problem", title: phrase("Problem") },
   { part: "action", title: phrase("Action") },
   { part: "recommendations", title: phrase("Recommendations") },
+  { part: "productName", title: phrase("Products"), foldAfter: 400 },
   { part: "description", title: phrase("Product description") },
   { part: "models", title: phrase("Affected models"), foldAfter: 400 },
   { part: "serials", title: phrase("Affected serials or lots"), foldAfter: 400 },
@@ -25,9 +26,14 @@ export default function NoticeSections({ alert, notice, omit = [] }) {
         <RegulatorText text={alert.summary} />
       </Card>
     ) : null;
+  // One short name is the alert's title already.
+  const omitted =
+    notice.productName?.includes(";") || alert.product.endsWith("…")
+      ? omit
+      : [...omit, "productName"];
   return (
     <>
-      {SECTIONS.filter(({ part }) => notice[part] && !omit.includes(part)).map(
+      {SECTIONS.filter(({ part }) => notice[part] && !omitted.includes(part)).map(
         ({ part, title, foldAfter }) => (
           <Card key={part} title={t(title)}>
             <RegulatorText text={notice[part]} foldAfter={foldAfter} />

@@ -48,7 +48,7 @@ function Section({ query, answer, onExtend }) {
   const registration = query.by === "registration" &&
     isWholeRegistration(query.text) && { registration: query.text };
   return (
-    <View style={styles.list}>
+    <View role="region" aria-label={t(HEADINGS[query.by])} style={styles.list}>
       <Row spread>
         <Text kind="heading">{t(HEADINGS[query.by])}</Text>
         <Text kind="small" muted>

@@ -36,22 +36,21 @@ function Heading({ alert, notice, mark }) {
           {format.day(alert.publishedAt)}
         </Text>
       </Row>
-      <Text kind="heading" selectable>
+      <Text kind="heading" numberOfLines={4} selectable>
         {alert.product || t("Product not named")}
       </Text>
-      {notice?.productName.length > alert.product.length + 1 && (
-        <Text kind="small" muted selectable>
-          {notice.productName}
-        </Text>
-      )}
       <Facts
         items={[
           ...companies,
+          notice?.riskClass && [t("Risk class"), notice.riskClass.replace(/\.$/, "")],
+        ]}
+      />
+      <Facts
+        items={[
           [
             t("Registration number"),
             alert.registrationNumbers.join(", ") || t("None could be read"),
           ],
-          notice?.riskClass && [t("Risk class"), notice.riskClass.replace(/\.$/, "")],
         ]}
       />
     </Card>

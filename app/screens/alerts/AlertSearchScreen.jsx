@@ -30,21 +30,22 @@ function useTyped(q) {
   // Another screen may open this one with a new search.
   if (box.q !== q) setBox(q === box.sent ? { ...box, q } : { q, typed: tidy(q), sent: q });
   const { typed, sent } = box;
+  const send = useCallback(() => {
+    setBox((last) => ({ ...last, sent: typed }));
+    navigation.setParams({ q: typed || undefined });
+  }, [typed, navigation]);
   useEffect(() => {
     if (typed === sent) return undefined;
-    const timer = setTimeout(() => {
-      setBox((last) => ({ ...last, sent: typed }));
-      navigation.setParams({ q: typed || undefined });
-    }, PAUSE_MS);
+    const timer = setTimeout(send, PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [typed, sent, navigation]);
-  return [typed, (text) => setBox({ ...box, typed: tidy(text) })];
+  }, [typed, sent, send]);
+  return [typed, (text) => setBox((last) => ({ ...last, typed: tidy(text) })), send];
 }
 
 export default function AlertSearchScreen({ q }) {
   const { t, optionsOf } = useWording();
   const asked = String(q ?? "");
-  const [typed, setTyped] = useTyped(asked);
+  const [typed, setTyped, searchNow] = useTyped(asked);
   const [filters, setFilters] = useState({});
   const clearFilters = useCallback(() => setFilters({}), []);
   const { kind, text } = readSearchBox(asked);
@@ -56,6 +57,7 @@ export default function AlertSearchScreen({ q }) {
         placeholder={t("Registration or manufacturer")}
         value={typed}
         onChange={setTyped}
+        onSubmitEditing={searchNow}
         maxLength={LONGEST_TEXT}
       />
       {kind === "empty" && (
@@ -71,14 +73,14 @@ export default function AlertSearchScreen({ q }) {
       <Row fill={130}>
         <Select
           label={t("Type")}
-          placeholder={t("Any type")}
+          placeholder={t("Type")}
           options={optionsOf(ALERT_TYPE)}
           value={filters.type}
           onChange={(type) => setFilters({ ...filters, type })}
         />
         <Select
           label={t("Period")}
-          placeholder={t("Any date")}
+          placeholder={t("Period")}
           options={optionsOf(PERIODS)}
           value={filters.period}
           onChange={(period) => setFilters({ ...filters, period })}
