@@ -1,4 +1,7 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from "react-native-paper";
+import { configureFonts } from "react-native-paper";
+// Paper's Babel plugin does not know these two, and importing them by name would bundle all of Paper.
+import { MD3DarkTheme } from "react-native-paper/lib/module/styles/themes/v3/DarkTheme";
+import { MD3LightTheme } from "react-native-paper/lib/module/styles/themes/v3/LightTheme";
 
 export const FONTS = {
   regular: "Poppins-Regular",
