@@ -148,6 +148,8 @@ export async function adoptLateWork(rule, late) {
   }
   const ticket = await rule.get("Ticket", order.ticketId);
   if (ticket?.status === "open") attachOrder(rule, ticket, order.id);
+  // A ticket never has a second live order, so unsigned work stands alone once its ticket has moved on.
+  else if (order.status !== "done") return saveOrder(rule, { ...order, ticketId: null });
   else if (ticket) {
     // The ticket has moved on with another order, which stays its latest.
     saveTicket(rule, {

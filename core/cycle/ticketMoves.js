@@ -8,7 +8,7 @@ import { changeDevice, takeOutOfService } from "./device.js";
 import { cancelledOrder } from "./orderMoves.js";
 import { openOrder, saveOrder } from "./orderRecord.js";
 import { reasonOf } from "./payload.js";
-import { PRIORITIES, rankIn, TICKET_STATUSES } from "./states.js";
+import { isFrozen, PRIORITIES, rankIn, TICKET_STATUSES } from "./states.js";
 import { minutesBetween } from "./targets.js";
 import { isLooseRepair, looseRepairsOf } from "./ticketFollowsOrder.js";
 import { logged, NO_ORDER, saveTicket, withDeadlines } from "./ticketRecord.js";
@@ -66,6 +66,12 @@ async function accept(rule, ticket) {
   });
 }
 
+/** Gives a ticket's unfinished order its new description and priority. */
+export async function passToOrder(rule, { workOrderId, description, priority }) {
+  const order = await rule.get("WorkOrder", workOrderId);
+  if (order?.isLive && !isFrozen(order)) await saveOrder(rule, { ...order, description, priority });
+}
+
 /** The original takes on the duplicate's urgency, and its repair will clear the duplicate's "cannot be used". */
 async function mergeInto(rule, originalId, duplicate) {
   const original = await rule.need("Ticket", originalId, "duplicateOf");
@@ -90,6 +96,7 @@ async function mergeInto(rule, originalId, duplicate) {
     patientAffected: original.patientAffected || duplicate.patientAffected,
     downSince: [original.downSince, duplicate.downSince].filter(Boolean).sort()[0] ?? null,
   });
+  if (isMoreUrgent) await passToOrder(rule, { ...original, priority: duplicate.priority });
   await changeDevice(rule, duplicate.equipmentId, (device) => {
     const reports = device.causes
       .filter(({ kind, ref }) => kind === "ticket" && [original.id, duplicate.id].includes(ref))

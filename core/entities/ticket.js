@@ -5,12 +5,11 @@ import { forbidden } from "../change/rejection.js";
 import { validate } from "../change/validate.js";
 import { withComments } from "../cycle/comments.js";
 import { deviceLabel, takeOutOfService } from "../cycle/device.js";
-import { saveOrder } from "../cycle/orderRecord.js";
 import { edits, wantedStatus } from "../cycle/payload.js";
-import { isFrozen, PRIORITIES, TICKET_STATUSES } from "../cycle/states.js";
+import { PRIORITIES, TICKET_STATUSES } from "../cycle/states.js";
 import { plusHours } from "../cycle/targets.js";
 import { looseRepairsOf } from "../cycle/ticketFollowsOrder.js";
-import { moveTicket } from "../cycle/ticketMoves.js";
+import { moveTicket, passToOrder } from "../cycle/ticketMoves.js";
 import { logged, NO_ORDER, saveTicket, withDeadlines } from "../cycle/ticketRecord.js";
 import { choice, flag, paragraph, photos, reference, shape } from "../fields.js";
 import { readableNumber } from "../ids.js";
@@ -64,11 +63,6 @@ function withEdits(rule) {
     throw forbidden("Only its author or a coordinator can edit a ticket");
   }
   return rule.merged(["description", "priority", "photoUrls"]);
-}
-
-async function passToOrder(rule, { workOrderId, description, priority }) {
-  const order = await rule.get("WorkOrder", workOrderId);
-  if (order?.isLive && !isFrozen(order)) await saveOrder(rule, { ...order, description, priority });
 }
 
 export default defineEntity({

@@ -7,7 +7,7 @@ import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useWording from "../../hooks/useWording.js";
 import { markSeen } from "../../utils/tickets/seen.js";
 import Card from "../common/Card";
-import CommentBox from "./CommentBox";
+import CommentBox from "../records/CommentBox";
 import TimelineEntry from "./TimelineEntry";
 
 const STEPS = {
@@ -84,7 +84,7 @@ export default function Timeline({ ticket }) {
           />
         ))}
       </View>
-      <CommentBox entity="Ticket" id={ticket.id} />
+      <CommentBox entity="Ticket" id={ticket.id} hint={t("Leave out patients' names and faces.")} />
     </Card>
   );
 }
