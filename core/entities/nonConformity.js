@@ -25,12 +25,18 @@ export const nonConformityNumber = ({ id }) => readableNumber("NC", id);
 const contentOf = (record) =>
   hashContent(Object.keys(nonConformitySchema.fields).map((field) => record[field]));
 
+/** Why a non-conformity cannot close yet, if it cannot. */
+export function closingFault({ status, actions }) {
+  if (status !== "verification") return invalid("A non-conformity closes only after verification");
+  if (!actions.every(({ done }) => done))
+    return invalid("Every action must be done before closing");
+}
+
 function checkMove(from, to, { actions }) {
   if (NON_CONFORMITY_STATUSES.indexOf(to) < NON_CONFORMITY_STATUSES.indexOf(from))
     throw regression("A non-conformity cannot go back to an earlier stage");
-  if (to !== "closed") return;
-  if (from !== "verification") throw invalid("A non-conformity closes only after verification");
-  if (!actions.every(({ done }) => done)) throw invalid("Every action must be done before closing");
+  const fault = to === "closed" && closingFault({ status: from, actions });
+  if (fault) throw fault;
 }
 
 async function save(rule) {

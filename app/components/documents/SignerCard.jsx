@@ -1,0 +1,48 @@
+import { StyleSheet } from "react-native";
+import { DOCUMENT_STATUS } from "../../constants/officeLabels.js";
+import { RADIUS } from "../../constants/theme.js";
+import useWording from "../../hooks/useWording.js";
+import { PEN } from "../../utils/ink.js";
+import Card from "../common/Card";
+import Facts from "../common/Facts";
+import Pill from "../common/Pill";
+import StoredImage from "../records/StoredImage";
+import HashLine from "./HashLine";
+
+export default function SignerCard({ signer }) {
+  const { t, format } = useWording();
+  const { name, signedAt, lat, lng, signatureUrl, signatureHash } = signer;
+  const place = lat === null ? t("Not recorded") : `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+  return (
+    <Card title={name} accessory={<Pill of={DOCUMENT_STATUS[signedAt ? "signed" : "pending"]} />}>
+      {signatureUrl && (
+        <StoredImage
+          url={signatureUrl}
+          label={t("Signature")}
+          resizeMode="contain"
+          style={styles.drawing}
+        />
+      )}
+      {signedAt && (
+        <>
+          <Facts
+            items={[
+              [t("Signed at"), format.dateTime(signedAt)],
+              [t("Location"), place],
+            ]}
+          />
+          <HashLine label={t("Signature hash")} hash={signatureHash} />
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  drawing: {
+    width: 220,
+    height: 90,
+    borderRadius: RADIUS.control,
+    backgroundColor: PEN.backgroundColor,
+  },
+});

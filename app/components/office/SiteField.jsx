@@ -1,0 +1,18 @@
+import { useOptions } from "../../hooks/useLive.js";
+import useWording from "../../hooks/useWording.js";
+import SelectField from "../form/SelectField";
+
+/** The site of a record that may have none. */
+export default function SiteField({ form, hint }) {
+  const { t } = useWording();
+  return (
+    <SelectField
+      form={form}
+      name="siteId"
+      label={t("Site")}
+      hint={hint}
+      placeholder={t("None: all staff see it")}
+      options={useOptions("Site")}
+    />
+  );
+}

@@ -1,0 +1,130 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { diffFields } from "../../../core/change/mergeFields.js";
+import { ENTITIES } from "../../../core/entities/index.js";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useNames from "../../hooks/useNames.js";
+import useTask from "../../hooks/useTask.js";
+import useWording from "../../hooks/useWording.js";
+import { newId } from "../../utils/newId.js";
+import Button from "../common/Button";
+import Card from "../common/Card";
+import Checkbox from "../common/Checkbox";
+import Text from "../common/Text";
+import DateField from "../form/DateField";
+import FormSheet from "../form/FormSheet";
+import TextField from "../form/TextField";
+
+function TodoRow({ item, text, owner, isEditable, onTick, onEdit }) {
+  const { t, format } = useWording();
+  const [tick] = useTask(onTick);
+  const { today } = useWorkplace();
+  const isLate = !item.done && Boolean(item.dueDate) && item.dueDate < today;
+  const detail = [owner, format.day(item.dueDate), isLate && t("Overdue")].filter(Boolean);
+  return (
+    <View style={styles.row}>
+      <View style={styles.body}>
+        <Checkbox label={text} value={item.done} disabled={!isEditable} onChange={tick} />
+        {detail.length > 0 && (
+          <Text kind="small" muted tone={isLate && "danger"} style={styles.detail}>
+            {detail.join(" · ")}
+          </Text>
+        )}
+      </View>
+      {isEditable && (
+        <Button
+          label={t("Edit {{name}}", { name: text })}
+          icon="create-outline"
+          kind="plain"
+          iconOnly
+          onPress={onEdit}
+        />
+      )}
+    </View>
+  );
+}
+
+/**
+ * A record's list `field` of things to do, each worded in its `wording` field. Every tick or edit is
+ * one change to one item. `children(form)` adds fields to an item's form.
+ */
+export default function TodoCard({
+  entity,
+  record,
+  field,
+  wording,
+  title,
+  addLabel,
+  isEditable,
+  children,
+}) {
+  const { t } = useWording();
+  const { store } = useWorkplace();
+  const userName = useNames("User");
+  const [edited, setEdited] = useState(null);
+  const items = record[field];
+  const isListed = items.some(({ id }) => id === edited?.id);
+
+  async function replace(before, after) {
+    const payload = diffFields(ENTITIES[entity], { [field]: before }, { [field]: after });
+    if (payload[field]) await store.update(entity, record.id, payload);
+  }
+
+  return (
+    <Card title={title}>
+      {items.length === 0 && <Text muted>{t("Nothing planned yet.")}</Text>}
+      {items.map((item) => (
+        <TodoRow
+          key={item.id}
+          item={item}
+          text={item[wording]}
+          owner={userName(item.ownerId)}
+          isEditable={isEditable}
+          onTick={(done) => replace([item], [{ ...item, done }])}
+          onEdit={() => setEdited(item)}
+        />
+      ))}
+      {isEditable && (
+        <Button
+          label={addLabel}
+          icon="add"
+          kind="outline"
+          onPress={() => setEdited({ id: newId() })}
+        />
+      )}
+      {edited && (
+        <FormSheet
+          title={isListed ? t("Edit") : addLabel}
+          schema={ENTITIES[entity].schema.fields[field].innerType}
+          initial={edited}
+          action={t("Save")}
+          onSubmit={(values) => replace(isListed ? [edited] : [], [values])}
+          onClose={() => setEdited(null)}
+        >
+          {(form) => (
+            <>
+              <TextField form={form} name={wording} label={t("What to do")} />
+              {children?.(form)}
+              <DateField form={form} name="dueDate" label={t("Due date")} />
+              {isListed && (
+                <Button
+                  label={t("Delete")}
+                  icon="trash-outline"
+                  kind="plain"
+                  danger
+                  onPress={() => replace([edited], []).then(() => setEdited(null))}
+                />
+              )}
+            </>
+          )}
+        </FormSheet>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "flex-start" },
+  body: { flex: 1 },
+  detail: { marginLeft: 36, marginTop: -6 },
+});

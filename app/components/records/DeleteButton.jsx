@@ -1,0 +1,21 @@
+import { useFeedback } from "../../contexts/FeedbackContext.js";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useGo from "../../hooks/useGo.js";
+import useWording from "../../hooks/useWording.js";
+import Button from "../common/Button";
+
+/** Asks, deletes the record called `name`, and leaves its screen. */
+export default function DeleteButton({ entity, id, name }) {
+  const { t } = useWording();
+  const { confirm } = useFeedback();
+  const { store } = useWorkplace();
+  const go = useGo();
+
+  async function remove() {
+    const title = t("Delete {{name}}?", { name });
+    if (!(await confirm({ title, action: t("Delete"), danger: true }))) return;
+    await store.remove(entity, id);
+    go.back();
+  }
+  return <Button label={t("Delete")} icon="trash-outline" kind="plain" danger onPress={remove} />;
+}

@@ -1,0 +1,21 @@
+import { hasRole, MANAGERS } from "../../../core/access.js";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useGo from "../../hooks/useGo.js";
+import useWording from "../../hooks/useWording.js";
+import Button from "../common/Button";
+
+/** For managers, a header button that opens a record's edit `route`. */
+export default function EditButton({ route, id }) {
+  const { t } = useWording();
+  const go = useGo();
+  if (!hasRole(useWorkplace().user, MANAGERS)) return null;
+  return (
+    <Button
+      label={t("Edit")}
+      icon="create-outline"
+      kind="plain"
+      iconOnly
+      onPress={() => go(route, { id })}
+    />
+  );
+}

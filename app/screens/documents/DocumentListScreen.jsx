@@ -1,0 +1,46 @@
+import ListRow from "../../components/common/ListRow";
+import Pill from "../../components/common/Pill";
+import { waitingFor } from "../../components/documents/DocumentsToSign";
+import ListScreen from "../../components/records/ListScreen";
+import { DOCUMENT_STATUS } from "../../constants/officeLabels.js";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useGo from "../../hooks/useGo.js";
+import useNames from "../../hooks/useNames.js";
+import useWording from "../../hooks/useWording.js";
+
+export default function DocumentListScreen({ view, selectedId }) {
+  const { t, format } = useWording();
+  const go = useGo();
+  const { user } = useWorkplace();
+  const siteName = useNames("Site");
+  return (
+    <ListScreen
+      entity="Document"
+      orderBy={["-createdAt"]}
+      view={view}
+      views={[
+        { value: "all", label: t("All") },
+        { value: "mine", label: t("For me to sign"), where: waitingFor(user) },
+      ]}
+      add={{ label: t("New document"), onPress: () => go("DocumentNew") }}
+      empty={{
+        icon: "document-text-outline",
+        title: t("No documents here"),
+        message: t("Use + to upload a PDF and ask for signatures."),
+      }}
+      renderRow={({ id, title, siteId, createdAt, status, waitingIds }) => (
+        <ListRow
+          title={title}
+          lines={[[siteName(siteId), format.day(createdAt)].filter(Boolean).join(" · ")]}
+          selected={id === selectedId}
+          onPress={() => go("Document", { id })}
+        >
+          <Pill of={DOCUMENT_STATUS[status]} />
+          {waitingIds.includes(user.id) && (
+            <Pill label={t("For me to sign")} icon="create-outline" />
+          )}
+        </ListRow>
+      )}
+    />
+  );
+}

@@ -1,0 +1,82 @@
+import { useState } from "react";
+import { hasRole, MANAGERS } from "../../../core/access.js";
+import { hasSignature } from "../../../core/entities/document.js";
+import Button from "../../components/common/Button";
+import Card from "../../components/common/Card";
+import Facts from "../../components/common/Facts";
+import Pill from "../../components/common/Pill";
+import Screen from "../../components/common/Screen";
+import Text from "../../components/common/Text";
+import HashLine from "../../components/documents/HashLine";
+import SignerCard from "../../components/documents/SignerCard";
+import SignSheet from "../../components/documents/SignSheet";
+import DeleteButton from "../../components/records/DeleteButton";
+import EditButton from "../../components/records/EditButton";
+import WithRecord from "../../components/records/WithRecord";
+import { DOCUMENT_STATUS } from "../../constants/officeLabels.js";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useGo from "../../hooks/useGo.js";
+import { useRecord } from "../../hooks/useLive.js";
+import useWording from "../../hooks/useWording.js";
+
+function Detail({ document }) {
+  const { t, format } = useWording();
+  const go = useGo();
+  const { user } = useWorkplace();
+  const { id, title, fileUrl, sha256, signers } = document;
+  const site = useRecord("Site", document.siteId);
+  // A signature names the file that this user last saw, even if a sync has replaced it since.
+  const [shownHash, setShownHash] = useState(sha256);
+  const [isSigning, setSigning] = useState(false);
+
+  function view() {
+    setShownHash(sha256);
+    go("PdfPreview", { url: fileUrl, name: title });
+  }
+
+  return (
+    <Screen
+      actions={<EditButton route="DocumentEdit" id={id} />}
+      footer={
+        document.waitingIds.includes(user.id) && (
+          <Button label={t("Sign")} icon="create-outline" onPress={() => setSigning(true)} />
+        )
+      }
+    >
+      <Card title={title} accessory={<Pill of={DOCUMENT_STATUS[document.status]} />}>
+        <Facts
+          items={[
+            [t("Site"), site?.name],
+            [t("Date"), format.day(document.createdAt)],
+          ]}
+        />
+        <HashLine label={t("SHA-256 of the file")} hash={sha256} />
+        <Button label={t("View PDF")} icon="document-text-outline" kind="outline" onPress={view} />
+      </Card>
+      <Text kind="heading">{t("Signers")}</Text>
+      {signers.length === 0 && <Text muted>{t("Nobody has been asked to sign.")}</Text>}
+      {signers.map((signer) => (
+        <SignerCard key={signer.userId} signer={signer} />
+      ))}
+      <Text kind="small" muted>
+        {t(
+          "These are simple electronic signatures, kept beside the PDF. They use no digital certificate.",
+        )}
+      </Text>
+      {hasRole(user, MANAGERS) && !hasSignature(document) && (
+        <DeleteButton entity="Document" id={id} name={title} />
+      )}
+      {isSigning && (
+        <SignSheet documentId={id} sha256={shownHash} onClose={() => setSigning(false)} />
+      )}
+    </Screen>
+  );
+}
+
+export default function DocumentScreen({ id }) {
+  return (
+    <WithRecord entity="Document" id={id}>
+      {(document) => <Detail document={document} />}
+    </WithRecord>
+  );
+}

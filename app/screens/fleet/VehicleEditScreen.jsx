@@ -1,0 +1,27 @@
+import Card from "../../components/common/Card";
+import TextField from "../../components/form/TextField";
+import RecordForm from "../../components/records/RecordForm";
+import useGo from "../../hooks/useGo.js";
+import useWording from "../../hooks/useWording.js";
+
+export default function VehicleEditScreen({ id }) {
+  const { t } = useWording();
+  const go = useGo();
+  return (
+    <RecordForm
+      entity="Vehicle"
+      id={id}
+      onSaved={(savedId) => (id ? go.back() : go.replace("Vehicle", { id: savedId }))}
+    >
+      {(form) => (
+        <Card>
+          <TextField form={form} name="plate" type="code" label={t("Plate")} />
+          <TextField form={form} name="model" label={t("Model")} />
+          {!id && (
+            <TextField form={form} name="odometerKm" type="digits" label={t("Odometer (km)")} />
+          )}
+        </Card>
+      )}
+    </RecordForm>
+  );
+}

@@ -1,0 +1,62 @@
+import { hasRole, MANAGERS } from "../../../core/access.js";
+import { mayEditTrip } from "../../../core/entities/trip.js";
+import { readableNumber } from "../../../core/ids.js";
+import Button from "../../components/common/Button";
+import ListRow from "../../components/common/ListRow";
+import Screen from "../../components/common/Screen";
+import Text from "../../components/common/Text";
+import OdometerCard from "../../components/fleet/OdometerCard";
+import DeleteButton from "../../components/records/DeleteButton";
+import EditButton from "../../components/records/EditButton";
+import RecordRows from "../../components/records/RecordRows";
+import WithRecord from "../../components/records/WithRecord";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useGo from "../../hooks/useGo.js";
+import { useCount } from "../../hooks/useLive.js";
+import useNames from "../../hooks/useNames.js";
+import useWording from "../../hooks/useWording.js";
+
+export default function VehicleScreen({ id }) {
+  const { t, format } = useWording();
+  const go = useGo();
+  const { user } = useWorkplace();
+  const userName = useNames("User");
+  const where = { vehicleId: id };
+  const isDeletable = useCount("Trip", { where }) === 0 && hasRole(user, MANAGERS);
+
+  const renderTrip = (trip) => (
+    <ListRow
+      title={`${format.day(trip.date)} · ${trip.endKm - trip.startKm} km`}
+      lines={[
+        `${trip.startKm}–${trip.endKm} km · ${userName(trip.driverId)}`,
+        [trip.workOrderId && readableNumber("OS", trip.workOrderId), trip.purpose]
+          .filter(Boolean)
+          .join(" · "),
+      ]}
+      onPress={mayEditTrip(user, trip) ? () => go("TripEdit", { id: trip.id }) : undefined}
+    />
+  );
+
+  return (
+    <WithRecord entity="Vehicle" id={id}>
+      {(vehicle) => (
+        <Screen
+          title={vehicle.plate}
+          actions={<EditButton route="VehicleEdit" id={id} />}
+          footer={<Button label={t("Record trip")} onPress={() => go("TripNew", where)} />}
+        >
+          <OdometerCard vehicle={vehicle} />
+          <Text kind="heading">{t("Trips")}</Text>
+          <RecordRows
+            entity="Trip"
+            where={where}
+            orderBy={["-date", "-endKm"]}
+            empty={t("None yet.")}
+            renderRow={renderTrip}
+          />
+          {isDeletable && <DeleteButton entity="Vehicle" id={id} name={vehicle.plate} />}
+        </Screen>
+      )}
+    </WithRecord>
+  );
+}

@@ -1,0 +1,34 @@
+import ListRow from "../../components/common/ListRow";
+import Progress from "../../components/office/Progress";
+import ListScreen from "../../components/records/ListScreen";
+import useGo from "../../hooks/useGo.js";
+import useNames from "../../hooks/useNames.js";
+import useWording from "../../hooks/useWording.js";
+
+export default function ImplementationListScreen({ selectedId }) {
+  const { t } = useWording();
+  const go = useGo();
+  const siteNames = useNames("Site");
+  return (
+    <ListScreen
+      entity="Implementation"
+      orderBy={["-createdAt"]}
+      add={{ label: t("New implementation"), onPress: () => go("ImplementationNew") }}
+      empty={{
+        icon: "rocket-outline",
+        title: t("No implementations yet"),
+        message: t("Use + to plan an installation and its milestones."),
+      }}
+      renderRow={({ id, name, siteIds, progressPct }) => (
+        <ListRow
+          title={name}
+          lines={[siteNames(...siteIds)]}
+          selected={id === selectedId}
+          onPress={() => go("Implementation", { id })}
+        >
+          <Progress percent={progressPct} />
+        </ListRow>
+      )}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import { hasRole, MANAGERS } from "../../../core/access.js";
+import Card from "../../components/common/Card";
+import Facts from "../../components/common/Facts";
+import ListRow from "../../components/common/ListRow";
+import Screen from "../../components/common/Screen";
+import Text from "../../components/common/Text";
+import { EQUIPMENT_CHOICES } from "../../components/equipment/EquipmentField";
+import Progress from "../../components/office/Progress";
+import TodoCard from "../../components/office/TodoCard";
+import EditButton from "../../components/records/EditButton";
+import RecordRows from "../../components/records/RecordRows";
+import WithRecord from "../../components/records/WithRecord";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useGo from "../../hooks/useGo.js";
+import useNames from "../../hooks/useNames.js";
+import useWording from "../../hooks/useWording.js";
+
+export default function ImplementationScreen({ id }) {
+  const { t } = useWording();
+  const go = useGo();
+  const { user } = useWorkplace();
+  const siteNames = useNames("Site");
+  const { titleOf, linesOf, orderBy } = EQUIPMENT_CHOICES;
+  return (
+    <WithRecord entity="Implementation" id={id}>
+      {(project) => (
+        <Screen actions={<EditButton route="ImplementationEdit" id={id} />}>
+          <Card title={project.name}>
+            <Progress percent={project.progressPct} />
+            <Facts items={[[t("Sites"), siteNames(...project.siteIds)]]} />
+          </Card>
+          <TodoCard
+            entity="Implementation"
+            record={project}
+            field="tasks"
+            wording="title"
+            title={t("Milestones")}
+            addLabel={t("Add task")}
+            isEditable={hasRole(user, MANAGERS)}
+          />
+          <Text kind="heading">{t("Equipment to install")}</Text>
+          <RecordRows
+            entity="Equipment"
+            where={{ id: project.equipmentIds }}
+            orderBy={orderBy}
+            empty={t("None yet.")}
+            renderRow={(device) => (
+              <ListRow
+                title={titleOf(device)}
+                lines={linesOf(device)}
+                onPress={() => go("Equipment", { id: device.id })}
+              />
+            )}
+          />
+        </Screen>
+      )}
+    </WithRecord>
+  );
+}

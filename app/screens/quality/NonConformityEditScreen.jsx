@@ -1,0 +1,38 @@
+import Card from "../../components/common/Card";
+import TextField from "../../components/form/TextField";
+import SiteField from "../../components/office/SiteField";
+import RecordForm from "../../components/records/RecordForm";
+import useGo from "../../hooks/useGo.js";
+import useWording from "../../hooks/useWording.js";
+
+export default function NonConformityEditScreen({
+  id,
+  origin = "",
+  description = "",
+  siteId = null,
+}) {
+  const { t } = useWording();
+  const go = useGo();
+  return (
+    <RecordForm
+      entity="NonConformity"
+      id={id}
+      initial={id ? undefined : { origin, description, siteId }}
+      onSaved={(savedId) => (id ? go.back() : go.replace("NonConformity", { id: savedId }))}
+    >
+      {(form) => (
+        <Card>
+          <TextField
+            form={form}
+            name="origin"
+            label={t("Origin")}
+            hint={t("Where it was found, such as an audit or a complaint.")}
+          />
+          <TextField form={form} name="description" type="paragraph" label={t("Description")} />
+          <SiteField form={form} />
+          <TextField form={form} name="rootCause" type="paragraph" label={t("Root cause")} />
+        </Card>
+      )}
+    </RecordForm>
+  );
+}

@@ -1,0 +1,46 @@
+import { nonConformityNumber, UNCLOSED_STATUSES } from "../../../core/entities/nonConformity.js";
+import ListRow from "../../components/common/ListRow";
+import Pill from "../../components/common/Pill";
+import ListScreen from "../../components/records/ListScreen";
+import { NON_CONFORMITY_STATUS } from "../../constants/officeLabels.js";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useGo from "../../hooks/useGo.js";
+import useWording from "../../hooks/useWording.js";
+
+export default function NonConformityListScreen({ view, selectedId }) {
+  const { t, format } = useWording();
+  const { today } = useWorkplace();
+  const go = useGo();
+  const isLate = ({ done, dueDate }) => !done && dueDate && dueDate < today;
+  return (
+    <ListScreen
+      entity="NonConformity"
+      orderBy={["-createdAt"]}
+      view={view}
+      views={[
+        { value: "open", label: t("Ongoing"), where: { status: UNCLOSED_STATUSES } },
+        { value: "all", label: t("All") },
+      ]}
+      add={{ label: t("New non-conformity"), onPress: () => go("NonConformityNew") }}
+      empty={{
+        icon: "shield-checkmark-outline",
+        title: t("No non-conformities here"),
+        message: t("Open one with +, or from a ticket, a failed run or an alert."),
+      }}
+      renderRow={(record) => (
+        <ListRow
+          title={record.description}
+          lines={[
+            record.origin,
+            `${nonConformityNumber(record)} · ${format.day(record.createdAt)}`,
+          ]}
+          selected={record.id === selectedId}
+          onPress={() => go("NonConformity", { id: record.id })}
+        >
+          <Pill of={NON_CONFORMITY_STATUS[record.status]} />
+          {record.actions.some(isLate) && <Pill label={t("Overdue")} tone="danger" />}
+        </ListRow>
+      )}
+    />
+  );
+}
