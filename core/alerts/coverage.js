@@ -39,12 +39,11 @@ export function caveatsOf({ sources, missingNumbers }, today) {
     .map(({ code, params = {} }) => ({ code, text: CAVEATS[code], params }));
 }
 
-/** What a list of entries covers. `importedAt` maps a source to when it last changed. */
+/** What alerts (`{publishedAt, source, number}`) cover. `importedAt` maps a source to when it last changed. */
 export function describeSources(entries, importedAt) {
   const sources = new Map();
   let [lowest, highest, numbered] = [Infinity, 0, 0];
-  for (const { alert, source, number } of entries) {
-    const day = alert.publishedAt;
+  for (const { publishedAt: day, source, number } of entries) {
     if (!sources.has(source))
       sources.set(source, {
         source,

@@ -259,7 +259,13 @@ test("coverage warns of no data, gaps, and technovigilance alerts more than 14 d
     enforcement: "2024-06-01T10:00:00.000Z",
   };
   const codes = (entries, today) =>
-    caveatsOf(describeSources(entries, importedAt), today).map(({ code }) => code);
+    caveatsOf(
+      describeSources(
+        entries.map((entry) => ({ ...entry, ...entry.alert })),
+        importedAt,
+      ),
+      today,
+    ).map(({ code }) => code);
   const measure = { alert: { publishedAt: "2024-06-01" }, source: "enforcement" };
   assert.deepEqual(codes([], "2024-05-16"), ["no_data"]);
   assert.deepEqual(codes([read()], "2024-05-16"), []);

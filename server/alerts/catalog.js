@@ -2,20 +2,19 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 import { caveatsOf, describeSources } from "../../core/alerts/coverage.js";
 import { registrationKey } from "../../core/alerts/registration.js";
 import { fillPhrase } from "../../core/text.js";
+import { ListedEntry } from "./listedEntry.js";
 import { currentRows, importsAfter, pagesOf } from "./rows.js";
 import { buildAlertIndex } from "./search/alertIndex.js";
-import { buildCompanyGuide } from "./search/companyGuide.js";
 import { firstIndex, newestFirst } from "./search/sorted.js";
 
 const DAY_MS = 86_400_000;
 
 async function indexed(byId) {
-  const entries = [...byId.values()].sort((a, b) => newestFirst(a.alert, b.alert));
+  const entries = [...byId.values()].sort(newestFirst);
   return {
     byId,
     entries,
     index: await buildAlertIndex(entries),
-    guide: buildCompanyGuide(entries),
   };
 }
 
@@ -37,10 +36,8 @@ async function advance(db, state, imports) {
     for await (const page of pagesOf(db, id, "alert", ["data"])) {
       byId ??= new Map(state.byId);
       for (const row of page) {
-        const entry = JSON.parse(row.data);
-        entry.alert.manufacturer = shared(entry.alert.manufacturer);
-        Object.assign(entry, { maker: shared(entry.maker), holder: shared(entry.holder) });
-        byId.set(entry.alert.id, entry);
+        const entry = new ListedEntry(JSON.parse(row.data), shared);
+        byId.set(entry.id, entry);
         importedAt[entry.source] = finishedAt;
       }
       await nextTurn();
@@ -112,8 +109,8 @@ export async function openAlertCatalog({ db, clock }) {
     withRegistration: (number) => state.index.withRegistration(number),
     search: (query) => state.index.search(query),
     suggest: (text) => ({
-      companies: state.guide.suggest(text),
-      didYouMean: state.guide.respell(text),
+      companies: state.index.guide.suggest(text),
+      didYouMean: state.index.guide.respell(text),
     }),
 
     /** Whole entries for the ids that exist. Inside a transaction, pass its handle. */

@@ -1,34 +1,39 @@
 import { cursorAfter } from "./searchQuery.js";
 
-const [OPENING, COMMA] = ['{"alerts":[', ","].map((text) => Buffer.from(text));
-const serialized = new WeakMap();
+const COMMA = 0x2c;
+const openings = new WeakMap();
 
-/** An alert or a coverage never changes in place, so it is turned into bytes once. */
-function bytesOf(value) {
-  let bytes = serialized.get(value);
-  if (!bytes) serialized.set(value, (bytes = Buffer.from(JSON.stringify(value))));
-  return bytes;
+/** The catalog gives the same coverage until something changes, so it is turned into bytes once. */
+function openingFor(coverage) {
+  if (!openings.has(coverage))
+    openings.set(coverage, Buffer.from(`{"coverage":${JSON.stringify(coverage)},"alerts":[`));
+  return openings.get(coverage);
 }
 
 /** What the eight fields cannot say of an alert: that it is invented, or no longer in force. */
 export const markOf = ({ source, revoked }) =>
   source === "sample" ? "sample" : revoked ? "revoked" : undefined;
 
-/** The body of a search's reply: `{alerts, coverage, total, next, marks, inRegister?}`. */
+/** The body of a search's reply: `{coverage, alerts, total, next, marks, inRegister?}`. */
 export function searchReply({ entries, total, hasMore }, coverage, inRegister) {
-  const parts = [OPENING];
+  const opening = openingFor(coverage);
   const marks = {};
+  let size = opening.length + Math.max(0, entries.length - 1);
   for (const entry of entries) {
-    if (parts.length > 1) parts.push(COMMA);
-    parts.push(bytesOf(entry.alert));
-    if (markOf(entry)) marks[entry.alert.id] = markOf(entry);
+    size += entry.bytes.length;
+    if (markOf(entry)) marks[entry.id] = markOf(entry);
   }
-  const next = hasMore ? cursorAfter(entries.at(-1).alert) : null;
-  const rest = JSON.stringify({ total, next, marks, inRegister }).slice(1);
-  return Buffer.concat([
-    ...parts,
-    Buffer.from('],"coverage":'),
-    bytesOf(coverage),
-    Buffer.from(`,${rest}`),
-  ]);
+  const next = hasMore ? cursorAfter(entries.at(-1)) : null;
+  const closing = `],${JSON.stringify({ total, next, marks, inRegister }).slice(1)}`;
+
+  const body = Buffer.allocUnsafe(size + Buffer.byteLength(closing));
+  body.set(opening);
+  let end = opening.length;
+  for (const { bytes } of entries) {
+    if (end > opening.length) body[end++] = COMMA;
+    body.set(bytes, end);
+    end += bytes.length;
+  }
+  body.write(closing, end);
+  return body;
 }

@@ -13,10 +13,9 @@ function tally(counts, key, count, describe) {
 
 const mostAlertsFirst = (counts) => [...counts.values()].sort((a, b) => b.alerts - a.alerts);
 
-function readNames(entries) {
-  const [manufacturers, brands, words] = [new Map(), new Map(), new Map()];
-  for (const { alert } of entries) tally(manufacturers, alert.manufacturer, 1, () => ({}));
-  for (const [manufacturer, { alerts }] of manufacturers) {
+function readNames(placesByName) {
+  const [brands, words] = [new Map(), new Map()];
+  for (const [manufacturer, { length: alerts }] of placesByName) {
     for (const name of new Set(manufacturer.split(" / ").map(brandOf)))
       tally(brands, squash(name), alerts, () => ({ name, words: wordsOf(name) }));
     for (const written of new Set(manufacturer.match(/\p{L}{4,}/gu)))
@@ -34,8 +33,8 @@ function closeness({ words }, typed) {
 }
 
 /** Helps with company names that are too short to search for, or misspelled. */
-export function buildCompanyGuide(entries) {
-  const { brands, words, commonFirst } = readNames(entries);
+export function buildCompanyGuide(placesByName) {
+  const { brands, words, commonFirst } = readNames(placesByName);
 
   // A spelling that is in the data too is corrected only toward a commoner one: "Draeger" finds
   // a few alerts, and would hide the many under "Dräger".
