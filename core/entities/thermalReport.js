@@ -33,7 +33,8 @@ export default defineEntity({
     requireRole(rule.actor, STAFF);
     const fields = rule.created();
     const { device, siteId } = await deviceAndSite(rule, fields.equipmentId);
-    const readings = readingsOf(rule.payload, rule.organization?.timeZone);
+    const timeZone = rule.organization?.timeZone;
+    const readings = readingsOf(rule.payload, timeZone);
     rule.put("ThermalReport", {
       ...fields,
       ...summarize(readings, fields),
@@ -41,6 +42,7 @@ export default defineEntity({
       equipmentTag: device.tag,
       technicianId: rule.actor.id,
       technicianName: rule.actor.name,
+      timeZone,
       changeId: rule.change.id,
       readings: thinned(readings, SYNCED_READINGS).map(withIsoTime),
     });
