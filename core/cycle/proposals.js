@@ -2,7 +2,7 @@ import { phrase } from "../text.js";
 
 export const COMMON_SYMPTOMS = [
   phrase("Does not turn on"),
-  phrase("Alarm or error message"),
+  phrase("Alarm or error"),
   phrase("Wrong readings"),
   phrase("Battery problem"),
   phrase("Cable or accessory"),

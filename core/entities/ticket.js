@@ -71,7 +71,12 @@ export default defineEntity({
   schema: ticketSchema,
   itemLists: { photoUrls: byValue },
   indexes: ["equipmentId", "status"],
-  listIndexes: [["isLive", "triageKey"], ["createdAt"], ["openedBy", "updatedAt"]],
+  listIndexes: [
+    ["isLive", "triageKey"],
+    ["createdAt"],
+    ["openedBy", "updatedAt"],
+    ["patientAffected", "createdAt"],
+  ],
   audience: (ticket) => everyoneAt(ticket.siteId),
   searchText: (ticket) => [
     ticket.number,

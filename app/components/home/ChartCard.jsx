@@ -36,7 +36,7 @@ export default function ChartCard({ title, figure, caption, color, bars, onOpen 
           nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)
         }
       >
-        <View aria-hidden style={styles.plot}>
+        <View aria-hidden style={[styles.plot, { left: spacing / 2 }]}>
           {width > 0 && (
             <BarChart
               data={bars.map(({ value }) => ({ value: (100 * (value ?? 0)) / highest }))}
@@ -45,14 +45,14 @@ export default function ChartCard({ title, figure, caption, color, bars, onOpen 
               height={HEIGHT}
               barWidth={BAR_WIDTH}
               spacing={spacing}
-              initialSpacing={spacing / 2}
+              initialSpacing={0}
               endSpacing={0}
               frontColor={color}
               barBorderTopLeftRadius={5}
               barBorderTopRightRadius={5}
               yAxisLabelWidth={0}
               yAxisThickness={0}
-              xAxisColor={colors.border}
+              xAxisThickness={0}
               xAxisLabelsHeight={0}
               hideYAxisText
               hideRules
@@ -89,7 +89,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   plot: {
     position: "absolute",
-    left: 0,
     right: 0,
     height: HEIGHT + 14,
     overflow: "hidden",

@@ -16,6 +16,7 @@ import ChipsField from "../form/ChipsField";
 import FormSheet from "../form/FormSheet";
 import { useLiveTickets } from "./DeviceTickets";
 
+const FULL_HEIGHT = { flexGrow: 1 };
 const priorityForm = ticketSchema.pick(["priority"]);
 
 /** A move carries the count of orders that was on screen, so that a stale one is refused. */
@@ -32,8 +33,14 @@ function Confirmation({ ticket }) {
   return (
     <>
       <Row fill={130} align="stretch">
-        <Button label={t("Still broken")} kind="outline" danger onPress={() => setAsking(true)} />
-        <Button label={t("Close ticket")} onPress={() => move("closed")} />
+        <Button
+          label={t("Still broken")}
+          kind="outline"
+          style={FULL_HEIGHT}
+          danger
+          onPress={() => setAsking(true)}
+        />
+        <Button label={t("Close ticket")} style={FULL_HEIGHT} onPress={() => move("closed")} />
       </Row>
       {isAsking && (
         <ReasonSheet

@@ -30,8 +30,7 @@ function whileWorking(
     return [t("{{name}} has finished", { name }), t("The work order is waiting for a signature.")];
   const expected = t("Expected by {{day}}", { day: format.day(dueDate) });
   if (!name) return [t("Waiting for a technician to be assigned"), expected];
-  if (holdReason)
-    return [t("{{name}} is waiting: {{reason}}", { name, reason: holdReason }), expected];
+  if (holdReason) return [t("{{name}} has put it on hold", { name }), holdReason, expected];
   return [
     status === "accepted"
       ? t("{{name}} will take care of it", { name })

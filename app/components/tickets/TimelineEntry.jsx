@@ -2,8 +2,6 @@ import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import useWording from "../../hooks/useWording.js";
 import Icon from "../common/Icon";
-import Pill from "../common/Pill";
-import Row from "../common/Row";
 import Text from "../common/Text";
 import PhotoStrip from "../media/PhotoStrip";
 
@@ -33,13 +31,17 @@ export default function TimelineEntry({
         {title ? <Text kind="strong">{title}</Text> : null}
         {text ? <Text selectable>{text}</Text> : null}
         <PhotoStrip urls={photoUrls} />
-        <Row gap={6}>
-          <Text kind="small" muted style={styles.stamp}>
-            {[byName, format.dateTime(at)].filter(Boolean).join(" · ")}
-          </Text>
-          {isNew && <Pill label={t("Unread")} tone="info" />}
-        </Row>
+        <Text kind="small" muted>
+          {[byName, format.dateTime(at)].filter(Boolean).join(" · ")}
+        </Text>
       </View>
+      {isNew && (
+        <View
+          role="img"
+          aria-label={t("Unread")}
+          style={[styles.dot, { backgroundColor: colors.primary }]}
+        />
+      )}
     </View>
   );
 }
@@ -51,5 +53,5 @@ const styles = StyleSheet.create({
   line: { flex: 1, width: 2 },
   body: { flex: 1, gap: 2, paddingTop: 3 },
   spaced: { paddingBottom: 14 },
-  stamp: { flexShrink: 1 },
+  dot: { width: 10, height: 10, borderRadius: 5, marginTop: 9 },
 });

@@ -119,7 +119,7 @@ test("each figure on Home has the value worked out here, and opens the tickets b
     repeats: 1,
   });
   const lists = {
-    backlog: ["old", "again"],
+    backlog: ["again", "old"],
     "backlog-3": ["old"],
     respond: ["again", "down"],
     "respond-4": [],

@@ -32,7 +32,7 @@ function figureView(value, { t, format, now, today, organization }) {
       value,
       label,
       where: { isLive: true, createdAt: band?.createdAt },
-      orderBy: ["createdAt"],
+      orderBy: BY_URGENCY,
     };
   }
   const { where, orderBy } = WEEKLY_FIGURES[name];
