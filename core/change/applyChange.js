@@ -8,7 +8,7 @@ import { validate } from "./validate.js";
 import { createWorkspace } from "./workspace.js";
 
 /** Everything that an entity's rule may know and do. */
-async function createRule({ change, actor, at, now, reader }) {
+async function createRule({ change, actor, at, now, skew = 0, reader }) {
   const entity = ENTITIES[change.entity];
   const { get, find, put, remove, writes } = createWorkspace(reader);
   const inAudience = audienceTest(actor);
@@ -34,6 +34,8 @@ async function createRule({ change, actor, at, now, reader }) {
     at,
     /** When it is being applied: on the server, when it arrived. */
     now,
+    /** How far, in milliseconds, the sender's clock is behind the server's. */
+    skew,
     dayOf: (instant) => dayOf(instant, organization?.timeZone),
 
     /** A record that the change names, which must exist and be visible to the actor. */

@@ -19,6 +19,8 @@ export async function changeClock({ trx, now }, { userId, deviceId, sentAt }) {
   let previous = device?.last_change_at ?? 0;
 
   return {
+    skew,
+
     date({ createdAt, pulledAt }) {
       const corrected = timeOf(createdAt) + skew || nowTime;
       previous = Math.min(nowTime, Math.max(corrected, previous, timeOf(pulledAt) || 0));

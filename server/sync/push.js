@@ -52,6 +52,7 @@ export const pushChanges = (services, user, { changes, sentAt, deviceId }) =>
         actor,
         at,
         now,
+        skew: clock.skew,
         reader: records,
       });
       const fileFault = await fileRejection(batch, actor, outcome);
