@@ -29,7 +29,11 @@ function createGo(navigator, tabs) {
   const isTab = (name) => tabs.some((tab) => tab.name === name);
   const go = (name, params) =>
     isTab(name)
-      ? navigator.navigate(ROOT, tabs.length > 1 ? { screen: name, params } : params, { pop: true })
+      ? navigator.navigate(
+          ROOT,
+          tabs.length > 1 ? { screen: name, params: params && { ...params } } : params,
+          { pop: true },
+        )
       : navigator.navigate(name, params);
   const toRoot = () =>
     navigator.getRootState().routes.length > 1 && navigator.dispatch(StackActions.popToTop());

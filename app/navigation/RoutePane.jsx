@@ -9,8 +9,8 @@ function Pane({ entry, params, onBack, accessory, isAboveTabs, selectedId }) {
   const isFocused = useIsFocused();
   const { title, screen: Component } = entry;
   const pane = useMemo(
-    () => ({ title, isFocused, onBack, accessory, isAboveTabs }),
-    [title, isFocused, onBack, accessory, isAboveTabs],
+    () => ({ title, params, isFocused, onBack, accessory, isAboveTabs }),
+    [title, params, isFocused, onBack, accessory, isAboveTabs],
   );
   return (
     <PaneContext.Provider value={pane}>

@@ -1,7 +1,8 @@
 import { FlashList } from "@shopify/flash-list";
-import { useEffect, useState } from "react";
+import { useContext, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { ENTITIES } from "../../../core/entities/index.js";
+import { PaneContext } from "../../contexts/RouterContext.js";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useLive from "../../hooks/useLive.js";
 import useObserved from "../../hooks/useObserved.js";
@@ -20,10 +21,12 @@ const PAGE = 30;
 /** Each list's search and filters outlive it, so that they are still there beside a detail or after one. */
 function useChoices(name, askedView) {
   const { listChoices } = useWorkplace();
+  // Each arrival that asks for a view has its own params object, and starts the list afresh.
+  const arrival = useContext(PaneContext).params;
   const forView = (kept) =>
-    kept && (!askedView || kept.askedView === askedView)
+    kept && (!askedView || kept.arrival === arrival)
       ? kept
-      : { askedView, view: askedView, search: "", filters: {} };
+      : { arrival, view: askedView, search: "", filters: {} };
   const [stored, setChoices] = useState(() => listChoices.get(name));
   const choices = forView(stored);
   useEffect(() => void (name && listChoices.set(name, choices)));
