@@ -50,6 +50,11 @@ function createGo(navigator, tabs) {
   });
 }
 
+function useNavigator(tabs) {
+  const [navigator] = useState(createNavigationContainerRef);
+  return [navigator, useMemo(() => createGo(navigator, tabs), [navigator, tabs])];
+}
+
 /**
  * Turns a route table into a stack with URLs. `tabs` are the routes at its root, drawn by `Root`;
  * `Beside` is drawn next to the stack, and `accessory` in every header.
@@ -57,14 +62,11 @@ function createGo(navigator, tabs) {
 export default function RouteNavigator({ routes, tabs, Root, Beside, accessory }) {
   const { t } = useWording();
   const { dark, colors } = useTheme();
-  const [navigator] = useState(createNavigationContainerRef);
+  const [navigator, go] = useNavigator(tabs);
   const [current, setCurrent] = useState(null);
   const stacked = useMemo(() => routes.filter((route) => !tabs.includes(route)), [routes, tabs]);
   const linking = useMemo(() => linkingFor(tabs, stacked), [tabs, stacked]);
-  const router = useMemo(
-    () => ({ routes, tabs, accessory, go: createGo(navigator, tabs) }),
-    [routes, tabs, accessory, navigator],
-  );
+  const router = useMemo(() => ({ routes, tabs, accessory, go }), [routes, tabs, accessory, go]);
 
   const base = dark ? DarkTheme : DefaultTheme;
   const theme = {
