@@ -21,20 +21,34 @@ import { deviceAndSite } from "../procedures/workSite.js";
 import { phrase } from "../text.js";
 import { hasHadSteps, stepsSchema } from "./procedureTemplate.js";
 
+const resultSchema = shape({
+  stepIndex: count().required(),
+  ok: flag().nullable().default(null),
+  measured: decimal(),
+});
+
 export const runSchema = shape({
   templateId: reference().required(),
   equipmentId: reference().required(),
   workOrderId: reference(),
   performedAt: instant(),
-  results: list(
-    shape({
-      stepIndex: count().required(),
-      ok: flag().nullable().default(null),
-      measured: decimal(),
-    }),
-  ),
+  results: list(resultSchema),
   standard: line(),
   notes: paragraph(),
+});
+
+const neededFor = (type, field) => field.when("type", { is: type, then: (own) => own.required() });
+
+/** A run while it is typed. It holds the steps on show, and each result knows its step's type. */
+export const runFormSchema = runSchema.shape({
+  steps: stepsSchema,
+  results: list(
+    resultSchema.shape({
+      type: line(),
+      ok: neededFor("check", resultSchema.fields.ok),
+      measured: neededFor("measure", resultSchema.fields.measured),
+    }),
+  ),
 });
 
 /** The steps that the technician saw. They cannot be ones that no admin wrote. */

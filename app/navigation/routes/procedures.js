@@ -1,1 +1,102 @@
-export default [];
+import { ADMINS, MANAGERS, STAFF, worksAt } from "../../../core/access.js";
+import { overdueCalibrations } from "../../../core/procedures/plans.js";
+import { phrase } from "../../../core/text.js";
+import AwayNotice from "../../components/movements/AwayNotice";
+import MovementRow from "../../components/movements/MovementRow";
+import PlansCard from "../../components/procedures/PlansCard";
+import RunRow from "../../components/procedures/RunRow";
+import MovementListScreen from "../../screens/movements/MovementListScreen";
+import MovementNewScreen from "../../screens/movements/MovementNewScreen";
+import RunDetailScreen from "../../screens/procedures/RunDetailScreen";
+import RunNewScreen from "../../screens/procedures/RunNewScreen";
+import TemplateEditScreen from "../../screens/procedures/TemplateEditScreen";
+import TemplateListScreen from "../../screens/procedures/TemplateListScreen";
+import OverdueCalibrationsScreen from "../../screens/schedule/OverdueCalibrationsScreen";
+import ScheduleScreen from "../../screens/schedule/ScheduleScreen";
+
+const isAtHand = (device, user) => device.status !== "retired" && worksAt(user, device.siteId);
+
+export default [
+  {
+    name: "Schedule",
+    path: "schedule",
+    screen: ScheduleScreen,
+    title: phrase("Schedule"),
+    roles: STAFF,
+    icon: "calendar",
+    menu: 50,
+    tabFor: ["technician"],
+    deviceCard: { Component: PlansCard },
+  },
+  {
+    name: "OverdueCalibrations",
+    path: "schedule/overdue-calibrations",
+    screen: OverdueCalibrationsScreen,
+    title: phrase("Overdue calibrations"),
+    roles: STAFF,
+    homeCount: {
+      label: phrase("Overdue calibrations"),
+      icon: "speedometer-outline",
+      entity: "Plan",
+      where: ({ today }) => overdueCalibrations(today),
+    },
+  },
+  {
+    name: "RunNew",
+    path: "runs/new",
+    screen: RunNewScreen,
+    title: phrase("Procedure run"),
+    roles: STAFF,
+    deviceAction: { label: phrase("Run a procedure"), icon: "speedometer-outline", when: isAtHand },
+  },
+  {
+    name: "Run",
+    path: "runs/:id",
+    screen: RunDetailScreen,
+    title: phrase("Procedure run"),
+    roles: STAFF,
+    deviceHistory: { entity: "ProcedureRun", dateOf: (run) => run.performedAt, Row: RunRow },
+  },
+  {
+    name: "Movements",
+    path: "movements",
+    screen: MovementListScreen,
+    title: phrase("Movements"),
+    roles: STAFF,
+    icon: "swap-horizontal",
+    menu: 70,
+    deviceCard: { Component: AwayNotice },
+    deviceHistory: { entity: "Movement", dateOf: (movement) => movement.movedAt, Row: MovementRow },
+  },
+  {
+    name: "MovementNew",
+    path: "movements/new",
+    screen: MovementNewScreen,
+    title: phrase("Move equipment"),
+    roles: MANAGERS,
+    deviceAction: { label: phrase("Move"), icon: "swap-horizontal-outline", when: isAtHand },
+  },
+  {
+    name: "Templates",
+    path: "settings/templates",
+    screen: TemplateListScreen,
+    title: phrase("Procedure templates"),
+    roles: ADMINS,
+    settingsItem: { label: phrase("Procedure templates"), icon: "speedometer-outline" },
+  },
+  {
+    name: "TemplateNew",
+    path: "settings/templates/new",
+    screen: TemplateEditScreen,
+    title: phrase("New template"),
+    roles: ADMINS,
+  },
+  {
+    name: "Template",
+    path: "settings/templates/:id",
+    screen: TemplateEditScreen,
+    title: phrase("Procedure template"),
+    roles: ADMINS,
+    list: "Templates",
+  },
+];

@@ -1,0 +1,22 @@
+import { equipmentTitle } from "../../../core/entities/equipment.js";
+import { EQUIPMENT_STATUS } from "../../constants/labels.js";
+import useGo from "../../hooks/useGo.js";
+import useWording from "../../hooks/useWording.js";
+import ListRow from "../common/ListRow";
+import Pill from "../common/Pill";
+
+export default function DeviceLink({ device }) {
+  const { t } = useWording();
+  const go = useGo();
+  if (!device) return null;
+  return (
+    <ListRow
+      icon="hardware-chip-outline"
+      title={equipmentTitle(device)}
+      lines={[[`${t("Serial")} ${device.serial}`, device.sector].filter(Boolean).join(" · ")]}
+      onPress={() => go("Equipment", { id: device.id })}
+    >
+      <Pill of={EQUIPMENT_STATUS[device.status]} />
+    </ListRow>
+  );
+}

@@ -1,0 +1,32 @@
+import { hasRole, MANAGERS } from "../../../core/access.js";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useGo from "../../hooks/useGo.js";
+import useWording from "../../hooks/useWording.js";
+import Button from "../common/Button";
+import Row from "../common/Row";
+
+/** What can follow a failed run or thermal report, each started with what was found. */
+export default function FailureOffers({ record: { equipmentId, siteId }, origin, description }) {
+  const { t } = useWording();
+  const go = useGo();
+  const { user } = useWorkplace();
+  return (
+    <Row fill={200}>
+      <Button
+        label={t("Open a ticket")}
+        icon="chatbox-ellipses-outline"
+        onPress={() => go("TicketNew", { equipmentId, description })}
+      />
+      {hasRole(user, MANAGERS) && (
+        <Button
+          label={t("Record a non-conformity")}
+          icon="warning-outline"
+          kind="outline"
+          onPress={() =>
+            go("NonConformityNew", { origin: origin.slice(0, 200), description, siteId })
+          }
+        />
+      )}
+    </Row>
+  );
+}

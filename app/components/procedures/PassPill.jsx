@@ -1,0 +1,7 @@
+import { verdictLabel } from "../../utils/procedures/wording.js";
+import Pill from "../common/Pill";
+
+export default function PassPill({ pass }) {
+  const verdict = verdictLabel(pass);
+  return <Pill of={verdict} icon={verdict.icon} />;
+}

@@ -1,0 +1,20 @@
+import useGo from "../../hooks/useGo.js";
+import useWording from "../../hooks/useWording.js";
+import { PROCEDURE_KIND } from "../../utils/procedures/wording.js";
+import ListRow from "../common/ListRow";
+import PassPill from "./PassPill";
+
+export default function RunRow({ record: run }) {
+  const { format } = useWording();
+  const go = useGo();
+  return (
+    <ListRow
+      icon={PROCEDURE_KIND[run.kind].icon}
+      title={run.templateName}
+      lines={[`${format.dateTime(run.performedAt)} · ${run.technicianName}`]}
+      onPress={() => go("Run", { id: run.id })}
+    >
+      <PassPill pass={run.overallPass} />
+    </ListRow>
+  );
+}

@@ -1,0 +1,53 @@
+import { useWatch } from "react-hook-form";
+import { parseDecimal } from "../../../core/fields.js";
+import { stepVerdict } from "../../../core/procedures/verdict.js";
+import useWording from "../../hooks/useWording.js";
+import { deviationText, targetOf } from "../../utils/procedures/wording.js";
+import Card from "../common/Card";
+import Text from "../common/Text";
+import ChipsField from "../form/ChipsField";
+import TextField from "../form/TextField";
+import PassPill from "./PassPill";
+
+export const typedVerdict = (step, { ok, measured }) =>
+  stepVerdict(step, { ok, measured: parseDecimal(measured) });
+
+/** One step of a run, judged as it is typed. */
+export default function StepCard({ form, step, index }) {
+  const { t, format } = useWording();
+  const name = `results.${index}`;
+  const answer = useWatch({ control: form.control, name });
+  const pass = typedVerdict(step, answer);
+  const choice = (value, label, tone) => ({ value, label, tone, name: `${step.label}: ${label}` });
+
+  return (
+    <Card title={`${index + 1}. ${step.label}`} accessory={<PassPill pass={pass} />}>
+      {step.type === "check" ? (
+        <ChipsField
+          form={form}
+          name={`${name}.ok`}
+          label={t("Result")}
+          options={[choice(true, t("OK"), "success"), choice(false, t("Not OK"), "danger")]}
+        />
+      ) : (
+        <>
+          <Text>{t("Reference: {{target}}", { target: targetOf(step, format) })}</Text>
+          <TextField
+            form={form}
+            name={`${name}.measured`}
+            label={t("Measured value")}
+            aria-label={`${step.label}: ${t("Measured value")}`}
+            type="signed"
+            placeholder={step.unit ?? ""}
+            hint={
+              pass !== null &&
+              t("Deviation: {{value}}", {
+                value: deviationText(step, parseDecimal(answer.measured), format),
+              })
+            }
+          />
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,35 @@
+import { MovementSummary } from "../../components/movements/MovementRow";
+import ListScreen from "../../components/records/ListScreen";
+import useGo from "../../hooks/useGo.js";
+import useNames from "../../hooks/useNames.js";
+import useWording from "../../hooks/useWording.js";
+
+export default function MovementListScreen() {
+  const { t } = useWording();
+  const go = useGo();
+  const siteName = useNames("Site");
+  return (
+    <ListScreen
+      entity="Movement"
+      orderBy={["-movedAt"]}
+      views={[
+        { value: "all", label: t("All") },
+        { value: "out", label: t("Not returned"), where: { external: true, returnedAt: null } },
+      ]}
+      add={{ label: t("Move equipment"), onPress: () => go("MovementNew") }}
+      empty={{
+        icon: "swap-horizontal-outline",
+        title: t("No movements here"),
+        message: t("Move a device to another site or sector, or out to a vendor."),
+      }}
+      renderRow={(movement) => (
+        <MovementSummary
+          movement={movement}
+          siteName={siteName}
+          title={movement.equipmentTag}
+          onPress={() => go("Equipment", { id: movement.equipmentId })}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,95 @@
+import { equipmentTitle } from "../../../core/entities/equipment.js";
+import Button from "../../components/common/Button";
+import Card from "../../components/common/Card";
+import Facts from "../../components/common/Facts";
+import ListRow from "../../components/common/ListRow";
+import Screen from "../../components/common/Screen";
+import Text from "../../components/common/Text";
+import DeviceLink from "../../components/procedures/DeviceLink";
+import FailureOffers from "../../components/procedures/FailureOffers";
+import PassPill from "../../components/procedures/PassPill";
+import ResultNotice from "../../components/procedures/ResultNotice";
+import WithRecord from "../../components/records/WithRecord";
+import useGo from "../../hooks/useGo.js";
+import { useRecord } from "../../hooks/useLive.js";
+import useWording from "../../hooks/useWording.js";
+import {
+  deviationText,
+  failureText,
+  PROCEDURE_KIND,
+  targetOf,
+  withUnit,
+} from "../../utils/procedures/wording.js";
+
+function ResultRow({ step, result: { stepIndex, measured, pass } }) {
+  const { t, format } = useWording();
+  const lines = step.type === "measure" && [
+    t("Measured: {{value}}", { value: withUnit(format.number(measured), step.unit) }),
+    t("Reference: {{target}}", { target: targetOf(step, format) }),
+    t("Deviation: {{value}}", { value: deviationText(step, measured, format) }),
+  ];
+  return (
+    <ListRow
+      title={`${stepIndex + 1}. ${step.label}`}
+      lines={lines || []}
+      accessory={<PassPill pass={pass} />}
+    />
+  );
+}
+
+function RunDetail({ run }) {
+  const wording = useWording();
+  const { t, format } = wording;
+  const go = useGo();
+  const device = useRecord("Equipment", run.equipmentId);
+  const order = useRecord("WorkOrder", run.workOrderId);
+  const isHeld = device?.causes?.some(({ kind, ref }) => kind === "run" && ref === run.templateId);
+
+  return (
+    <Screen title={run.templateName}>
+      <ResultNotice
+        pass={run.overallPass}
+        message={isHeld && t("The device is out of service until this procedure passes.")}
+      />
+      {!run.overallPass && (
+        <FailureOffers
+          record={run}
+          origin={`${run.templateName} · ${equipmentTitle(device)}`}
+          description={failureText(run, wording)}
+        />
+      )}
+      <DeviceLink device={device} />
+      <Card>
+        <Facts
+          items={[
+            [t("Kind"), t(PROCEDURE_KIND[run.kind].label)],
+            [t("Technician"), run.technicianName],
+            [t("Performed"), format.dateTime(run.performedAt)],
+            run.overallPass && [t("Next due"), format.day(run.nextDue)],
+            run.standard && [t("Reference standard used"), run.standard],
+          ]}
+        />
+        {run.notes ? <Text selectable>{run.notes}</Text> : null}
+        {order && (
+          <Button
+            label={order.number}
+            icon="construct-outline"
+            kind="outline"
+            onPress={() => go("WorkOrder", { id: order.id })}
+          />
+        )}
+      </Card>
+      {run.results.map((result) => (
+        <ResultRow key={result.stepIndex} step={run.steps[result.stepIndex]} result={result} />
+      ))}
+    </Screen>
+  );
+}
+
+export default function RunDetailScreen({ id }) {
+  return (
+    <WithRecord entity="ProcedureRun" id={id}>
+      {(run) => <RunDetail run={run} />}
+    </WithRecord>
+  );
+}

@@ -1,0 +1,34 @@
+import ListRow from "../../components/common/ListRow";
+import Pill from "../../components/common/Pill";
+import ListScreen from "../../components/records/ListScreen";
+import useGo from "../../hooks/useGo.js";
+import useWording from "../../hooks/useWording.js";
+import { PROCEDURE_KIND, templateLine } from "../../utils/procedures/wording.js";
+
+export default function TemplateListScreen({ selectedId }) {
+  const { t } = useWording();
+  const go = useGo();
+  return (
+    <ListScreen
+      entity="ProcedureTemplate"
+      orderBy={["archived", "name"]}
+      add={{ label: t("New template"), onPress: () => go("TemplateNew") }}
+      empty={{
+        icon: "speedometer-outline",
+        title: t("No procedure templates yet"),
+        message: t("Add the steps and the interval of each calibration or preventive procedure."),
+      }}
+      renderRow={(template) => (
+        <ListRow
+          icon={PROCEDURE_KIND[template.kind].icon}
+          title={template.name}
+          lines={[templateLine(template, t)]}
+          selected={template.id === selectedId}
+          onPress={() => go("Template", { id: template.id })}
+        >
+          {template.archived && <Pill label={t("Archived")} />}
+        </ListRow>
+      )}
+    />
+  );
+}

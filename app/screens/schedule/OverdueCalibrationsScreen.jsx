@@ -1,0 +1,31 @@
+import { overdueCalibrations } from "../../../core/procedures/plans.js";
+import EmptyState from "../../components/common/EmptyState";
+import Screen from "../../components/common/Screen";
+import PlanRow, { readPlans } from "../../components/procedures/PlanRow";
+import RecordList from "../../components/records/RecordList";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useWording from "../../hooks/useWording.js";
+
+export default function OverdueCalibrationsScreen() {
+  const { t } = useWording();
+  const { today } = useWorkplace();
+  return (
+    <Screen scroll={false}>
+      <RecordList
+        entity="Plan"
+        where={overdueCalibrations(today)}
+        orderBy={["dueOn"]}
+        read={readPlans}
+        watch={["Equipment", "ProcedureTemplate"]}
+        empty={
+          <EmptyState
+            icon="speedometer-outline"
+            title={t("Nothing is overdue")}
+            message={t("Only devices with a calibration plan are counted.")}
+          />
+        }
+        renderRow={(plan) => <PlanRow plan={plan} />}
+      />
+    </Screen>
+  );
+}

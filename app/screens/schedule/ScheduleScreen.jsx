@@ -1,0 +1,69 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { plusDays } from "../../../core/calendar.js";
+import Card from "../../components/common/Card";
+import Row from "../../components/common/Row";
+import Screen from "../../components/common/Screen";
+import Tabs from "../../components/common/Tabs";
+import Text from "../../components/common/Text";
+import MonthCalendar from "../../components/schedule/MonthCalendar";
+import TaskList from "../../components/schedule/TaskList";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useLive, { useCount } from "../../hooks/useLive.js";
+import useWording from "../../hooks/useWording.js";
+import { dayTotals, dueBetween } from "../../utils/procedures/agenda.js";
+
+function Month() {
+  const { t, format } = useWording();
+  const { user, today } = useWorkplace();
+  const [day, setDay] = useState(today);
+  const month = day.slice(0, 7);
+  const inMonth = dueBetween(user, `${month}-01`, `${month}-32`);
+  const totals = useLive(["Plan", "WorkOrder"], (store) => dayTotals(store, inMonth), inMonth);
+  return (
+    <Row fill={380} gap={12} align="flex-start">
+      <Card style={styles.calendar}>
+        <MonthCalendar
+          day={day}
+          today={today}
+          totals={totals.data ?? {}}
+          onDay={setDay}
+          onMonth={(next) => setDay(today.startsWith(next) ? today : `${next}-01`)}
+        />
+      </Card>
+      <View style={styles.tasks}>
+        <Text kind="heading">{format.day(day)}</Text>
+        <TaskList
+          key={day}
+          due={dueBetween(user, day, plusDays(day, 1))}
+          emptyTitle={t("Nothing is due on this day")}
+        />
+      </View>
+    </Row>
+  );
+}
+
+export default function ScheduleScreen() {
+  const { t } = useWording();
+  const { user, today } = useWorkplace();
+  const [view, setView] = useState("month");
+  const overdue = dueBetween(user, "0", today);
+  const plans = useCount("Plan", { where: overdue.plans }) ?? 0;
+  const orders = useCount("WorkOrder", { where: overdue.orders }) ?? 0;
+  const views = [
+    { value: "month", label: t("Calendar") },
+    { value: "overdue", label: t("Overdue ({{total}})", { total: plans + orders }) },
+  ];
+  return (
+    <Screen>
+      <Tabs options={views} value={view} onChange={setView} />
+      {view === "month" ? (
+        <Month />
+      ) : (
+        <TaskList due={overdue} emptyTitle={t("Nothing is overdue")} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ calendar: { padding: 4 }, tasks: { gap: 8 } });
