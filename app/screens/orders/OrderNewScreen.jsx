@@ -23,22 +23,12 @@ import { useOptions, useRecord, useRecords } from "../../hooks/useLive.js";
 import useWording from "../../hooks/useWording.js";
 import { runningTimer } from "../../utils/orders/workDraft.js";
 
-/** What is already asked for or under way on the device, so that nothing is ordered twice. */
+/** What is already under way on the device, so that nothing is ordered twice. */
 function OpenWork({ equipmentId }) {
   const { t } = useWording();
   const orders = useRecords("WorkOrder", { where: { equipmentId } }).filter(({ isLive }) => isLive);
-  const tickets = useRecords("Ticket", { where: { equipmentId } }).filter(
-    ({ status }) => status === "open",
-  );
   return (
     <>
-      {tickets.map(({ id, number, description }) => (
-        <Notice
-          key={id}
-          title={t("Ticket {{number}} is open. A repair that you start shows on it.", { number })}
-          message={description}
-        />
-      ))}
       {orders.length > 0 && (
         <Notice tone="warning" title={t("This device already has open work")} />
       )}

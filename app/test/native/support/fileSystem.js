@@ -24,6 +24,9 @@ export class File extends Entry {
   get size() {
     return fs.statSync(this.path).size;
   }
+  create({ overwrite = false } = {}) {
+    fs.writeFileSync(this.path, "", { flag: overwrite ? "w" : "wx" });
+  }
   write(content) {
     fs.writeFileSync(this.path, content);
   }
