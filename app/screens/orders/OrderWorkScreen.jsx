@@ -117,7 +117,13 @@ function Execution({ order, draft }) {
       <Text kind="small" muted>
         {t("Saved on this device as you type. It is sent when you finish or put it on hold.")}
       </Text>
-      {isHolding && <HoldSheet order={order} onHeld={go.back} onClose={() => setHolding(false)} />}
+      {isHolding && (
+        <HoldSheet
+          order={order}
+          onHeld={() => go.afresh("WorkOrder", { id: order.id })}
+          onClose={() => setHolding(false)}
+        />
+      )}
     </Screen>
   );
 }
