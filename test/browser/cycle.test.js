@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { until } from "../../app/test/support/until.js";
 import { cycleOf } from "../../server/test/support/cycle.js";
 import { urlOf } from "../../server/test/support/files.js";
 import { createHospital } from "../../server/test/support/hospital.js";
@@ -14,6 +15,16 @@ const twoJpegs = async (person) => [
   await drawJpeg(person, { colour: "orange" }),
   await drawJpeg(person, { colour: "navy" }),
 ];
+
+const reaches = ({ coordinator }, entity, id, status) =>
+  until(async () => (await coordinator.get(entity, id)).status === status);
+
+/** The order, once the server has its PDF. */
+const filed = ({ coordinator }, id) =>
+  until(async () => {
+    const order = await coordinator.get("WorkOrder", id);
+    return order.pdfUrl && (await coordinator.request("GET", order.pdfUrl)).status === 200 && order;
+  });
 
 async function passAll(person, { checklist }) {
   for (const { item } of checklist) await person.tap(`${item}: Passed`, "radio");
@@ -65,11 +76,9 @@ test("field cases 12 and 17: three people take a ticket to a signed order, done 
 
   await tiago.setOffline(false);
   await rita.tap("Close ticket");
-  await rita.seesNo("Close ticket");
-  await Promise.all([tiago.synced(), rita.synced()]);
-  const done = await hospital.coordinator.get("WorkOrder", order.id);
+  await reaches(hospital, "Ticket", ticket.id, "closed");
+  const done = await filed(hospital, order.id);
   assert.equal(done.status, "done");
-  assert.equal((await hospital.coordinator.get("Ticket", ticket.id)).status, "closed");
   assert.equal(done.pdfUrl, urlOf(bytes));
   assert.equal((await hospital.requester.request("GET", done.pdfUrl)).status, 200);
 
@@ -135,8 +144,7 @@ test("a requester signs a waiting order on their own device, and it gets its PDF
   await tiago.fill("Diagnosis", "Fuse replaced");
   await tiago.tap("Finish");
   await tiago.tap("Nobody can sign now");
-  await tiago.sees("Awaiting signature");
-  await tiago.synced();
+  await reaches(hospital, "WorkOrder", orderId, "awaiting_signature");
   await tiago.leave();
 
   const rita = await browser.signedIn(hospital.requester);
@@ -146,8 +154,7 @@ test("a requester signs a waiting order on their own device, and it gets its PDF
   await drawSignature(rita);
   await rita.tap("Sign and finish");
   const bytes = await previewedPdf(rita);
-  await rita.synced();
-  const { status, pdfUrl, contentHash } = await hospital.coordinator.get("WorkOrder", orderId);
+  const { status, pdfUrl, contentHash } = await filed(hospital, orderId);
   assert.deepEqual([status, pdfUrl], ["done", urlOf(bytes)]);
   assert.match((await readPdf(bytes)).text, new RegExp(`SN-4471.*Fuse replaced.*${contentHash}`));
   await rita.leave();
@@ -169,6 +176,7 @@ test("work signed offline on a cancelled order reaches the coordinator, who adop
   const bytes = await previewedPdf(tiago);
   await tiago.setOffline(false);
   await tiago.control("Sync Status: Needs your attention").waitFor();
+  await until(async () => (await hospital.coordinator.request("GET", urlOf(bytes))).status === 200);
 
   const carla = await browser.signedIn(hospital.coordinator);
   await carla.tap("Review late work");
@@ -178,7 +186,6 @@ test("work signed offline on a cancelled order reaches the coordinator, who adop
   await carla.tap("Adopt");
   await carla.tap("Open PDF");
   assert.deepEqual(await previewedPdf(carla), bytes);
-  await carla.synced();
-  assert.equal((await hospital.coordinator.get("Ticket", ticketId)).status, "resolved");
+  await reaches(hospital, "Ticket", ticketId, "resolved");
   await Promise.all([tiago.leave(), carla.leave()]);
 });

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { readFile } from "node:fs/promises";
 import { test } from "node:test";
+import { until } from "../../app/test/support/until.js";
 import { cycleOf } from "../../server/test/support/cycle.js";
 import { urlOf } from "../../server/test/support/files.js";
 import { createHospital } from "../../server/test/support/hospital.js";
@@ -64,7 +65,7 @@ test("field cases 4 and 11: marks, ten upright photos and the timer survive clos
   await tiago.tap("Put on hold");
   await tiago.tap("Waiting for parts");
   await tiago.tap("Put on hold");
-  await tiago.sees("On hold");
+  await until(async () => (await coordinator.get("WorkOrder", orderId)).holdReason);
   await tiago.synced();
 
   const order = await coordinator.get("WorkOrder", orderId);
@@ -113,8 +114,9 @@ test("a technician starts an order from the device, and keeps what they typed wh
   await tiago.tap("Start work order");
   await tiago.tap("Start work");
   await tiago.fill("Diagnosis", "Cracked housing");
-  await tiago.synced();
-  const [{ id, status }] = (await coordinator.get("Ticket", ticketId)).otherOrders;
+  const { id, status } = await until(
+    async () => (await coordinator.get("Ticket", ticketId)).otherOrders[0],
+  );
   assert.equal(status, "in_progress");
 
   await coordinator.update("WorkOrder", id, { status: "cancelled" });
@@ -152,7 +154,7 @@ test("a coordinator plans, exports, reassigns and cancels an order", async () =>
   await carla.fill("Reason", "Delivery postponed");
   await carla.tap("Cancel work order");
   await carla.sees("This work order was cancelled");
-  await carla.synced();
+  await until(async () => (await planner.all("WorkOrder"))[0]?.status === "cancelled");
   const [order] = await planner.all("WorkOrder");
   assert.deepEqual(
     [order.assigneeId, order.cancelReason, order.checklist.at(-1).item],

@@ -1,6 +1,7 @@
 import { CameraView } from "expo-camera";
 import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { invalid } from "../../../core/change/rejection.js";
 import { RADIUS } from "../../constants/theme.js";
 import useGo from "../../hooks/useGo.js";
 import usePhotoSources from "../../hooks/usePhotoSources.js";
@@ -13,6 +14,20 @@ import Text from "../common/Text";
 import CameraAccess from "./CameraAccess";
 import CameraDenied from "./CameraDenied";
 import TagEntry from "./TagEntry";
+
+const FIRST_FRAME_TRIES = 30;
+
+/** A browser's camera says that it is ready a moment before it has a frame. */
+async function shoot(camera, triesLeft = FIRST_FRAME_TRIES) {
+  try {
+    return (await camera.takePictureAsync({ imageType: "jpg" })).uri;
+  } catch (error) {
+    if (error.code !== "ERR_CAMERA_NOT_READY" || triesLeft === 0)
+      throw invalid("The camera took no picture. Try again.");
+    await new Promise((resolve) => setTimeout(resolve, 100));
+    return shoot(camera, triesLeft - 1);
+  }
+}
 
 /**
  * A sheet that takes or chooses one photo, stores it, closes and calls `onPhoto(url)`. Without a
@@ -38,8 +53,6 @@ export default function PhotoCapture({ title, hint, onPhoto, onDevice, onClose }
     return onDevice ? onDevice(device) : go("Equipment", { id: device.id });
   }
 
-  const shoot = () =>
-    deliver(camera.current.takePictureAsync({ imageType: "jpg" }).then(({ uri }) => uri));
   const tagEntry = <TagEntry onFound={openDevice} />;
 
   return (
@@ -63,7 +76,7 @@ export default function PhotoCapture({ title, hint, onPhoto, onDevice, onClose }
               label={t("Capture")}
               icon="camera"
               disabled={state !== "ready"}
-              onPress={shoot}
+              onPress={() => deliver(shoot(camera.current))}
             />
           </>
         )}
