@@ -2,8 +2,7 @@ import { useMemo, useState } from "react";
 import { ADMINS, hasRole, worksAt } from "../../core/access.js";
 import { deviceCreations, deviceUpdates, siteChanges } from "../../core/inventory/actions.js";
 import { decideRows } from "../../core/inventory/decide.js";
-import { matchRegistry, REGISTRY_FIELDS } from "../../core/inventory/registry.js";
-import { readRows } from "../../core/inventory/rows.js";
+import { readSource } from "../../core/inventory/registry.js";
 import { settleValues } from "../../core/inventory/settle.js";
 import { useWorkplace } from "../contexts/WorkplaceContext.js";
 
@@ -45,14 +44,7 @@ export default function useInventoryImport() {
         ...Object.fromEntries(chosen.map(({ id }) => [id, change(earlier[id] ?? {})])),
       })),
 
-    /** Reads a sheet by its mapping, against the devices and sites that are registered now. */
-    async read(sheet) {
-      const { orgId } = user;
-      const devices = await store.pick("Equipment", REGISTRY_FIELDS);
-      const sites = await store.list("Site", { orderBy: ["name"] });
-      const matched = matchRegistry(readRows(sheet, orgId), devices);
-      setSource({ ...matched, devices, sites, orgId, mapping: sheet.mapping });
-    },
+    read: (sheet) => readSource(store, sheet).then(setSource),
 
     save: () =>
       store.submitAll([

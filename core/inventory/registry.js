@@ -1,9 +1,9 @@
 import { tagKeyOf } from "../entities/equipment.js";
-import { identityOf, TEXT_FIELDS } from "./rows.js";
+import { identityOf, readRows, TEXT_FIELDS } from "./rows.js";
 import { keyOf, serialKeyOf } from "./values.js";
 
 /** What an import needs to know of each registered device. */
-export const REGISTRY_FIELDS = ["id", ...TEXT_FIELDS, "regRegistration", "siteId", "sector"];
+const REGISTRY_FIELDS = ["id", ...TEXT_FIELDS, "regRegistration", "siteId", "sector"];
 
 /** Two bearers of a tag are one device unless their serials, or failing those their models, differ. */
 function isSameDevice(device, cells, faults) {
@@ -13,7 +13,7 @@ function isSameDevice(device, cells, faults) {
 }
 
 /** Sorts rows into the `known`, each with its registered `device`, and the `fresh`. */
-export function matchRegistry(rows, devices) {
+function matchRegistry(rows, devices) {
   const by = (key) => new Map(devices.map((device) => [key(device), device]));
   const byId = by(({ id }) => id);
   const byTag = by(({ tag }) => tagKeyOf(tag));
@@ -43,4 +43,13 @@ export function matchRegistry(rows, devices) {
     fresh: matched.filter(({ device }) => !device),
     tagKeys: [...byTag.keys()],
   };
+}
+
+/** A sheet's rows, read by its mapping and set against the devices and sites that a store has now. */
+export async function readSource(store, sheet) {
+  const { orgId } = store.user;
+  const devices = await store.pick("Equipment", REGISTRY_FIELDS);
+  const sites = await store.list("Site", { orderBy: ["name"] });
+  const matched = matchRegistry(readRows(sheet, orgId), devices);
+  return { ...matched, devices, sites, orgId, mapping: sheet.mapping };
 }

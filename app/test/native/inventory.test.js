@@ -1,0 +1,54 @@
+import "./support/noNodeBuffer.js";
+import { getDocumentAsync } from "expo-document-picker";
+import { NativeModules } from "react-native";
+import { readSheets } from "../../../core/tables/readSheets.js";
+import { readWorkbook, toWorkbook } from "../../../core/tables/workbook.js";
+import { pickFile } from "../../utils/device/pickFile.js";
+
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+jest.mock("expo-file-system", () => ({
+  File: class {
+    constructor(uri) {
+      this.size = uri.includes("huge") ? 26 * 1024 * 1024 : 8;
+    }
+    async arrayBuffer() {
+      return Uint8Array.from("S\xe9rie;\x96A", (letter) => letter.charCodeAt(0)).buffer;
+    }
+  },
+}));
+
+function recognizerWith(nativeModule) {
+  NativeModules.TextRecognition = nativeModule;
+  return require("../../utils/device/readText.js");
+}
+
+test("text is read by the native recognizer in reading order, and its absence is known", async () => {
+  const line = (text, left, top) => ({ text, frame: { left, top, width: 50, height: 20 } });
+  const blocks = [
+    { lines: [line("Model", 0, 0), line("SN", 0, 40)] },
+    { lines: [line("K5", 90, 2), line("9981", 90, 41)] },
+  ];
+  const recognize = jest.fn(async () => ({ text: "Model\nSN\nK5\n9981", blocks }));
+  const { canReadText, readText } = recognizerWith({ recognize });
+  expect(canReadText()).toBe(true);
+  expect(await readText("file:///plate")).toBe("Model K5\nSN 9981");
+  expect(recognize).toHaveBeenCalledWith("file:///plate", "Latin");
+  expect(recognizerWith(undefined).canReadText()).toBe(false);
+});
+
+test("a picked Windows-1252 file is read, though the phone's own decoder knows only UTF-8", async () => {
+  const pick = (uri) => {
+    getDocumentAsync.mockResolvedValue({ canceled: !uri, assets: uri && [{ uri, name: "a.csv" }] });
+    return pickFile();
+  };
+  const { name, bytes } = await pick("file:///cache/1");
+  expect([name, (await readSheets(bytes))[0].rows]).toEqual(["a.csv", [["Série", "–A"]]]);
+  expect(await pick(null)).toBeNull();
+  await expect(pick("file:///cache/huge")).rejects.toThrow("larger than 25 MB");
+});
+
+test("a large workbook is written and read with no Worker", async () => {
+  const rows = Array.from({ length: 8000 }, (_, index) => [`00${index}`, "Dräger"]);
+  expect(globalThis.Worker).toBeUndefined();
+  expect((await readWorkbook(toWorkbook("Sheet", rows)))[0].rows).toEqual(rows);
+});
