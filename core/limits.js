@@ -3,6 +3,8 @@ const MB = 1024 * 1024;
 export const LIMITS = {
   changesPerBatch: 1000,
   bodyBytes: 16 * MB,
+  smallBodyBytes: 1 * MB,
+  bodyDepth: 64,
   fileBytes: 25 * MB,
   payloadDepth: 8,
   lineLength: 200,

@@ -1,16 +1,21 @@
 import compress from "@fastify/compress";
 import jwt from "@fastify/jwt";
 import multipart from "@fastify/multipart";
-import Fastify, { LogController } from "fastify";
+import Fastify from "fastify";
 import { LIMITS } from "../core/limits.js";
 import { newSecret } from "./accounts/secrets.js";
 import { createSessions } from "./accounts/sessions.js";
 import { settleSetting } from "./db/settings.js";
-import { replyWithError } from "./http/errorReplies.js";
-import { protect } from "./http/protections.js";
+import { refuseUnreadable, replyWithError } from "./http/errorReplies.js";
+import { readJsonBodies } from "./http/jsonBodies.js";
+import { loggingOptions, logRequests } from "./http/logging.js";
+import { describeRoutes } from "./http/openApi.js";
+import { protectApi } from "./http/protections.js";
+import { limitRate } from "./http/rateLimit.js";
 import { serveWebApp } from "./http/webApp.js";
 import alertRoutes from "./routes/alerts.js";
 import authRoutes from "./routes/auth.js";
+import healthRoutes from "./routes/health.js";
 import leadRoutes from "./routes/leads.js";
 import mediaRoutes from "./routes/media.js";
 import operatorRoutes from "./routes/operator.js";
@@ -18,25 +23,61 @@ import serverInfoRoutes from "./routes/serverInfo.js";
 import syncRoutes from "./routes/sync.js";
 import userRoutes from "./routes/users.js";
 
-const OPEN_ROUTES = [serverInfoRoutes, authRoutes, alertRoutes, leadRoutes];
+const PUBLIC_ROUTES = [serverInfoRoutes, alertRoutes, leadRoutes];
 const SIGNED_IN_ROUTES = [syncRoutes, mediaRoutes, userRoutes, operatorRoutes];
 
-export async function buildApp(services) {
-  const { config, db } = services;
-  const app = Fastify({
-    logger: { level: config.logLevel },
-    logController: new LogController({ disableRequestLogging: true }),
-  });
-  app.setErrorHandler(replyWithError);
+// Long enough for the largest file on a very slow connection.
+const REQUEST_TIMEOUT_MS = 30 * 60_000;
 
-  await protect(app, services);
-  await app.register(compress, {
+async function publicApi(scope, { services }) {
+  await limitRate(scope, services.config.rateLimitPerMinute);
+  for (const routes of PUBLIC_ROUTES) scope.register(routes, { services });
+}
+
+// Its own allowance, so that a flood of searches keeps nobody from signing in.
+async function authApi(scope, { services }) {
+  logRequests(scope);
+  await limitRate(scope, services.config.rateLimitPerMinute);
+  scope.register(authRoutes, { services });
+}
+
+async function signedInApi(scope, { services }) {
+  logRequests(scope);
+  scope.decorateRequest("caller", null);
+  scope.addHook("onRequest", async (request) => {
+    request.caller = await scope.sessions.authenticate(request.headers.authorization);
+  });
+  await scope.register(multipart, { limits: { fileSize: LIMITS.fileBytes, files: 1, fields: 10 } });
+  for (const routes of SIGNED_IN_ROUTES) scope.register(routes, { services });
+}
+
+async function api(scope, { services }) {
+  await protectApi(scope);
+  await scope.register(compress, {
     encodings: ["gzip"],
     zlibOptions: { level: 1 },
     threshold: 32 * 1024,
     globalDecompression: false,
   });
-  await app.register(multipart, { limits: { fileSize: LIMITS.fileBytes, files: 1, fields: 10 } });
+  await describeRoutes(scope);
+  for (const part of [healthRoutes, publicApi, authApi, signedInApi])
+    scope.register(part, { services });
+}
+
+export async function buildApp(services) {
+  const { config, db } = services;
+  const app = Fastify({
+    ...loggingOptions(config.logLevel),
+    trustProxy: config.trustedProxies,
+    bodyLimit: LIMITS.smallBodyBytes,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    return503OnClosing: false,
+    frameworkErrors: replyWithError,
+    clientErrorHandler: refuseUnreadable,
+  });
+  app.setErrorHandler(replyWithError);
+  readJsonBodies(app);
+
   await app.register(jwt, { secret: await settleSetting(db, "tokenSecret", newSecret()) });
   app.decorate("sessions", createSessions(services, app.jwt));
   app.decorate(
@@ -44,14 +85,7 @@ export async function buildApp(services) {
     () => config.publicUrl ?? `http://localhost:${app.server.address().port}`,
   );
 
-  for (const routes of OPEN_ROUTES) app.register(routes, { services });
-  app.register(async (signedIn) => {
-    signedIn.decorateRequest("caller", null);
-    signedIn.addHook("onRequest", async (request) => {
-      request.caller = await app.sessions.authenticate(request.headers.authorization);
-    });
-    for (const routes of SIGNED_IN_ROUTES) signedIn.register(routes, { services });
-  });
-  await serveWebApp(app, config.webDir);
+  app.register(api, { services });
+  app.register(serveWebApp, { webDir: config.webDir });
   return app;
 }

@@ -1,22 +1,77 @@
+import { isIP } from "node:net";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
 import { UsageError } from "./errors.js";
 
-function wholeNumber(env, name, fallback) {
-  if (!env[name]) return fallback;
-  if (!/^\d+$/.test(env[name])) throw new UsageError(`${name} must be a whole number`);
-  return Number(env[name]);
+const LOG_LEVELS = ["debug", "info", "warn", "error", "silent"];
+const NAMED_NETWORKS = ["loopback", "linklocal", "uniquelocal"];
+
+const parseUrl = (text) => (URL.canParse(text) ? new URL(text) : undefined);
+
+const wholeNumber = (max) => (text) =>
+  /^\d+$/.test(text) && Number(text) <= max ? Number(text) : undefined;
+
+function origin(text) {
+  const url = parseUrl(text);
+  return url && /^https?:$/.test(url.protocol) && /^\/*$/.test(url.pathname)
+    ? url.origin
+    : undefined;
+}
+
+function isNetwork(text) {
+  const [, address = "", bits = 1] = text.match(/^([^/]+)(?:\/(\d+))?$/) ?? [];
+  const width = { 4: 32, 6: 128 }[isIP(address)];
+  return NAMED_NETWORKS.includes(text) || (bits >= 1 && bits <= width);
+}
+
+function networks(text) {
+  const list = text.split(",").map((item) => item.trim());
+  return list.every(isNetwork) ? list : undefined;
 }
 
 export function readConfig(env = process.env) {
+  /** `parse` returns undefined for a value that is not as `expected`. */
+  function setting(name, fallback, parse, expected) {
+    const value = env[name] ? parse(env[name].trim()) : fallback;
+    if (value === undefined) throw new UsageError(`${name} must be ${expected}`);
+    return value;
+  }
+
   return {
-    port: wholeNumber(env, "PORT", 8080),
+    port: setting("PORT", 8080, wholeNumber(65_535), "a whole number up to 65535"),
     host: env.HOST || "127.0.0.1",
-    publicUrl: env.PUBLIC_URL?.replace(/\/+$/, "") || null,
+    publicUrl: setting(
+      "PUBLIC_URL",
+      null,
+      origin,
+      "an address with no path, such as https://equipment.example.org",
+    ),
     dataDir: path.resolve(env.DATA_DIR || "data"),
-    databaseUrl: env.DATABASE_URL || null,
-    rateLimitPerMinute: wholeNumber(env, "RATE_LIMIT_PER_MINUTE", 1200),
-    logLevel: env.LOG_LEVEL || "info",
+    databaseUrl: setting(
+      "DATABASE_URL",
+      null,
+      (text) => (/^postgres(ql)?:\/\//.test(text) ? text : undefined),
+      "a postgres:// address, or unset to use SQLite",
+    ),
+    rateLimitPerMinute: setting(
+      "RATE_LIMIT_PER_MINUTE",
+      1200,
+      wholeNumber(Number.MAX_SAFE_INTEGER),
+      "a whole number (0 for no limit)",
+    ),
+    trustedProxies: setting(
+      "TRUST_PROXY",
+      false,
+      networks,
+      'the proxy\'s addresses or networks, such as "loopback" or "10.0.0.5,10.1.0.0/16"',
+    ),
+    logLevel: setting(
+      "LOG_LEVEL",
+      "info",
+      (text) => LOG_LEVELS.find((level) => level === text.toLowerCase()),
+      `one of ${LOG_LEVELS.join(", ")}`,
+    ),
+    openDataUrl: env.OPEN_DATA_URL?.replace(/\/+$/, "") || "https://dados.anvisa.gov.br/dados",
     webDir: fileURLToPath(new URL("../web", import.meta.url)),
   };
 }

@@ -4,17 +4,27 @@ import { buildApp } from "./app.js";
 import { startJobs } from "./jobs/index.js";
 import { openServices } from "./services.js";
 
+const GRACE_MS = 8000;
+
+/** Stops listening, and gives the requests under way a few seconds to finish. */
+async function drain(app) {
+  // Node closes only the connections that are idle when it stops listening.
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+  const cutOff = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
+  await app.close().finally(() => [sweep, cutOff].forEach(clearTimeout));
+}
+
 /** Opens the database, listens and starts the jobs. `prepare(app, services)` runs before listening. */
 export async function startServer(config, { clock, prepare } = {}) {
   const services = await openServices(config, clock);
   const { db } = services;
   const app = await buildApp(services);
   await prepare?.(app, services);
-  const address = await app.listen({ port: config.port, host: config.host });
-  const stopJobs = startJobs(services, app.log);
   const setupToken = (await hasOrganization(db))
     ? null
     : await issueLink(db, { purpose: "setup", time: services.clock() });
+  const address = await app.listen({ port: config.port, host: config.host });
+  const stopJobs = startJobs(services, app.log);
 
   return {
     app,
@@ -23,8 +33,9 @@ export async function startServer(config, { clock, prepare } = {}) {
     url: app.publicUrl(),
     setupUrl: setupToken && `${app.publicUrl()}/setup/${setupToken}`,
     async close() {
-      await Promise.all([app.close(), stopJobs()]);
+      await Promise.all([drain(app), stopJobs()]);
       await db.destroy();
+      app.log.info("stopped");
     },
   };
 }

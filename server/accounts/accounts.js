@@ -1,10 +1,12 @@
 import { randomUUID } from "node:crypto";
-import { hash, verify } from "@node-rs/argon2";
+import { hash } from "@node-rs/argon2";
 import { sql } from "kysely";
 import { validate } from "../../core/change/validate.js";
 import { organizationSchema } from "../../core/entities/organization.js";
 import { invitationSchema } from "../../core/entities/user.js";
 import { password as passwordField } from "../../core/fields.js";
+import { phrase } from "../../core/text.js";
+import { settleSetting } from "../db/settings.js";
 import { badRequest, conflict } from "../errors.js";
 import { transactIn } from "../sync/transact.js";
 import { newSecret } from "./secrets.js";
@@ -14,21 +16,15 @@ export const hashPassword = (password) => hash(validate(passwordField(), passwor
 export const accountByEmail = (db, email) =>
   db.selectFrom("accounts").selectAll().where("email", "=", email).executeTakeFirst();
 
-/** Takes as long for an unknown address as for a wrong password. */
-export async function passwordMatches(account, password) {
-  if (account?.password_hash) return verify(account.password_hash, password);
-  await hash(password);
-  return false;
-}
-
-/** Sets a password and ends every session that the account had. */
+/** Sets a password and ends every session and link that the account had. */
 export async function setPasswordHash(db, accountId, passwordHash) {
   await db
     .updateTable("accounts")
     .set({ password_hash: passwordHash, token_version: sql`token_version + 1` })
     .where("id", "=", accountId)
     .execute();
-  await db.deleteFrom("refresh_tokens").where("account_id", "=", accountId).execute();
+  for (const table of ["sessions", "links"])
+    await db.deleteFrom(table).where("account_id", "=", accountId).execute();
 }
 
 export async function addUser(
@@ -44,7 +40,8 @@ export async function addUser(
     createdAt: now,
   };
   for (const siteId of user.siteIds) {
-    if (!(await records.get("Site", siteId))) throw badRequest("siteIds: unknown site");
+    if (!(await records.get("Site", siteId)))
+      throw badRequest(phrase("One of the sites does not exist"));
   }
   const inserted = await trx
     .insertInto("accounts")
@@ -58,7 +55,7 @@ export async function addUser(
     .onConflict((onEmail) => onEmail.doNothing())
     .returning("id")
     .executeTakeFirst();
-  if (!inserted) throw conflict("This e-mail address already has an account");
+  if (!inserted) throw conflict(phrase("This e-mail address already has an account"));
   records.put("User", user);
   logEvent({ actorId, entity: "User", entityId: user.id, op: "create", payload: user });
   return user;
@@ -71,7 +68,7 @@ export const hasOrganization = async (db) =>
 export async function createOrganization(trx, services, { organization, admin, passwordHash }) {
   const id = randomUUID();
   const fields = validate(organizationSchema, organization);
-  const isOperator = (await hasOrganization(trx)) ? 0 : 1;
+  const isOperator = (await settleSetting(trx, "firstOrganization", id)) === id ? 1 : 0;
   await trx
     .insertInto("organizations")
     .values({ id, counter: 0, epoch: newSecret().slice(0, 12), is_operator: isOperator })

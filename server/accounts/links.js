@@ -1,3 +1,4 @@
+import { phrase } from "../../core/text.js";
 import { badRequest } from "../errors.js";
 import { digest, newSecret } from "./secrets.js";
 
@@ -23,6 +24,6 @@ export async function redeemLink(db, { purpose, token, time }) {
     .where("expires_at", ">", time)
     .returning("account_id")
     .executeTakeFirst();
-  if (!link) throw badRequest("This link has expired or was already used");
+  if (!link) throw badRequest(phrase("This link has expired or was already used"));
   return link.account_id;
 }

@@ -2,5 +2,5 @@ import { createHash, randomBytes } from "node:crypto";
 
 export const newSecret = () => randomBytes(32).toString("base64url");
 
-/** Only this digest of a token is stored, so a copy of the database signs nobody in. */
+/** The database holds this in place of a token, a link or a visitor's address. */
 export const digest = (secret) => createHash("sha256").update(String(secret)).digest("hex");

@@ -1,9 +1,9 @@
-import { randomUUID } from "node:crypto";
 import { sql } from "kysely";
+import { phrase } from "../../core/text.js";
 import { unauthorized } from "../errors.js";
 import { digest, newSecret } from "./secrets.js";
 
-const ACCESS_SECONDS = 15 * 60;
+const ACCESS_MS = 15 * 60_000;
 const REFRESH_MS = 90 * 24 * 3600_000;
 
 /** Read on every request, so that a new role, new sites or deactivation apply at once. */
@@ -18,7 +18,7 @@ async function loadCaller(db, accountId) {
     where a.id = ${accountId}`.execute(db);
   const user = row && JSON.parse(row.data);
   if (!user) throw unauthorized();
-  if (!user.active) throw unauthorized("This account is deactivated");
+  if (!user.active) throw unauthorized(phrase("This account is deactivated"));
   const isOperator = row.is_operator === 1 && user.role === "admin";
   return {
     user,
@@ -29,68 +29,67 @@ async function loadCaller(db, accountId) {
   };
 }
 
+/**
+ * A session is one row, which holds the oldest generation of refresh token that is still valid.
+ * Later generations are signed and not stored, so phones stay signed in after a restore.
+ */
 export function createSessions({ db, clock }, jwt) {
-  async function open(accountId, { family = randomUUID(), generation = 0 } = {}) {
-    const { user, tokenVersion } = await loadCaller(db, accountId);
-    const refreshToken = newSecret();
-    await db
-      .insertInto("refresh_tokens")
-      .values({
-        hash: digest(refreshToken),
-        account_id: accountId,
-        family,
-        generation,
-        expires_at: clock() + REFRESH_MS,
-      })
-      .execute();
-    const until = clock() + ACCESS_SECONDS * 1000;
-    return {
-      accessToken: jwt.sign({ sub: accountId, version: tokenVersion, until }),
-      refreshToken,
-      user,
-    };
-  }
-
-  const findToken = (token) =>
-    db
-      .selectFrom("refresh_tokens")
-      .selectAll()
-      .where("hash", "=", digest(token))
-      .where("expires_at", ">", clock())
-      .executeTakeFirst();
-
-  function readClaims(authorization = "") {
+  function readClaims(token, use) {
     try {
-      return jwt.verify(authorization.replace(/^Bearer /i, ""));
+      const claims = jwt.verify(token);
+      return claims.use === use ? claims : undefined;
     } catch {
-      throw unauthorized();
+      return undefined;
     }
   }
 
+  const issueTokens = ({ user, tokenVersion: version }, secret, generation) => ({
+    accessToken: jwt.sign({ use: "access", sub: user.id, version, until: clock() + ACCESS_MS }),
+    refreshToken: jwt.sign({ use: "refresh", secret, generation }),
+    user,
+  });
+
   return {
-    open,
+    async open(accountId, handle = db) {
+      const caller = await loadCaller(handle, accountId);
+      const secret = newSecret();
+      await handle
+        .insertInto("sessions")
+        .values({
+          hash: digest(secret),
+          account_id: accountId,
+          generation: 0,
+          expires_at: clock() + REFRESH_MS,
+        })
+        .execute();
+      return issueTokens(caller, secret, 0);
+    },
 
     /** A token stays valid until its successor is used, so a lost reply signs nobody out. */
     async refresh(refreshToken) {
-      const token = await findToken(refreshToken);
-      if (!token) throw unauthorized();
-      const { family, generation } = token;
-      await db
-        .deleteFrom("refresh_tokens")
-        .where("family", "=", family)
-        .where("generation", "<", generation)
-        .execute();
-      return open(token.account_id, { family, generation: generation + 1 });
+      const { secret, generation } = readClaims(refreshToken, "refresh") ?? {};
+      if (!secret) throw unauthorized();
+      const session = await db
+        .updateTable("sessions")
+        .set({ generation, expires_at: clock() + REFRESH_MS })
+        .where("hash", "=", digest(secret))
+        .where("generation", "<=", generation)
+        .where("expires_at", ">", clock())
+        .returning("account_id")
+        .executeTakeFirst();
+      if (!session) throw unauthorized();
+      return issueTokens(await loadCaller(db, session.account_id), secret, generation + 1);
     },
 
     async close(refreshToken) {
-      const token = await findToken(refreshToken);
-      if (token) await db.deleteFrom("refresh_tokens").where("family", "=", token.family).execute();
+      const claims = readClaims(refreshToken, "refresh");
+      if (claims)
+        await db.deleteFrom("sessions").where("hash", "=", digest(claims.secret)).execute();
     },
 
-    async authenticate(authorization) {
-      const claims = readClaims(authorization);
-      if (claims.until <= clock()) throw unauthorized();
+    async authenticate(authorization = "") {
+      const claims = readClaims(authorization.replace(/^Bearer /i, ""), "access");
+      if (!claims || claims.until <= clock()) throw unauthorized();
       const caller = await loadCaller(db, claims.sub);
       if (caller.tokenVersion !== claims.version) throw unauthorized();
       return caller;

@@ -1,6 +1,7 @@
 import { readConfig } from "../config.js";
 import { startServer } from "../server.js";
 
+/** Ctrl-C under npm arrives twice, from the terminal and from npm, so a repeat is ignored. */
 export function closeOnSignal(close) {
   let closing;
   for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => (closing ??= close()));

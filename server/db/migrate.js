@@ -1,24 +1,73 @@
-import { Migrator, sql } from "kysely";
+import { sql } from "kysely";
 import { ENTITIES } from "../../core/entities/index.js";
+import { UsageError } from "../errors.js";
 import * as records from "./migrations/001-records.js";
 import * as alerts from "./migrations/002-alerts.js";
+import { isPostgres } from "./postgresDialect.js";
 import { jsonField } from "./records.js";
 
-const MIGRATIONS = { "001-records": records, "002-alerts": alerts };
+// A database's version is the number of these that it has had. Never edit one that was released.
+const MIGRATIONS = [records, alerts];
+const ADVISORY_LOCK = 7_301_962;
 
-/** Indexes follow the entities' declarations, so a new entity needs no migration. */
-async function createEntityIndexes(db) {
-  for (const { name, indexes } of Object.values(ENTITIES)) {
-    for (const field of indexes) {
-      await sql`create index if not exists ${sql.id(`records_${name}_${field}`)}
-        on records (org_id, (${jsonField(field)})) where entity = ${sql.lit(name)}`.execute(db);
-    }
+export const LATEST_VERSION = MIGRATIONS.length;
+
+// Indexes follow the entities' declarations, so a new entity needs no migration.
+const ENTITY_INDEXES = Object.values(ENTITIES).flatMap(({ name: entity, indexes }) =>
+  indexes.map((field) => ({ name: `records_${entity}_${field}`, entity, field })),
+);
+
+/** The names of the database's tables and indexes. */
+export async function namesIn(db) {
+  const query = isPostgres(db)
+    ? sql`select relname as name from pg_class join pg_namespace n on n.oid = relnamespace
+        where nspname = current_schema()`
+    : sql`select name from sqlite_master`;
+  return new Set((await query.execute(db)).rows.map(({ name }) => name));
+}
+
+export function refuseIfNewer(version, subject) {
+  if (version <= LATEST_VERSION) return;
+  throw new UsageError(
+    `${subject} is from a newer release (format ${version}; this one reads up to ${LATEST_VERSION}). ` +
+      "Nothing was changed. Install the newer release.",
+  );
+}
+
+/** 0 for a database that has never been migrated. */
+export async function versionOf(db) {
+  if (!(await namesIn(db)).has("migrations")) return 0;
+  const { rows } = await sql`select max(version) as version from migrations`.execute(db);
+  const version = rows[0].version ?? 0;
+  refuseIfNewer(version, "The database");
+  return version;
+}
+
+/** Applies what is missing up to `target`, inside the caller's transaction. */
+export async function migrateIn(trx, target = LATEST_VERSION) {
+  if (isPostgres(trx)) await sql`select pg_advisory_xact_lock(${ADVISORY_LOCK})`.execute(trx);
+  const current = await versionOf(trx);
+  await sql`create table if not exists migrations (version integer primary key)`.execute(trx);
+  for (let version = current + 1; version <= target; version++) {
+    await MIGRATIONS[version - 1].up(trx);
+    await trx.insertInto("migrations").values({ version }).execute();
   }
 }
 
+export async function createEntityIndexes(trx) {
+  for (const { name, entity, field } of ENTITY_INDEXES) {
+    await sql`create index if not exists ${sql.id(name)}
+      on records (org_id, (${jsonField(field)})) where entity = ${sql.lit(entity)}`.execute(trx);
+  }
+}
+
+/** All or nothing, and safe when several processes start at once. Takes no lock if nothing is due. */
 export async function migrate(db) {
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
-  const { error } = await migrator.migrateToLatest();
-  if (error) throw error;
-  await createEntityIndexes(db);
+  const version = await versionOf(db);
+  const names = await namesIn(db);
+  if (version === LATEST_VERSION && ENTITY_INDEXES.every(({ name }) => names.has(name))) return;
+  await db.transaction().execute(async (trx) => {
+    await migrateIn(trx);
+    await createEntityIndexes(trx);
+  });
 }

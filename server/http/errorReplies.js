@@ -1,22 +1,52 @@
+// Every error leaves as `{code, message}`. A server fault is logged, and its details stay here.
+import { STATUS_CODES } from "node:http";
 import { Rejection } from "../../core/change/rejection.js";
+import { phrase } from "../../core/text.js";
+import { HttpError, tooLarge } from "../errors.js";
 
-const CODES = {
-  400: "validation",
-  404: "not_found",
-  413: "too_large",
-  415: "unsupported_type",
-  429: "rate_limited",
-};
+const CODES = { 404: "not_found", 413: "too_large", 414: "too_large", 415: "unsupported_type" };
+// From the file system, SQLite and PostgreSQL.
+const DISK_FULL = ["ENOSPC", "EDQUOT", "SQLITE_FULL", "53100"];
 
-/** Every error leaves as `{code, message}`. A server fault is logged, and its details stay here. */
+function asHttpError(error, request) {
+  if (error instanceof HttpError) return error;
+  const { statusCode, code, message } = error;
+  if (code === "FST_ERR_CTP_BODY_TOO_LARGE") return tooLarge(request.routeOptions.bodyLimit);
+  if (statusCode >= 400 && statusCode < 500)
+    return new HttpError(statusCode, CODES[statusCode] ?? "validation", message);
+  return DISK_FULL.includes(code)
+    ? new HttpError(507, "storage_full", phrase("The server has no storage left. Tell your admin."))
+    : new HttpError(500, "internal", phrase("The server failed. Try again."));
+}
+
 export function replyWithError(error, request, reply) {
+  // A client that is still sending sees the answer only if the rest of its body is taken.
+  request.raw.unpipe().resume();
+  reply.removeHeader("connection").type("application/json");
   if (error instanceof Rejection) {
     const { reason, ...details } = error.toJSON();
     return reply.code(reason === "forbidden" ? 403 : 400).send({ code: reason, ...details });
   }
-  const { statusCode = 500, message } = error;
-  if (statusCode < 500)
-    return reply.code(statusCode).send({ code: CODES[statusCode] ?? error.code, message });
-  request.log.error({ err: error }, "request failed");
-  return reply.code(500).send({ code: "internal", message: "The server failed. Try again." });
+  const { statusCode, code, message, phrase: wording, retryAfter } = asHttpError(error, request);
+  if (statusCode >= 500) request.log.error({ err: error, req: request }, "request failed");
+  if (retryAfter) reply.header("retry-after", retryAfter);
+  return reply.code(statusCode).send({ code, message, phrase: wording });
+}
+
+const UNREADABLE = {
+  HPE_HEADER_OVERFLOW: [431, "too_large", "The request's address or headers are too long"],
+  ERR_HTTP_REQUEST_TIMEOUT: [408, "timeout", "The request took too long to arrive"],
+};
+
+/** Answers what Node could not read as an HTTP request. */
+export function refuseUnreadable(error, socket) {
+  const [status, code, message] = UNREADABLE[error.code] ?? [400, "validation", "Not valid HTTP"];
+  const body = JSON.stringify({ code, message });
+  if (socket.writable) {
+    socket.write(
+      `HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nConnection: close\r\n` +
+        `Content-Type: application/json\r\nContent-Length: ${body.length}\r\n\r\n${body}`,
+    );
+  }
+  socket.destroy();
 }

@@ -1,14 +1,15 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
 import fastifyStatic from "@fastify/static";
+import { PAGE_EXCEPTIONS } from "../../core/paths.js";
 import { notFound } from "../errors.js";
+import { protectPages } from "./protections.js";
 
-const API_PATH =
-  /^\/(auth|public|users|operator|media|changes|sync|health|_expo|assets|tools)(\/|\?|$)/;
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
 
 /** Serves the web build, when there is one, with its page at every screen's URL. */
-export async function serveWebApp(app, webDir) {
+export async function serveWebApp(app, { webDir }) {
+  await protectPages(app);
   const isBuilt = existsSync(path.join(webDir, "index.html"));
   if (isBuilt) {
     await app.register(fastifyStatic, {
@@ -23,7 +24,8 @@ export async function serveWebApp(app, webDir) {
     });
   }
   app.setNotFoundHandler((request, reply) => {
-    const wantsPage = request.method === "GET" && !API_PATH.test(request.url);
+    const wantsPage =
+      ["GET", "HEAD"].includes(request.method) && !PAGE_EXCEPTIONS.test(request.url);
     if (!isBuilt || !wantsPage) throw notFound();
     return reply.sendFile("index.html");
   });

@@ -2,8 +2,9 @@ import closeResolvedTickets from "./closeResolvedTickets.js";
 import downloadOpenData from "./downloadOpenData.js";
 import matchAlerts from "./matchAlerts.js";
 import refreshAlerts from "./refreshAlerts.js";
+import removeExpired from "./removeExpired.js";
 
-const JOBS = [closeResolvedTickets, refreshAlerts, matchAlerts, downloadOpenData];
+const JOBS = [closeResolvedTickets, refreshAlerts, matchAlerts, downloadOpenData, removeExpired];
 
 /**
  * Runs each job at once and then every `everyMs`, never overlapping itself. A job has to be safe

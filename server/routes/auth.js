@@ -1,14 +1,11 @@
 import { setupSchema, signInSchema } from "../../core/accounts.js";
 import { validate } from "../../core/change/validate.js";
-import {
-  accountByEmail,
-  createOrganization,
-  hashPassword,
-  passwordMatches,
-  setPasswordHash,
-} from "../accounts/accounts.js";
+import { phrase } from "../../core/text.js";
+import { createOrganization, hashPassword, setPasswordHash } from "../accounts/accounts.js";
 import { redeemLink } from "../accounts/links.js";
+import { checkPassword, trustAddress } from "../accounts/signIn.js";
 import { unauthorized } from "../errors.js";
+import { addressOf } from "../http/rateLimit.js";
 import { object, text } from "../http/schemas.js";
 
 export default async function authRoutes(app, { services }) {
@@ -16,10 +13,10 @@ export default async function authRoutes(app, { services }) {
   const post = (url, summary, body, handler) =>
     app.post(url, { schema: { summary, body: object(body) } }, handler);
 
-  post("/auth/login", "Sign in", { email: text(), password: text() }, async ({ body }) => {
-    const { email, password } = validate(signInSchema, body);
-    const account = await accountByEmail(db, email);
-    if (!(await passwordMatches(account, password))) throw unauthorized("Wrong e-mail or password");
+  post("/auth/login", "Sign in", { email: text(), password: text() }, async (request) => {
+    const { email, password } = validate(signInSchema, request.body);
+    const account = await checkPassword(services, { email, password, address: addressOf(request) });
+    if (!account) throw unauthorized(phrase("Wrong e-mail or password"));
     return app.sessions.open(account.id);
   });
 
@@ -36,25 +33,34 @@ export default async function authRoutes(app, { services }) {
     "/auth/accept-invite",
     "Set a password from an invitation or reset link",
     { inviteToken: text(), password: text() },
-    async ({ body }) => {
+    async (request) => {
+      const { body } = request;
       const passwordHash = await hashPassword(body.password);
-      const accountId = await db.transaction().execute(async (trx) => {
+      const session = await db.transaction().execute(async (trx) => {
         const id = await redeemLink(trx, {
           purpose: "password",
           token: body.inviteToken,
           time: clock(),
         });
         await setPasswordHash(trx, id, passwordHash);
-        return id;
+        return app.sessions.open(id, trx);
       });
-      return app.sessions.open(accountId);
+      await trustAddress(services, { email: session.user.email, address: addressOf(request) });
+      return session;
     },
   );
 
   post(
     "/auth/setup",
     "Create the first organization from the set-up link",
-    { setupToken: text() },
+    {
+      setupToken: text(),
+      organization: text(),
+      timeZone: text(),
+      name: text(),
+      email: text(),
+      password: text(),
+    },
     async ({ body }) => {
       const { organization, timeZone, name, email, password } = validate(setupSchema, body);
       const passwordHash = await hashPassword(password);

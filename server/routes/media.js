@@ -1,49 +1,49 @@
-import { createReadStream } from "node:fs";
-import { MEDIA_URL_PATTERN, mediaKind, mediaUrl } from "../../core/media.js";
+import { MEDIA_URL_PATTERN, mediaUrl } from "../../core/media.js";
 import { insertAll } from "../db/chunks.js";
 import { recordReader } from "../db/records.js";
-import { badRequest, notFound, unsupported } from "../errors.js";
+import { notFound } from "../errors.js";
 import { maySeeFile, uploadsOf } from "../media/access.js";
-import { mediaPath, storeFile } from "../media/files.js";
+import { openFile, storeFile } from "../media/files.js";
+import { receiveUpload } from "../media/upload.js";
 
 export default async function mediaRoutes(app, { services: { db, config } }) {
   app.post(
     "/media",
-    { schema: { summary: "Upload a JPEG, PNG or PDF", consumes: ["multipart/form-data"] } },
+    {
+      schema: {
+        summary: 'Upload a JPEG, PNG or PDF as the multipart field "file"',
+        consumes: ["multipart/form-data"],
+      },
+    },
     async (request) => {
       const { user } = request.caller;
-      const part = request.isMultipart() && (await request.file());
-      if (!part) throw badRequest('Send the file as the multipart field "file"');
-      const bytes = await part.toBuffer();
-      const kind = mediaKind(bytes);
-      if (!kind) throw unsupported("Only JPEG, PNG and PDF files are accepted");
-      const hash = await storeFile(config.dataDir, user.orgId, bytes);
-      await insertAll(db, "uploads", [
-        { org_id: user.orgId, hash, user_id: user.id, type: kind.type },
-      ]);
+      const { type, content } = await receiveUpload(request);
+      const hash = await storeFile(config.dataDir, user.orgId, content);
+      await insertAll(db, "uploads", [{ org_id: user.orgId, hash, user_id: user.id, type }]);
       return { url: mediaUrl(hash) };
     },
   );
 
   app.get(
     "/media/:hash",
-    { schema: { summary: "Download a file" } },
-    async ({ caller: { user }, params }, reply) => {
-      const url = mediaUrl(params.hash);
+    { compress: false, schema: { summary: "Download a file" } },
+    async ({ caller: { user }, params: { hash } }, reply) => {
+      const url = mediaUrl(hash);
       const uploads = MEDIA_URL_PATTERN.test(url) ? await uploadsOf(db, user.orgId, url) : [];
-      if (
-        uploads.length === 0 ||
-        !(await maySeeFile(db, recordReader(db, user.orgId), user, url, uploads))
-      )
+      const reader = recordReader(db, user.orgId);
+      if (uploads.length === 0 || !(await maySeeFile(db, reader, user, url, uploads)))
         throw notFound();
+      const file = await openFile(config.dataDir, user.orgId, hash);
+      if (!file) throw new Error(`The file ${hash} is missing from the media folder`);
       return reply
         .type(uploads[0].type)
         .headers({
+          "content-length": (await file.stat()).size,
           "content-disposition": "attachment",
           "content-security-policy": "sandbox",
           "cache-control": "no-store",
         })
-        .send(createReadStream(mediaPath(config.dataDir, user.orgId, params.hash)));
+        .send(file.createReadStream());
     },
   );
 }

@@ -4,11 +4,6 @@ import { hasOrganization } from "../accounts/accounts.js";
 export default async function serverInfoRoutes(app, { services }) {
   const { db } = services;
 
-  app.get("/health", { schema: { summary: "Answers 200 when ready" } }, async () => {
-    await hasOrganization(db);
-    return { status: "ok" };
-  });
-
   app.get(
     "/public/server",
     { schema: { summary: "Whether the server awaits set-up, or is a demo" } },

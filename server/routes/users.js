@@ -1,13 +1,10 @@
 import { ADMINS, requireRole } from "../../core/access.js";
-import {
-  accountByEmail,
-  addUser,
-  hashPassword,
-  passwordMatches,
-  setPasswordHash,
-} from "../accounts/accounts.js";
+import { phrase } from "../../core/text.js";
+import { addUser, hashPassword, setPasswordHash } from "../accounts/accounts.js";
 import { issueLink } from "../accounts/links.js";
+import { checkPassword } from "../accounts/signIn.js";
 import { badRequest, notFound } from "../errors.js";
+import { addressOf } from "../http/rateLimit.js";
 import { object, text } from "../http/schemas.js";
 import { transact } from "../sync/transact.js";
 
@@ -59,12 +56,16 @@ export default async function userRoutes(app, { services }) {
         body: object({ currentPassword: text(), password: text() }),
       },
     },
-    async ({ caller: { user }, body }) => {
-      const account = await accountByEmail(db, user.email);
-      if (!(await passwordMatches(account, body.currentPassword)))
-        throw badRequest("The current password is wrong");
-      await setPasswordHash(db, user.id, await hashPassword(body.password));
-      return app.sessions.open(user.id);
+    async (request) => {
+      const { caller, body } = request;
+      const attempt = { email: caller.user.email, password: body.currentPassword };
+      const account = await checkPassword(services, { ...attempt, address: addressOf(request) });
+      if (!account) throw badRequest(phrase("The current password is wrong"));
+      const passwordHash = await hashPassword(body.password);
+      return db.transaction().execute(async (trx) => {
+        await setPasswordHash(trx, account.id, passwordHash);
+        return app.sessions.open(account.id, trx);
+      });
     },
   );
 }

@@ -21,10 +21,12 @@ const STATEMENTS = [
   `create table accounts (
     id text primary key, org_id text not null, email text not null unique,
     password_hash text, token_version integer not null)`,
-  `create table refresh_tokens (
-    hash text primary key, account_id text not null, family text not null,
-    generation integer not null, expires_at bigint not null)`,
-  `create index refresh_tokens_by_family on refresh_tokens (family)`,
+  `create table sessions (
+    hash text primary key, account_id text not null, generation integer not null,
+    expires_at bigint not null)`,
+  `create index sessions_by_account on sessions (account_id)`,
+  `create table sign_in_tallies (
+    hash text primary key, total integer not null, expires_at bigint not null)`,
   `create table links (
     hash text primary key, purpose text not null, account_id text, expires_at bigint not null)`,
   `create table uploads (

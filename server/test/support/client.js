@@ -1,14 +1,15 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 
-/** One HTTP call. Returns `{status, headers, body}`, with the body parsed when it is JSON. */
-export async function call(baseUrl, method, route, { body, token } = {}) {
-  const isJson = body !== undefined && !(body instanceof FormData);
+/** One HTTP call; a form or bytes are sent as they are. Returns `{status, headers, body}`, with the body parsed when it is JSON. */
+export async function call(baseUrl, method, route, { body, token, headers } = {}) {
+  const isJson = body !== undefined && ![FormData, Uint8Array].some((kind) => body instanceof kind);
   const response = await fetch(baseUrl + route, {
     method,
     headers: {
       ...(isJson && { "content-type": "application/json" }),
       ...(token && { authorization: `Bearer ${token}` }),
+      ...headers,
     },
     body: isJson ? JSON.stringify(body) : body,
   });
@@ -19,6 +20,12 @@ export async function call(baseUrl, method, route, { body, token } = {}) {
     headers: response.headers,
     body: parses ? JSON.parse(bytes) : bytes,
   };
+}
+
+export function formWith(bytes, { field = "file", name = "file", type } = {}) {
+  const form = new FormData();
+  form.append(field, new Blob([bytes], { type }), name);
+  return form;
 }
 
 /** A signed-in user of the HTTP API. `server` needs only `url`, and `clock` if the test moves it. */
@@ -80,9 +87,7 @@ export function apiClient(server, firstSession) {
     get: async (entity, id) => (await client.all(entity)).find((record) => record.id === id),
 
     async upload(bytes) {
-      const form = new FormData();
-      form.append("file", new Blob([bytes]), "file");
-      const reply = await client.request("POST", "/media", form);
+      const reply = await client.request("POST", "/media", formWith(bytes));
       assert.equal(reply.status, 200, JSON.stringify(reply.body));
       return reply.body.url;
     },
