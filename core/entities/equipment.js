@@ -25,6 +25,7 @@ import {
   reference,
   shape,
 } from "../fields.js";
+import { plansFollow } from "../procedures/plans.js";
 import { phrase } from "../text.js";
 
 export const CRITICALITIES = ["low", "medium", "high"];
@@ -62,7 +63,7 @@ export const statusChoiceSchema = shape({
 });
 
 /** What a photo inventory may write, which is all that a technician may. */
-export const INVENTORY_FIELDS = [
+const INVENTORY_FIELDS = [
   "manufacturer",
   "model",
   "serial",
@@ -165,9 +166,8 @@ export default defineEntity({
       causes: [],
       repairIds: [],
       releases: [],
-      plans: [],
     };
-    rule.put("Equipment", await withUniqueTag(rule, chooseStatus(rule, device, fields.status)));
+    rule.put("Equipment", await withUniqueTag(rule, withChosenStatus(device, fields.status, rule)));
   },
 
   async update(rule) {
@@ -186,5 +186,7 @@ export default defineEntity({
     if (choosesStatus(rule, merged)) device = chooseStatus(rule, device, status);
     rule.put("Equipment", await withUniqueTag(rule, device));
     await settleOpenWork(rule, record, device);
+    if (siteId !== record.siteId || device.status !== record.status)
+      await plansFollow(rule, device);
   },
 });

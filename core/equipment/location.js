@@ -13,6 +13,7 @@ export async function relocated(rule, device, { siteId, sector }) {
     ...device,
     siteId,
     sector,
+    leftSitesAt: { ...device.leftSitesAt, [device.siteId]: rule.at },
     ticketSiteIds: otherSites(tickets, siteId),
     orderSiteIds: otherSites(orders, siteId),
   };
