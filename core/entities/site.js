@@ -11,15 +11,14 @@ export const siteSchema = shape({
   onCallPhone: phone(),
 });
 
+// A device names every site that has its tickets or orders, so those long lists need no reading.
 const SITE_FIELDS = {
   User: ["siteIds"],
   Implementation: ["siteIds"],
-  Equipment: ["siteId"],
+  Equipment: ["siteId", "ticketSiteIds", "orderSiteIds"],
   Document: ["siteId"],
   NonConformity: ["siteId"],
   Movement: ["fromSiteId", "toSiteId"],
-  Ticket: ["siteId"],
-  WorkOrder: ["siteId"],
   ProcedureRun: ["siteId"],
   ThermalReport: ["siteId"],
 };
