@@ -15,7 +15,7 @@ import CameraAccess from "./CameraAccess";
 import CameraDenied from "./CameraDenied";
 import TagEntry from "./TagEntry";
 
-const FIRST_FRAME_TRIES = 30;
+const FIRST_FRAME_TRIES = 100;
 
 /** A browser's camera says that it is ready a moment before it has a frame. */
 async function shoot(camera, triesLeft = FIRST_FRAME_TRIES) {

@@ -4,11 +4,12 @@ import { MEDIA_URL_PATTERN } from "../../../core/media.js";
 import Button from "../../components/common/Button";
 import EmptyState from "../../components/common/EmptyState";
 import Loading from "../../components/common/Loading";
+import Row from "../../components/common/Row";
 import Screen from "../../components/common/Screen";
 import PdfViewer from "../../components/media/PdfViewer";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useWording from "../../hooks/useWording.js";
-import { shareFile } from "../../utils/device/share";
+import { printPdf, shareFile } from "../../utils/device/share";
 
 function Preview({ url, name }) {
   const { t } = useWording();
@@ -30,7 +31,20 @@ function Preview({ url, name }) {
     setTries(tries + 1);
   }
 
-  const share = () => shareFile({ name: `${title}.pdf`, bytes, type: "application/pdf" });
+  const file = { name: `${title}.pdf`, bytes, type: "application/pdf" };
+  const outlets = (
+    <Row fill={130}>
+      {printPdf && (
+        <Button
+          label={t("Print")}
+          icon="print-outline"
+          kind="outline"
+          onPress={() => printPdf(file)}
+        />
+      )}
+      <Button label={t("Share")} icon="share-outline" onPress={() => shareFile(file)} />
+    </Row>
+  );
   const zoom = (
     <Button
       label={isZoomed ? t("Zoom out") : t("Zoom in")}
@@ -46,7 +60,7 @@ function Preview({ url, name }) {
       title={title}
       scroll={false}
       actions={bytes && !hasFailed && zoom}
-      footer={bytes && <Button label={t("Share")} icon="share-outline" onPress={share} />}
+      footer={bytes && outlets}
     >
       {hasFailed && (
         <EmptyState

@@ -5,7 +5,7 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Camera } from "expo-camera";
 import { Paths } from "expo-file-system";
 import { ImageManipulator } from "expo-image-manipulator";
-import { printToFileAsync } from "expo-print";
+import { printAsync, printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { AppState, Linking, Text } from "react-native";
 import { PaperProvider } from "react-native-paper";
@@ -14,7 +14,7 @@ import SignatureBox from "../../components/media/SignatureBox";
 import { LIGHT_THEME } from "../../constants/theme.js";
 import { toJpeg } from "../../utils/device/jpeg";
 import { htmlToPdf } from "../../utils/device/pdf";
-import { shareFile } from "../../utils/device/share";
+import { printPdf, shareFile } from "../../utils/device/share";
 import { paragraph, printable } from "../../utils/reports/reportShell.js";
 import "../../utils/language.js";
 
@@ -22,7 +22,7 @@ const mockInject = jest.fn();
 jest.mock("expo-file-system", () => require("./support/fileSystem.js"));
 jest.mock("expo-sqlite/kv-store", () => ({}));
 jest.mock("@expo/vector-icons/Ionicons", () => "Icon");
-jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }));
+jest.mock("expo-print", () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-camera", () => ({
   Camera: { requestCameraPermissionsAsync: jest.fn(), getCameraPermissionsAsync: jest.fn() },
@@ -74,6 +74,15 @@ test("sharing hands the sheet a file with the latest bytes and a safe name", asy
     dialogTitle: "OS/1.pdf",
   });
   expect([...fs.readFileSync(path.join(folder, "OS_1.pdf"))]).toEqual([2]);
+});
+
+test("closing the print dialog is no failure, but a printer's fault is", async () => {
+  const pdf = { name: "label.pdf", bytes: Uint8Array.of(1) };
+  printAsync.mockRejectedValueOnce({ code: "ERR_PRINT_INCOMPLETE" });
+  await printPdf(pdf);
+  expect(printAsync).toHaveBeenCalledWith({ uri: `file://${folder}/label.pdf` });
+  printAsync.mockRejectedValueOnce(new Error("No printer"));
+  await expect(printPdf(pdf)).rejects.toThrow("No printer");
 });
 
 test.each([

@@ -9,3 +9,6 @@ export async function shareFile({ name, bytes, type }) {
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_START_MS);
 }
+
+/** A browser prints the downloaded file. */
+export const printPdf = null;
