@@ -21,10 +21,11 @@ import mediaRoutes from "./routes/media.js";
 import operatorRoutes from "./routes/operator.js";
 import serverInfoRoutes from "./routes/serverInfo.js";
 import syncRoutes from "./routes/sync.js";
+import thermalRoutes from "./routes/thermal.js";
 import userRoutes from "./routes/users.js";
 
 const PUBLIC_ROUTES = [serverInfoRoutes, alertRoutes, leadRoutes];
-const SIGNED_IN_ROUTES = [syncRoutes, mediaRoutes, userRoutes, operatorRoutes];
+const SIGNED_IN_ROUTES = [syncRoutes, mediaRoutes, userRoutes, thermalRoutes, operatorRoutes];
 
 // Long enough for the largest file on a very slow connection.
 const REQUEST_TIMEOUT_MS = 30 * 60_000;

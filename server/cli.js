@@ -1,14 +1,20 @@
 #!/usr/bin/env node
 import { Command } from "commander";
 import { Rejection } from "../core/change/rejection.js";
+import backup from "./commands/backup.js";
 import createOrg from "./commands/createOrg.js";
+import demo from "./commands/demo.js";
 import importAlerts from "./commands/importAlerts.js";
 import resetPassword from "./commands/resetPassword.js";
 import start from "./commands/start.js";
 import { HttpError, UsageError } from "./errors.js";
+import { VERSION } from "./version.js";
 
-const program = new Command("medequip").description("Medical Equipment Maintenance");
-for (const addCommand of [start, createOrg, resetPassword, importAlerts]) addCommand(program);
+const program = new Command("medequip")
+  .description("Medical Equipment Maintenance")
+  .version(VERSION);
+for (const addCommand of [start, demo, createOrg, resetPassword, importAlerts, backup])
+  addCommand(program);
 
 try {
   await program.parseAsync();

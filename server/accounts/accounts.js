@@ -9,7 +9,7 @@ import { phrase } from "../../core/text.js";
 import { settleSetting } from "../db/settings.js";
 import { badRequest, conflict } from "../errors.js";
 import { transactIn } from "../sync/transact.js";
-import { newSecret } from "./secrets.js";
+import { newEpoch } from "./secrets.js";
 
 export const hashPassword = (password) => hash(validate(passwordField(), password, "password"));
 
@@ -71,7 +71,7 @@ export async function createOrganization(trx, services, { organization, admin, p
   const isOperator = (await settleSetting(trx, "firstOrganization", id)) === id ? 1 : 0;
   await trx
     .insertInto("organizations")
-    .values({ id, counter: 0, epoch: newSecret().slice(0, 12), is_operator: isOperator })
+    .values({ id, counter: 0, epoch: newEpoch(), is_operator: isOperator })
     .execute();
   await trx.deleteFrom("links").where("purpose", "=", "setup").execute();
   return transactIn(trx, services, id, (batch) => {

@@ -10,6 +10,14 @@ const LOCK_WAIT_MS = 30_000;
 const RETRY_MS = 5;
 // In WAL mode a reader waits only while the log is recovered after a crash.
 const READER_WAIT_MS = 5000;
+const WRITER_SETTINGS = [
+  "journal_mode = WAL",
+  "synchronous = FULL",
+  // Roomy enough for a batch of 1,000 changes to neither spill nor pay for a checkpoint.
+  "cache_size = -32000",
+  "wal_autocheckpoint = 8000",
+  "journal_size_limit = 67108864",
+];
 
 async function whenUnlocked(attempt, deadline) {
   for (;;) {
@@ -110,8 +118,8 @@ function createDriver(file) {
     async init() {
       writer = openHandle(file, 0);
       const deadline = performance.now() + LOCK_WAIT_MS;
-      await whenUnlocked(() => writer.database.pragma("journal_mode = WAL"), deadline);
-      await whenUnlocked(() => writer.database.pragma("synchronous = FULL"), deadline);
+      for (const setting of WRITER_SETTINGS)
+        await whenUnlocked(() => writer.database.pragma(setting), deadline);
       reader = openHandle(file, READER_WAIT_MS);
     },
     acquireConnection: async () => createConnection(),

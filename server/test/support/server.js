@@ -37,12 +37,15 @@ export async function createInstallation(postgresUrl = process.env.TEST_DATABASE
 }
 
 /** The real server on a loopback port, with a clock that the test can move forward. */
-export async function startTestServer({ env, prepare } = {}) {
+export async function startTestServer({ env, config, prepare } = {}) {
   const installation = await createInstallation();
   let offset = 0;
   const clock = () => Date.now() + offset;
   const launch = (PORT) =>
-    startServer(readConfig({ ...installation.env, ...env, PORT }), { clock, prepare });
+    startServer(
+      { ...readConfig({ ...installation.env, ...env, PORT }), ...config },
+      { clock, prepare },
+    );
   let running = await launch("0");
 
   return {
