@@ -1,1 +1,130 @@
-export async function matchChangedDevices() {}
+import { isDeepStrictEqual } from "node:util";
+import { sql } from "kysely";
+import { createFinder, judgeBy, matchesOf, unitFacts } from "../../core/recalls/matching.js";
+import { matchIdOf, withOrder } from "../../core/recalls/review.js";
+import { identityOf } from "../../core/recalls/unit.js";
+import { selectIn } from "../db/chunks.js";
+import { jsonField } from "../db/records.js";
+
+const finders = new WeakMap();
+
+/** A finder for the catalog as it is now. Devices of one kind share an answer within one run. */
+function finderFor(catalog) {
+  if (finders.get(catalog)?.version !== catalog.version)
+    finders.set(catalog, { version: catalog.version, find: createFinder(catalog) });
+  const { find } = finders.get(catalog);
+  const answers = new Map();
+  return (device) => {
+    const kind = [device.regRegistration, device.manufacturer, device.model, device.name].join(
+      "\0",
+    );
+    if (!answers.has(kind)) answers.set(kind, find(device));
+    return answers.get(kind);
+  };
+}
+
+async function copyAlerts({ reader, records, orgId, now }, entries) {
+  const ids = entries.map(({ alert }) => alert.id);
+  const copies = new Map((await reader.getMany("AlertRecord", ids)).map((one) => [one.id, one]));
+  for (const { alert, notice, source, revoked, revision } of entries) {
+    if (copies.get(alert.id)?.revision === revision) continue;
+    const mark = revoked ? "revoked" : source === "sample" ? "sample" : null;
+    records.put("AlertRecord", { ...alert, orgId, notice, mark, revision, fetchedAt: now });
+  }
+}
+
+/** Brings the devices' matches, and the alerts behind them, up to date. Writes only what differs. */
+async function matchDevices({ alerts }, batch, devices, storedMatches) {
+  const { records, trx, now } = batch;
+  const findings = devices.map(finderFor(alerts));
+  const ids = [...new Set(findings)].flatMap(({ named, alike }) => [...named, ...alike]);
+  const entries = ids.length > 0 ? await alerts.withNotices([...new Set(ids)], trx) : [];
+  // Alerts are written first, so that no phone gets a match before the text that it rests on.
+  await copyAlerts(batch, entries);
+
+  const judge = judgeBy(entries);
+  const storedFor = new Map(devices.map(({ id }) => [id, []]));
+  const before = new Map(storedMatches.map((match) => [match.id, match]));
+  for (const match of storedMatches) storedFor.get(match.equipmentId)?.push(match);
+  devices.forEach((device, index) => {
+    const [found, stored, identity] = [
+      findings[index],
+      storedFor.get(device.id),
+      identityOf(device),
+    ];
+    for (const match of matchesOf({ device, found, stored, judge, now, identity }))
+      if (!isDeepStrictEqual(match, before.get(match.id))) records.put("AlertMatch", match);
+    const { standing } = found;
+    if (device.alertCheck?.identity !== identity || device.alertCheck.standing !== standing)
+      records.put("Equipment", { ...device, alertCheck: { identity, standing } });
+  });
+}
+
+/** Matches every device of the batch's organization, and records what they were matched against. */
+export async function matchEveryDevice(services, batch) {
+  const { records, orgId, now } = batch;
+  batch.isMatched = true;
+  const known = await records.get("AlertCoverage", orgId);
+  const devices = await batch.reader.find("Equipment");
+  const matches = await batch.reader.find("AlertMatch");
+  // Nothing is awaited from here until the devices are looked up, so both see one catalog.
+  const { version } = services.alerts;
+  const { sources, missingNumbers } = services.alerts.coverage();
+  if (known?.version > version) return;
+  await matchDevices(services, batch, devices, matches);
+  if (known?.version === version && !known.isBehind) return;
+  const coverage = { id: orgId, orgId, version, sources, missingNumbers, matchedAt: now };
+  records.put("AlertCoverage", coverage);
+}
+
+async function matchesOfDevices({ trx, orgId, records }, ids) {
+  const query = trx
+    .selectFrom("records")
+    .select("data")
+    .where("org_id", "=", orgId)
+    .where("entity", "=", sql.lit("AlertMatch"));
+  const matches = [];
+  for (const row of await selectIn(query, jsonField("equipmentId"), ids)) {
+    const match = JSON.parse(row.data);
+    records.preload("AlertMatch", match.id, match);
+    matches.push(await records.get("AlertMatch", match.id));
+  }
+  return matches;
+}
+
+async function followOrder({ records }, order) {
+  const match = await records.get("AlertMatch", matchIdOf(order.origin.ref, order.equipmentId));
+  const followed = match && withOrder(match, order);
+  if (!isDeepStrictEqual(followed, match)) records.put("AlertMatch", followed);
+}
+
+const whatMatchingReads = (device) => [
+  unitFacts(device),
+  device.regRegistration,
+  device.manufacturer,
+  device.model,
+  device.status === "retired",
+  device.alertCheck,
+];
+
+/** The last step of every write: matches follow the devices and the orders that it changed. */
+export async function matchChangedDevices(services, batch) {
+  const { records, orgId } = batch;
+  const devices = [];
+  const editedIds = [];
+  for (const { entity, id, data } of records.writes()) {
+    if (entity === "WorkOrder" && data?.origin?.kind === "alert") await followOrder(batch, data);
+    if (entity !== "Equipment" || !data || batch.isMatched) continue;
+    const before = await records.original("Equipment", id);
+    if (before && isDeepStrictEqual(whatMatchingReads(before), whatMatchingReads(data))) continue;
+    devices.push(data);
+    if (before) editedIds.push(id);
+  }
+  if (devices.length === 0) return;
+
+  const coverage = await records.get("AlertCoverage", orgId);
+  // Another process has seen newer alerts than this one. The job matches these devices instead.
+  if (coverage?.version > services.alerts.version)
+    return records.put("AlertCoverage", { ...coverage, isBehind: true });
+  await matchDevices(services, batch, devices, await matchesOfDevices(batch, editedIds));
+}

@@ -1,1 +1,3 @@
-export default { name: "downloadOpenData", everyMs: 60_000, async run() {} };
+import { downloadIfDue } from "../operator/openData.js";
+
+export default { name: "downloadOpenData", everyMs: 3000, run: downloadIfDue };
