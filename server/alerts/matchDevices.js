@@ -63,9 +63,8 @@ async function matchDevices({ alerts }, batch, devices, storedMatches) {
 /** Matches every device of the batch's organization, and records what they were matched against. */
 export async function matchEveryDevice(services, batch) {
   const { records, orgId, now } = batch;
-  batch.isMatched = true;
   const known = await records.get("AlertCoverage", orgId);
-  const devices = await batch.reader.find("Equipment");
+  const devices = await records.find("Equipment");
   const matches = await batch.reader.find("AlertMatch");
   // Nothing is awaited from here until the devices are looked up, so both see one catalog.
   const { version } = services.alerts;
@@ -104,7 +103,6 @@ const whatMatchingReads = (device) => [
   device.manufacturer,
   device.model,
   device.status === "retired",
-  device.alertCheck,
 ];
 
 /** The last step of every write: matches follow the devices and the orders that it changed. */
@@ -114,7 +112,7 @@ export async function matchChangedDevices(services, batch) {
   const editedIds = [];
   for (const { entity, id, data } of records.writes()) {
     if (entity === "WorkOrder" && data?.origin?.kind === "alert") await followOrder(batch, data);
-    if (entity !== "Equipment" || !data || batch.isMatched) continue;
+    if (entity !== "Equipment" || !data) continue;
     const before = await records.original("Equipment", id);
     if (before && isDeepStrictEqual(whatMatchingReads(before), whatMatchingReads(data))) continue;
     devices.push(data);
