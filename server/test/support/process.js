@@ -29,8 +29,8 @@ function spawnCli(args, env) {
 export const runCli = (args, env) => spawnCli(args, env).ended;
 
 /** `medequip start` as a child process, once it listens. `stop` and `kill` resolve like `runCli`. */
-export async function startProcess(env) {
-  const { child, printed, ended } = spawnCli(["start"], env);
+export async function startProcess(env, command = "start") {
+  const { child, printed, ended } = spawnCli([command], env);
   const url = await new Promise((resolve, reject) => {
     child.stdout.on("data", () => {
       const [, address] = printed.stdout.match(READY) ?? [];
