@@ -40,15 +40,17 @@ async function followsRecentRepair(rule, equipmentId) {
 
 /**
  * The ticket after someone says that the device cannot be used, or that it affected a patient.
- * Either takes the device out of service, and no later edit takes it back.
+ * Either takes the device out of service, and no later edit takes it back. Said again with a new
+ * comment, it counts afresh, since the device may have been released or repaired in between.
  */
 async function withReport(rule, ticket, { usable, patientAffected }) {
+  const isAfresh = ticket.isLive && ticket.comments.length > rule.record?.comments.length;
   let next = ticket;
-  if (usable === false && ticket.usable !== false) {
+  if (usable === false && (isAfresh || ticket.usable !== false)) {
     await takeOutOfService(rule, ticket, "ticket");
     next = logged(rule, { ...next, usable }, "unusable");
   }
-  if (patientAffected && !ticket.patientAffected) {
+  if (patientAffected && (isAfresh || !ticket.patientAffected)) {
     await takeOutOfService(rule, ticket, "incident");
     next = logged(rule, { ...next, patientAffected }, "incident");
   }
@@ -73,6 +75,7 @@ export default defineEntity({
   indexes: ["equipmentId", "status"],
   listIndexes: [
     ["isLive", "triageKey"],
+    ["isLive", "createdAt"],
     ["createdAt"],
     ["openedBy", "updatedAt"],
     ["patientAffected", "createdAt"],

@@ -241,6 +241,15 @@ test("adding to an open ticket keeps everyone's words and photos, and can make i
   assert.equal(await deviceStatus(equipmentId), "out_of_service");
 });
 
+test("a released device that is reported again goes out of service again", async () => {
+  const { ticketId, equipmentId } = await cycle.opened({ usable: false });
+  await coordinator.update("Equipment", equipmentId, { status: "active" });
+  await requester.update("Ticket", ticketId, await ticket(ticketId));
+  assert.equal(await deviceStatus(equipmentId), "active");
+  await colleague.update("Ticket", ticketId, { usable: false, comments: [{ text: "Off again" }] });
+  assert.equal(await deviceStatus(equipmentId), "out_of_service");
+});
+
 test("cancelling a ticket cancels its order and restores the device", async () => {
   const { ticketId, equipmentId } = await cycle.started();
   await coordinator.update("Ticket", ticketId, { status: "cancelled", reason: "Wrong device" });

@@ -2,7 +2,8 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { readFile } from "node:fs/promises";
 import { test } from "node:test";
-import { cycleOf } from "../../server/test/support/cycle.js";
+import { until } from "../../app/test/support/until.js";
+import { cycleOf, signedWork } from "../../server/test/support/cycle.js";
 import { createEmptyOrganization, createHospital } from "../../server/test/support/hospital.js";
 import { DESK } from "../support/browser.js";
 import { labelPicture } from "../support/pictures.js";
@@ -81,7 +82,7 @@ test("a requester reopens a ticket, and adds to it in place of opening another",
   await rita.fill("Description", "Now it smokes");
   await rita.tap("Send");
   await rita.sees("Out of service");
-  await rita.synced();
+  await until(async () => (await hospital.admin.all("Ticket"))[0].comments.length > 0);
   assert.deepEqual(
     (await hospital.admin.all("Ticket")).map(({ priority, comments }) => [
       priority,
@@ -92,6 +93,25 @@ test("a requester reopens a ticket, and adds to it in place of opening another",
   await rita.leave();
 });
 
+test("a ticket is accepted into the repair already under way, and leads the requester to sign it", async () => {
+  const hospital = await createHospital(server);
+  const { technician, coordinator, requester } = hospital;
+  const { ticketId, equipmentId } = await cycleOf(hospital).opened();
+  const work = await signedWork(technician, { status: "awaiting_signature", signatureUrl: null });
+  const orderId = await technician.create("WorkOrder", { equipmentId, ...work });
+  const [rita, carla] = await Promise.all(
+    [requester, coordinator].map((user) => browser.signedIn(user)),
+  );
+  await rita.tap(/Does not turn on/);
+  await rita.sees(/Tiago Technician is already on this device/);
+  await carla.tap(/Does not turn on/);
+  await carla.tap("Accept");
+  await rita.tap("Read and sign");
+  await rita.control("Sign here", "img").waitFor();
+  assert.deepEqual((await coordinator.get("Ticket", ticketId)).orderIds, [orderId]);
+  await Promise.all([rita.leave(), carla.leave()]);
+});
+
 test("an admin sets targets, opens a figure's list, exports it, and clears the queue", async () => {
   const hospital = await createHospital(server);
   const cycle = cycleOf(hospital);
@@ -100,7 +120,9 @@ test("an admin sets targets, opens a figure's list, exports it, and clears the q
   await alice.fill("Normal: Hours to respond", "3");
   await alice.tap("Save");
   await alice.sees("Hello, Alice");
-  await alice.synced();
+  await until(
+    async () => (await hospital.admin.all("Organization"))[0].targets.normal.respondHours === 3,
+  );
   const { equipmentId } = await cycle.opened({ description: "=Leaks" });
   await cycle.opened({ equipmentId, description: "Drips" });
 

@@ -130,7 +130,11 @@ export default function TicketFields({ form }) {
           label={t("Description")}
           hint={t("Leave out patients' names and faces.")}
         />
-        <PhotosField form={form} onDevice={({ id }) => form.setValue("equipmentId", id)} />
+        <PhotosField
+          form={form}
+          hint={t("Show the device, never a patient.")}
+          onDevice={({ id }) => form.setValue("equipmentId", id)}
+        />
         {!isAdding && !patientAffected && (
           <Field form={form} name="priority" label={t("Priority")}>
             {({ value, onChange }) => (
