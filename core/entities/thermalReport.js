@@ -1,7 +1,7 @@
 import { hasRole, MANAGERS, requireRole, STAFF, staffAt } from "../access.js";
 import { defineEntity } from "../change/defineEntity.js";
 import { forbidden } from "../change/rejection.js";
-import { decimal, file, line, paragraph, reference, shape } from "../fields.js";
+import { count, decimal, file, line, paragraph, reference, shape } from "../fields.js";
 import { deviceAndSite } from "../procedures/workSite.js";
 import { phrase } from "../text.js";
 import { readingsOf, withIsoTime } from "../thermal/readings.js";
@@ -15,11 +15,15 @@ export const thermalSchema = shape({
   setpointC: decimal().min(-273).max(2000).required(),
   allowedDevC: decimal().min(0).max(1000).required(),
   sourceName: line(),
+  omittedCount: count(),
   notes: paragraph(),
   pdfUrl: file(),
 });
 
 const SETTLED_FIELDS = ["equipmentId", "setpointC", "allowedDevC", "readings", "series", "notes"];
+
+export const mayAttachPdf = (user, report) =>
+  user.id === report.technicianId || hasRole(user, MANAGERS);
 
 export default defineEntity({
   name: "ThermalReport",
@@ -56,8 +60,7 @@ export default defineEntity({
       JSON.stringify(payload[field]) !== JSON.stringify(record[field]);
     if (SETTLED_FIELDS.some(differs))
       throw forbidden("A saved report cannot be edited. Make a new one.");
-    if (actor.id !== record.technicianId && !hasRole(actor, MANAGERS))
-      throw forbidden("Your role cannot do this");
+    if (!mayAttachPdf(actor, record)) throw forbidden("Your role cannot do this");
     rule.put("ThermalReport", rule.merged(["pdfUrl"]));
   },
 });

@@ -5,6 +5,7 @@ import AwayNotice from "../../components/movements/AwayNotice";
 import MovementRow from "../../components/movements/MovementRow";
 import PlansCard from "../../components/procedures/PlansCard";
 import RunRow from "../../components/procedures/RunRow";
+import ThermalRow from "../../components/thermal/ThermalRow";
 import MovementListScreen from "../../screens/movements/MovementListScreen";
 import MovementNewScreen from "../../screens/movements/MovementNewScreen";
 import RunDetailScreen from "../../screens/procedures/RunDetailScreen";
@@ -13,6 +14,9 @@ import TemplateEditScreen from "../../screens/procedures/TemplateEditScreen";
 import TemplateListScreen from "../../screens/procedures/TemplateListScreen";
 import OverdueCalibrationsScreen from "../../screens/schedule/OverdueCalibrationsScreen";
 import ScheduleScreen from "../../screens/schedule/ScheduleScreen";
+import ThermalDetailScreen from "../../screens/thermal/ThermalDetailScreen";
+import ThermalListScreen from "../../screens/thermal/ThermalListScreen";
+import ThermalNewScreen from "../../screens/thermal/ThermalNewScreen";
 
 const isAtHand = (device, user) => device.status !== "retired" && worksAt(user, device.siteId);
 
@@ -56,6 +60,32 @@ export default [
     title: phrase("Procedure run"),
     roles: STAFF,
     deviceHistory: { entity: "ProcedureRun", dateOf: (run) => run.performedAt, Row: RunRow },
+  },
+  {
+    name: "ThermalReports",
+    path: "thermal",
+    screen: ThermalListScreen,
+    title: phrase("Thermal qualification"),
+    roles: STAFF,
+    icon: "thermometer",
+    menu: 60,
+  },
+  {
+    name: "ThermalNew",
+    path: "thermal/new",
+    screen: ThermalNewScreen,
+    title: phrase("New thermal report"),
+    roles: STAFF,
+    deviceAction: { label: phrase("Thermal report"), icon: "thermometer-outline", when: isAtHand },
+  },
+  {
+    name: "ThermalReport",
+    path: "thermal/:id",
+    screen: ThermalDetailScreen,
+    title: phrase("Thermal report"),
+    roles: STAFF,
+    list: "ThermalReports",
+    deviceHistory: { entity: "ThermalReport", dateOf: (report) => report.endedAt, Row: ThermalRow },
   },
   {
     name: "Movements",

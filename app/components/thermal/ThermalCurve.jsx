@@ -1,0 +1,116 @@
+import { useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { LineChart } from "react-native-gifted-charts";
+import { useTheme } from "react-native-paper";
+import { curveOf } from "../../../core/thermal/curve.js";
+import useWording from "../../hooks/useWording.js";
+import { bandText, sensorColor } from "../../utils/procedures/thermalWording.js";
+import Card from "../common/Card";
+import Row from "../common/Row";
+import Text from "../common/Text";
+
+const HEIGHT = 190;
+const AXIS_WIDTH = 44;
+const SCALE = 100;
+
+/**
+ * The chart places points by the spacing after each, and starts every line at its left edge. So a
+ * line gets a first point there, which is not drawn, and its own points follow at their times.
+ */
+function toDataSet({ points }, index, width) {
+  const placed = [{ x: 0, y: points[0].y }, ...points];
+  return {
+    color: sensorColor(index),
+    thickness: 2,
+    hideDataPoints: true,
+    startIndex: 1,
+    data: placed.map(({ x, y }, at) => ({
+      value: y * SCALE,
+      spacing: ((placed[at + 1]?.x ?? x) - x) * width,
+    })),
+  };
+}
+
+export default function ThermalCurve({ report }) {
+  const { t, format } = useWording();
+  const { colors, tones, fonts } = useTheme();
+  const [width, setWidth] = useState(0);
+  const { ticks, lines, limits } = useMemo(() => curveOf(report), [report]);
+  const plotWidth = width - AXIS_WIDTH - 4;
+  const limitLine = {
+    color: tones.danger.text,
+    thickness: 1,
+    dashWidth: 5,
+    dashGap: 4,
+    width: plotWidth,
+  };
+  const caption = t("Temperature in °C. The dashed lines are the limits, {{band}}.", {
+    band: bandText(report, format),
+  });
+
+  return (
+    <Card title={t("Curve")}>
+      <View
+        role="img"
+        aria-label={caption}
+        style={styles.plot}
+        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+      >
+        {width > 0 && (
+          <LineChart
+            key={width}
+            dataSet={lines.map((line, index) => toDataSet(line, index, plotWidth))}
+            width={plotWidth}
+            height={HEIGHT}
+            maxValue={SCALE}
+            noOfSections={ticks.length - 1}
+            yAxisLabelTexts={ticks.map(format.number)}
+            yAxisLabelWidth={AXIS_WIDTH}
+            yAxisTextStyle={{ ...fonts.labelSmall, color: colors.muted }}
+            yAxisThickness={0}
+            xAxisColor={colors.field}
+            xAxisLabelsHeight={0}
+            rulesType="solid"
+            rulesColor={colors.border}
+            initialSpacing={0}
+            endSpacing={0}
+            showReferenceLine1
+            referenceLine1Position={limits[0] * SCALE}
+            referenceLine1Config={limitLine}
+            showReferenceLine2
+            referenceLine2Position={limits[1] * SCALE}
+            referenceLine2Config={limitLine}
+            disableScroll
+          />
+        )}
+      </View>
+      <Row spread>
+        {[report.startedAt, report.endedAt].map((time, index) => (
+          <Text key={index} kind="caption" muted>
+            {format.dateTime(time)}
+          </Text>
+        ))}
+      </Row>
+      <Row gap={12}>
+        {lines.map(({ sensor }, index) => (
+          <View key={sensor} style={styles.key}>
+            <View style={[styles.swatch, { backgroundColor: sensorColor(index) }]} />
+            <Text kind="small" style={styles.name}>
+              {sensor}
+            </Text>
+          </View>
+        ))}
+      </Row>
+      <Text kind="small" muted>
+        {caption}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  plot: { height: HEIGHT + 24, overflow: "hidden" },
+  key: { flexDirection: "row", alignItems: "center", gap: 6, maxWidth: "100%" },
+  swatch: { width: 16, height: 4, borderRadius: 2 },
+  name: { flexShrink: 1 },
+});

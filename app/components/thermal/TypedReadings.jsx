@@ -1,0 +1,45 @@
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useWording from "../../hooks/useWording.js";
+import Row from "../common/Row";
+import DateField from "../form/DateField";
+import ListField from "../form/ListField";
+import TextField from "../form/TextField";
+
+export const newReading = ({ sensor, day }) => ({ sensor, day, clock: "", tempC: "" });
+
+export default function TypedReadings({ form }) {
+  const { t } = useWording();
+  const { today } = useWorkplace();
+
+  function renderItem(name, index) {
+    const field = (key, label) => ({
+      form,
+      label,
+      name: `${name}.${key}`,
+      "aria-label": `${t("Reading {{number}}", { number: index + 1 })}: ${label}`,
+    });
+    return (
+      <Row fill={260} align="flex-start">
+        <Row fill={120} align="flex-start">
+          <TextField {...field("sensor", t("Sensor"))} />
+          <DateField form={form} name={`${name}.day`} label={t("Date")} />
+        </Row>
+        <Row fill={80} align="flex-start">
+          <TextField {...field("clock", t("Time of day"))} type="digits" placeholder="hh:mm" />
+          <TextField {...field("tempC", "°C")} type="signed" />
+        </Row>
+      </Row>
+    );
+  }
+
+  return (
+    <ListField
+      form={form}
+      name="typed"
+      label={t("Or type the readings, at least 2 per sensor")}
+      addLabel={t("Add a reading")}
+      newItem={() => newReading(form.getValues("typed").at(-1) ?? { sensor: "", day: today })}
+      renderItem={renderItem}
+    />
+  );
+}

@@ -1,0 +1,87 @@
+import { mayAttachPdf } from "../../../core/entities/thermalReport.js";
+import Button from "../../components/common/Button";
+import Card from "../../components/common/Card";
+import Row from "../../components/common/Row";
+import Screen from "../../components/common/Screen";
+import Text from "../../components/common/Text";
+import DeviceLink from "../../components/procedures/DeviceLink";
+import FailureOffers from "../../components/procedures/FailureOffers";
+import ResultNotice from "../../components/procedures/ResultNotice";
+import WithRecord from "../../components/records/WithRecord";
+import ThermalCurve from "../../components/thermal/ThermalCurve";
+import ThermalFigures from "../../components/thermal/ThermalFigures";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import { useRecord } from "../../hooks/useLive.js";
+import usePdfPreview from "../../hooks/usePdfPreview.js";
+import useWording from "../../hooks/useWording.js";
+import { allReadings } from "../../utils/procedures/thermalService.js";
+import { findingText, reportFacts } from "../../utils/procedures/thermalWording.js";
+import { thermalNumber, thermalReport } from "../../utils/reports/thermalReport.js";
+import { shareCsv } from "../../utils/shareCsv.js";
+
+function ThermalDetail({ report }) {
+  const wording = useWording();
+  const { t } = wording;
+  const { store, user, organization } = useWorkplace();
+  const preview = usePdfPreview();
+  const device = useRecord("Equipment", report.equipmentId);
+  const name = thermalNumber(report);
+  const finding = findingText(report, wording);
+  const origin = `${t("Thermal qualification")} ${name} · ${report.equipmentTag}`;
+
+  async function openPdf() {
+    const site = await store.get("Site", report.siteId);
+    const html = thermalReport({ report, device, site, organization, ...wording });
+    const pdfUrl = await preview({ html, name });
+    if (!report.pdfUrl && mayAttachPdf(user, report))
+      await store.update("ThermalReport", report.id, { pdfUrl });
+  }
+
+  async function exportReadings() {
+    const rows = (await allReadings(report)).map(({ sensor, time, tempC }) => [
+      sensor,
+      time,
+      tempC,
+    ]);
+    await shareCsv(name, [[t("Sensor"), t("Date and time"), "°C"], ...rows]);
+  }
+
+  return (
+    <Screen title={name}>
+      <ResultNotice pass={report.pass} message={finding} />
+      <Row fill={140}>
+        <Button
+          label={t("Open PDF")}
+          icon="document-text-outline"
+          kind={report.pass ? "main" : "outline"}
+          onPress={openPdf}
+        />
+        <Button
+          label={t("Export CSV")}
+          icon="download-outline"
+          kind="outline"
+          onPress={exportReadings}
+        />
+      </Row>
+      {!report.pass && (
+        <FailureOffers record={report} origin={origin} description={`${origin}\n${finding}`} />
+      )}
+      <DeviceLink device={device} />
+      <ThermalCurve report={report} />
+      <ThermalFigures summary={report} more={reportFacts(report, wording)} />
+      {report.notes ? (
+        <Card title={t("Notes")}>
+          <Text selectable>{report.notes}</Text>
+        </Card>
+      ) : null}
+    </Screen>
+  );
+}
+
+export default function ThermalDetailScreen({ id }) {
+  return (
+    <WithRecord entity="ThermalReport" id={id}>
+      {(report) => <ThermalDetail report={report} />}
+    </WithRecord>
+  );
+}

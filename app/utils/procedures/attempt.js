@@ -1,0 +1,11 @@
+import { Rejection } from "../../../core/change/rejection.js";
+
+/** What `work` returns, or `{fault}` when a rule refuses: for a preview that redraws as choices change. */
+export function attempt(work) {
+  try {
+    return work();
+  } catch (fault) {
+    if (fault instanceof Rejection) return { fault };
+    throw fault;
+  }
+}

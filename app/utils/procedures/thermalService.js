@@ -1,0 +1,11 @@
+import { invalid } from "../../../core/change/rejection.js";
+import { api } from "../sessionService.js";
+
+/** Every reading of a report. Those of a large one are only on the server. */
+export async function allReadings(report) {
+  if (report.readings.length === report.readingCount) return report.readings;
+  const reply = await api.get(`/thermal-reports/${report.id}/readings`).catch(() => {
+    throw invalid("The readings of a large report are on the server. Connect, sync and try again.");
+  });
+  return reply.data.readings;
+}

@@ -1,0 +1,31 @@
+import { instantOf } from "../calendar.js";
+import { thermalSchema } from "../entities/thermalReport.js";
+import { day, decimal, line, list, shape } from "../fields.js";
+import { LIMITS } from "../limits.js";
+import { phrase } from "../text.js";
+
+const CLOCK = /^([01]?\d|2[0-3])[:h.]?([0-5]\d)$/;
+
+const typedReadingSchema = shape({
+  sensor: line().required(),
+  day: day().required(),
+  clock: line().matches(CLOCK, phrase("Use hours and minutes, such as 14:30")),
+  tempC: decimal().min(-273).max(2000).required(),
+});
+
+/** A report while it is typed. `imported` is the JSON of a file's series, and replaces `typed`. */
+export const thermalFormSchema = thermalSchema.shape({
+  imported: line(LIMITS.bodyBytes),
+  typed: list(typedReadingSchema),
+});
+
+/** The typed rows that are complete, as readings. */
+export const typedReadings = (rows, timeZone) =>
+  rows
+    .filter((row) => typedReadingSchema.isValidSync(row))
+    .map((row) => {
+      const { sensor, day, clock, tempC } = typedReadingSchema.cast(row);
+      const [, hours, minutes] = clock.match(CLOCK);
+      const time = Date.parse(instantOf(`${day}T${hours.padStart(2, "0")}:${minutes}`, timeZone));
+      return { sensor, time, tempC };
+    });

@@ -1,0 +1,24 @@
+const SERIAL_IN_TITLE = /(?:S\/N|LBL): ?([^,)]+)/g;
+const SERIAL_IN_PREAMBLE = /(?:serial|registration) (?:number|no\.?)\s*[:=]?\s*([\w-]*\d[\w-]*)/i;
+const MAX_LENGTH = 60;
+
+/** The name that a file of one sensor gives to its logger. */
+function loggerName({ rows, start, columns }) {
+  // EasyLog puts it over the row numbers.
+  if (columns[0].isCounter && columns.some(({ title }) => title === "Serial Number"))
+    return columns[0].title;
+  const lines = rows.slice(0, start).map((row) => row.join(" "));
+  return lines.map((line) => line.match(SERIAL_IN_PREAMBLE)?.[1]).find(Boolean);
+}
+
+/** A different name for each of the chosen temperature columns. */
+export function sensorNames(layout, chosen) {
+  const names = chosen.map(({ title, index }) => {
+    const serial = [...title.matchAll(SERIAL_IN_TITLE)].at(-1)?.[1];
+    const name = serial || (chosen.length === 1 && loggerName(layout)) || title || `#${index + 1}`;
+    return name.slice(0, MAX_LENGTH).trim();
+  });
+  return names.map((name, at) =>
+    names.indexOf(name) === names.lastIndexOf(name) ? name : `${name} #${chosen[at].index + 1}`,
+  );
+}
