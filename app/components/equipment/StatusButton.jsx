@@ -3,12 +3,12 @@ import useWording from "../../hooks/useWording.js";
 import Button from "../common/Button";
 import StatusSheet from "./StatusSheet";
 
-export default function StatusButton({ device, isRelease }) {
+export default function StatusButton({ device, isRelease, Control = Button }) {
   const { t } = useWording();
   const [isOpen, setOpen] = useState(false);
   return (
     <>
-      <Button
+      <Control
         label={isRelease ? t("Release to service") : t("Change status")}
         icon={isRelease ? "shield-checkmark-outline" : "swap-horizontal"}
         kind="outline"

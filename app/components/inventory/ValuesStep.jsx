@@ -43,6 +43,13 @@ export default function ValuesStep({ plan: { questions, sites, answer } }) {
     if (asked.length === 0) return null;
     return (
       <Card key={field}>
+        {field === "sector" && open.length > 1 && (
+          <Button
+            label={t("Add all as new sectors")}
+            kind="outline"
+            onPress={() => answer(Object.fromEntries(open.map(({ id }) => [id, AS_WRITTEN])))}
+          />
+        )}
         <FirstFew items={asked}>
           {(question) => (
             <LabelledSelect
@@ -56,13 +63,6 @@ export default function ValuesStep({ plan: { questions, sites, answer } }) {
             />
           )}
         </FirstFew>
-        {field === "sector" && open.length > 1 && (
-          <Button
-            label={t("Add all as new sectors")}
-            kind="outline"
-            onPress={() => answer(Object.fromEntries(open.map(({ id }) => [id, AS_WRITTEN])))}
-          />
-        )}
       </Card>
     );
   }

@@ -8,6 +8,7 @@ import Pill from "../../components/common/Pill";
 import Row from "../../components/common/Row";
 import Screen from "../../components/common/Screen";
 import Tabs from "../../components/common/Tabs";
+import ActionTile from "../../components/equipment/ActionTile";
 import DeviceDetails from "../../components/equipment/DeviceDetails";
 import DeviceHistory from "../../components/equipment/DeviceHistory";
 import StatusButton from "../../components/equipment/StatusButton";
@@ -86,21 +87,20 @@ function Detail({ device }) {
           <StatusButton device={device} isRelease />
         )}
       </Card>
-      {cards.map(({ Component }, index) => (
-        <Component key={index} device={device} />
-      ))}
-      <Row fill={150}>
+      <Row fill={82} align="stretch">
         {actions.map(({ route, label, icon, params }) => (
-          <Button
+          <ActionTile
             key={label}
             label={t(label)}
             icon={icon}
-            kind="outline"
             onPress={() => go(route, { ...params, equipmentId: device.id })}
           />
         ))}
-        {mayEdit && <StatusButton device={device} />}
+        {mayEdit && <StatusButton device={device} Control={ActionTile} />}
       </Row>
+      {cards.map(({ Component }, index) => (
+        <Component key={index} device={device} />
+      ))}
       {isStaff && <DeviceTabs device={device} />}
     </Screen>
   );

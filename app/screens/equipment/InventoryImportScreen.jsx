@@ -74,7 +74,7 @@ export default function InventoryImportScreen() {
               </Text>
             )}
             <Row fill={120}>
-              <Button label={t("Previous step")} kind="outline" onPress={() => setStep(step - 1)} />
+              <Button label={t("Previous")} kind="outline" onPress={() => setStep(step - 1)} />
               <Button disabled={waiting > 0} {...forward} />
             </Row>
           </>

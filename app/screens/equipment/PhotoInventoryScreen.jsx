@@ -15,6 +15,9 @@ import useGo from "../../hooks/useGo.js";
 import useWording from "../../hooks/useWording.js";
 import { devicesWithSerial } from "../../utils/findDevice.js";
 
+/** Shorter serials recur between makers, so their matches are offered and not taken. */
+const TELLING_SERIAL_LENGTH = 6;
+
 /** What a photo may fill in unasked. A misreading must not replace a registered value. */
 const gapsFilled = (device, fields) =>
   Object.fromEntries(Object.entries(fields).filter(([name, value]) => value && !device?.[name]));
@@ -46,8 +49,8 @@ export default function PhotoInventoryScreen({ equipmentId, newId, tag }) {
     setOffered(device ? fields : {});
     for (const [name, value] of Object.entries(gapsFilled(device, fields)))
       form.setValue(name, value, { shouldDirty: true });
-    if (device || newId || tag) return;
-    const matches = await devicesWithSerial(store, fields.serial ?? "");
+    if (device || newId || tag || !(fields.serial?.length >= TELLING_SERIAL_LENGTH)) return;
+    const matches = await devicesWithSerial(store, fields.serial);
     if (matches.length === 1) await switchTo(form, matches[0]);
   }
 

@@ -88,7 +88,9 @@ function wordsOn({ tag, model, name, onCallPhone }, t) {
 
 const cellsOf = (label, t, share, [left, right] = []) =>
   html` <td style="width: ${43 * share}%; ${left}">${label && qrCode(label.id)}</td>
-    <td style="width: ${57 * share}%; ${right}">${label && wordsOn(label, t)}</td>`;
+    <td style="width: ${57 * share}%; ${right}">
+      ${label && html`<div style="margin-top: 4pt">${wordsOn(label, t)}</div>`}
+    </td>`;
 
 const CUT = "1px solid #C7CDD6";
 const CUT_LINES = ["left", "right"].map(
