@@ -1,0 +1,41 @@
+import useWording from "../../hooks/useWording.js";
+import { ALERT_MARK, ALERT_TYPE } from "../alerts/labels.js";
+import Card from "../common/Card";
+import Notice from "../common/Notice";
+import Pill from "../common/Pill";
+import Row from "../common/Row";
+import Text from "../common/Text";
+import Progress from "../office/Progress";
+
+/** Which alert this is, and how far its `units`, counted by state, have come. */
+export default function ReviewSummary({ alert, units }) {
+  const { t, format } = useWording();
+  const { review = 0, in_progress: working = 0, done = 0 } = units;
+  const total = review + working + done;
+  return (
+    <Card title={alert.product || t("Product not named")}>
+      <Row>
+        <Pill of={ALERT_TYPE[alert.type]} />
+        <Text kind="small" muted>
+          {format.day(alert.publishedAt)}
+        </Text>
+      </Row>
+      {alert.mark && <Notice tone="warning" message={t(ALERT_MARK[alert.mark].message)} />}
+      <Text kind="small" numberOfLines={4} lang="pt-BR">
+        {alert.summary}
+      </Text>
+      {total > 0 && (
+        <>
+          <Progress percent={Math.floor((100 * done) / total)} />
+          <Text kind="small" muted>
+            {t("To review: {{review}} · Open orders: {{working}} · Settled: {{done}}", {
+              review,
+              working,
+              done,
+            })}
+          </Text>
+        </>
+      )}
+    </Card>
+  );
+}

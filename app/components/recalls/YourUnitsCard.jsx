@@ -1,0 +1,23 @@
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useGo from "../../hooks/useGo.js";
+import { useCount } from "../../hooks/useLive.js";
+import useWording from "../../hooks/useWording.js";
+import { matchesAt, ownSites } from "../../utils/recalls/queries.js";
+import ListRow from "../common/ListRow";
+
+/** On Alert Detail, the way to the organization's own units. */
+export default function YourUnitsCard({ alertId }) {
+  const { t } = useWording();
+  const go = useGo();
+  const { user } = useWorkplace();
+  const total = useCount("AlertMatch", { where: { ...matchesAt(ownSites(user)), alertId } });
+  if (!total) return null;
+  return (
+    <ListRow
+      icon="warning-outline"
+      tone="warning"
+      title={t("Your matched units: {{total}}", { total })}
+      onPress={() => go("AlertReview", { id: alertId })}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { phrase } from "../../../core/text.js";
+import { VERDICT_REASON } from "../alerts/labels.js";
+
+const STATE = {
+  review: { label: phrase("To review"), tone: "warning" },
+  in_progress: { label: phrase("Work order open"), tone: "info" },
+  done: { label: phrase("Settled"), tone: "success" },
+  lapsed: { label: phrase("No decision needed"), tone: "neutral" },
+};
+const AGAIN = { label: phrase("Review again"), tone: "warning" };
+
+export const stateLabel = ({ state, reviewCause }) =>
+  state === "review" && reviewCause !== "new" ? AGAIN : STATE[state];
+
+const NOTES = {
+  revised: phrase("The alert was revised after the last decision."),
+  device_changed: phrase("The device's identification changed after the last decision."),
+  order_failed: phrase("The work order was cancelled, or ended without a repair."),
+  retired: phrase("The device is retired."),
+  unmatched: phrase("The device no longer matches this alert."),
+};
+
+/** Why a match is in its state, where that is not plain. */
+export const noteOf = ({ lapse, reviewCause }) => NOTES[lapse ?? reviewCause];
+
+export const MATCH_REASON = {
+  ...VERDICT_REASON,
+  maker_model: phrase("A possible match by maker and model, not by registration number."),
+};
+
+export const DECISION = {
+  not_affected: { label: phrase("Not affected"), action: phrase("Record as not affected") },
+  out_of_use: { label: phrase("Take out of use"), action: phrase("Confirm: take out of use") },
+  work_order: { label: phrase("Open work orders"), action: phrase("Confirm: open work orders") },
+};
+
+export const STANDING = {
+  no_registration: {
+    label: phrase("No registration number on file"),
+    message: phrase(
+      "Alerts are matched by registration number. Add the one on the nameplate to check this device.",
+    ),
+  },
+  unknown_registration: {
+    label: phrase("Registration number not in the register"),
+    message: phrase("This device could not be checked. Compare its number with the nameplate."),
+  },
+  not_synced: {
+    label: phrase("Not synced yet"),
+    message: phrase("This device will be checked against the alerts at the next sync."),
+  },
+  no_data: {
+    label: phrase("Could not check for alerts"),
+    message: phrase("No alert data is loaded on this server, so nothing has been checked."),
+  },
+};

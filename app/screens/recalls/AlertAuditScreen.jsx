@@ -1,0 +1,74 @@
+import { useState } from "react";
+import { alertName } from "../../../core/recalls/review.js";
+import CoverageNotice from "../../components/alerts/CoverageNotice";
+import Button from "../../components/common/Button";
+import Card from "../../components/common/Card";
+import Notice from "../../components/common/Notice";
+import Row from "../../components/common/Row";
+import Screen from "../../components/common/Screen";
+import Select from "../../components/common/Select";
+import Text from "../../components/common/Text";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useAlertCoverage from "../../hooks/useAlertCoverage.js";
+import { useOptions } from "../../hooks/useLive.js";
+import usePdfPreview from "../../hooks/usePdfPreview.js";
+import useWording from "../../hooks/useWording.js";
+import { readAudit } from "../../utils/recalls/audit.js";
+import { ownSites } from "../../utils/recalls/queries.js";
+import { auditHtml, auditRows } from "../../utils/reports/alertAudit.js";
+import { shareCsv } from "../../utils/shareCsv.js";
+
+export default function AlertAuditScreen({ alertId }) {
+  const wording = useWording();
+  const { t } = wording;
+  const workplace = useWorkplace();
+  const preview = usePdfPreview();
+  const coverage = useAlertCoverage();
+  const sites = useOptions("Site", { id: ownSites(workplace.user) });
+  const [siteId, setSiteId] = useState(null);
+  const name = `${t("alert-audit")}-${workplace.today}`;
+  const read = () => readAudit(workplace, { siteId, alertId });
+
+  return (
+    <Screen>
+      <Card title={alertId ? alertName(alertId) : t("Every alert that matches your devices")}>
+        <Text muted>
+          {t(
+            "A dated record of the sources, the units checked and not checked, each match, and who decided what.",
+          )}
+        </Text>
+        {sites.length > 1 && (
+          <Select
+            label={t("Site")}
+            placeholder={t("All sites")}
+            options={sites}
+            value={siteId}
+            onChange={setSiteId}
+          />
+        )}
+        {coverage ? (
+          <CoverageNotice coverage={coverage} />
+        ) : (
+          <Notice message={t("This device has not finished its first sync. Stay connected.")} />
+        )}
+        <Row fill={140}>
+          <Button
+            label={t("Make PDF")}
+            icon="document-text-outline"
+            disabled={!coverage}
+            onPress={async () =>
+              preview({ html: auditHtml(await read(), wording), name: `${name}.pdf` })
+            }
+          />
+          <Button
+            label={t("Export CSV")}
+            icon="download-outline"
+            kind="outline"
+            disabled={!coverage}
+            onPress={async () => shareCsv(name, auditRows(await read(), wording))}
+          />
+        </Row>
+      </Card>
+    </Screen>
+  );
+}

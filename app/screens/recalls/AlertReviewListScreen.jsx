@@ -1,0 +1,98 @@
+import { alertName } from "../../../core/recalls/review.js";
+import AlertRow from "../../components/alerts/AlertRow";
+import CoverageNotice from "../../components/alerts/CoverageNotice";
+import Button from "../../components/common/Button";
+import EmptyState from "../../components/common/EmptyState";
+import Pill from "../../components/common/Pill";
+import Screen from "../../components/common/Screen";
+import RecordList from "../../components/records/RecordList";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useAlertCoverage from "../../hooks/useAlertCoverage.js";
+import useGo from "../../hooks/useGo.js";
+import { useCount } from "../../hooks/useLive.js";
+import useWording from "../../hooks/useWording.js";
+import { ownSites, readAlertReviews, uncheckedAt } from "../../utils/recalls/queries.js";
+
+function UnitPills({ units: { review, in_progress: working } }) {
+  const { t } = useWording();
+  if (review + working === 0) return <Pill tone="success" label={t("Settled")} />;
+  return (
+    <>
+      {review > 0 && <Pill tone="warning" label={t("To review: {{total}}", { total: review })} />}
+      {working > 0 && <Pill tone="info" label={t("Open orders: {{total}}", { total: working })} />}
+    </>
+  );
+}
+
+export default function AlertReviewListScreen({ view, selectedId }) {
+  const { t } = useWording();
+  const go = useGo();
+  const { user } = useWorkplace();
+  const coverage = useAlertCoverage();
+  const unchecked = useCount("Equipment", { where: uncheckedAt(ownSites(user)) });
+
+  const header = (
+    <>
+      {coverage && <CoverageNotice coverage={coverage} caveatsOnly />}
+      {unchecked > 0 && (
+        <Button
+          label={t("Could not be checked: {{total}}", { total: unchecked })}
+          icon="help-circle-outline"
+          kind="outline"
+          onPress={() => go("UncheckedDevices")}
+        />
+      )}
+    </>
+  );
+  const empty = (
+    <EmptyState
+      icon="shield-outline"
+      title={coverage?.hasData ? t("No alerts in this list") : t("Could not check for alerts")}
+      message={t("An alert appears here when it matches one of your devices.")}
+    >
+      {coverage?.caveats.length === 0 && <CoverageNotice coverage={coverage} />}
+    </EmptyState>
+  );
+
+  return (
+    <Screen
+      scroll={false}
+      actions={
+        <Button
+          label={t("Alert audit report")}
+          icon="document-text-outline"
+          kind="plain"
+          iconOnly
+          onPress={() => go("AlertAudit")}
+        />
+      }
+    >
+      <RecordList
+        name="AlertReviews"
+        entity="AlertRecord"
+        watch={["AlertMatch"]}
+        read={(store, query) => readAlertReviews(store, user, query)}
+        orderBy={["-publishedAt", "id"]}
+        view={view}
+        views={[
+          { value: "review", label: t("To review") },
+          { value: "in_progress", label: t("In progress") },
+          { value: "all", label: t("All") },
+        ]}
+        header={header}
+        empty={empty}
+        renderRow={(alert) => (
+          <AlertRow
+            alert={alert}
+            mark={alert.mark}
+            lines={[alertName(alert.id), alert.manufacturer]}
+            selected={alert.id === selectedId}
+            onPress={() => go("AlertReview", { id: alert.id })}
+          >
+            <UnitPills units={alert.units} />
+          </AlertRow>
+        )}
+      />
+    </Screen>
+  );
+}

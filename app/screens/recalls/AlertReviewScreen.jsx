@@ -1,0 +1,145 @@
+import { useState } from "react";
+import { hasRole, MANAGERS } from "../../../core/access.js";
+import { alertName } from "../../../core/recalls/review.js";
+import NoticeSections from "../../components/alerts/NoticeSections";
+import Button from "../../components/common/Button";
+import Row from "../../components/common/Row";
+import Screen from "../../components/common/Screen";
+import SearchBox from "../../components/common/SearchBox";
+import Tabs from "../../components/common/Tabs";
+import DecisionSheet from "../../components/recalls/DecisionSheet";
+import ReviewSummary from "../../components/recalls/ReviewSummary";
+import UnitGroups from "../../components/recalls/UnitGroups";
+import WithRecord from "../../components/records/WithRecord";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useGo from "../../hooks/useGo.js";
+import useLive from "../../hooks/useLive.js";
+import useWording from "../../hooks/useWording.js";
+import { matchesAt, ownSites } from "../../utils/recalls/queries.js";
+
+const SEARCH_FROM = 8;
+
+function Review({ alert, equipmentId }) {
+  const { t } = useWording();
+  const go = useGo();
+  const { user } = useWorkplace();
+  const [tab, setTab] = useState("units");
+  const [search, setSearch] = useState("");
+  const [showsAll, setShowsAll] = useState(!equipmentId);
+  const [chosen, setChosen] = useState(new Map());
+  const [isDeciding, setDeciding] = useState(false);
+  const [typed, setTyped] = useState(null);
+  const mayDecide = hasRole(user, MANAGERS);
+  const name = alertName(alert.id);
+  const where = { ...matchesAt(ownSites(user)), alertId: alert.id };
+  const { data: { units = {}, siteIds = [] } = {} } = useLive(
+    ["AlertMatch"],
+    async (store) => ({
+      units: await store.countBy("AlertMatch", "state", { where }),
+      siteIds: Object.keys(await store.countBy("AlertMatch", "siteId", { where })),
+    }),
+    where,
+  );
+  const total = Object.values(units).reduce((sum, count) => sum + count, 0);
+
+  function choose(matches, isChosen) {
+    const next = new Map(chosen);
+    for (const match of matches) {
+      if (isChosen) next.set(match.id, match);
+      else next.delete(match.id);
+    }
+    setChosen(next);
+  }
+
+  function closeSheet(kept = null) {
+    setTyped(kept);
+    setDeciding(false);
+    if (!kept) setChosen(new Map());
+  }
+
+  const raiseNonConformity = () =>
+    go("NonConformityNew", {
+      origin: `${t("Alert")} ${name}`.slice(0, 200),
+      description: `${alert.product}: ${alert.summary}`,
+      siteId: siteIds.length === 1 ? siteIds[0] : undefined,
+    });
+
+  const footer = chosen.size > 0 && (
+    <Row fill={130}>
+      <Button label={t("Clear selection")} kind="plain" onPress={() => setChosen(new Map())} />
+      <Button
+        label={t("Decide ({{total}})", { total: chosen.size })}
+        onPress={() => setDeciding(true)}
+      />
+    </Row>
+  );
+
+  return (
+    <Screen title={name} footer={footer}>
+      <ReviewSummary alert={alert} units={units} />
+      <Tabs
+        value={tab}
+        onChange={setTab}
+        options={[
+          { value: "units", label: t("Matched units") },
+          { value: "text", label: t("Alert text") },
+        ]}
+      />
+      {tab === "text" ? (
+        <NoticeSections alert={alert} notice={alert.notice} />
+      ) : (
+        <>
+          {showsAll && total >= SEARCH_FROM && (
+            <SearchBox label={t("Search units")} value={search} onChange={setSearch} />
+          )}
+          <UnitGroups
+            where={showsAll ? where : { alertId: alert.id, equipmentId }}
+            search={search}
+            chosen={chosen}
+            onChoose={mayDecide ? choose : undefined}
+          />
+          {!showsAll && total > 1 && (
+            <Button
+              label={t("Show all {{total}} units", { total })}
+              kind="plain"
+              onPress={() => setShowsAll(true)}
+            />
+          )}
+        </>
+      )}
+      <Row fill={220}>
+        <Button
+          label={t("Source and annexes")}
+          kind="outline"
+          onPress={() => go("Alert", { id: alert.id })}
+        />
+        {mayDecide && (
+          <Button label={t("Open a non-conformity")} kind="outline" onPress={raiseNonConformity} />
+        )}
+        {mayDecide && (
+          <Button
+            label={t("Report on this alert")}
+            kind="outline"
+            onPress={() => go("AlertAudit", { alertId: alert.id })}
+          />
+        )}
+      </Row>
+      {isDeciding && (
+        <DecisionSheet
+          units={[...chosen.values()]}
+          initial={typed}
+          onDone={() => closeSheet()}
+          onClose={closeSheet}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export default function AlertReviewScreen({ id, equipmentId }) {
+  return (
+    <WithRecord entity="AlertRecord" id={id}>
+      {(alert) => <Review key={equipmentId} alert={alert} equipmentId={equipmentId} />}
+    </WithRecord>
+  );
+}

@@ -1,0 +1,61 @@
+import { equipmentTitle } from "../../../core/entities/equipment.js";
+import { alertName } from "../../../core/recalls/review.js";
+import EmptyState from "../../components/common/EmptyState";
+import ListRow from "../../components/common/ListRow";
+import Pill from "../../components/common/Pill";
+import Screen from "../../components/common/Screen";
+import Text from "../../components/common/Text";
+import { STANDING } from "../../components/recalls/labels.js";
+import RecordList from "../../components/records/RecordList";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useGo from "../../hooks/useGo.js";
+import useWording from "../../hooks/useWording.js";
+import { ownSites, uncheckedAt } from "../../utils/recalls/queries.js";
+
+async function withPossibleMatches(store, query) {
+  const devices = await store.list("Equipment", query);
+  const where = { equipmentId: devices.map(({ id }) => id), lapse: null };
+  const matches = await store.pick("AlertMatch", ["equipmentId", "alertId"], { where });
+  const names = new Map(devices.map(({ id }) => [id, []]));
+  for (const { equipmentId, alertId } of matches) names.get(equipmentId).push(alertName(alertId));
+  return devices.map((device) => ({ ...device, possible: names.get(device.id) }));
+}
+
+export default function UncheckedDevicesScreen() {
+  const { t } = useWording();
+  const go = useGo();
+  const { user } = useWorkplace();
+  return (
+    <Screen scroll={false}>
+      <RecordList
+        name="UncheckedDevices"
+        entity="Equipment"
+        where={uncheckedAt(ownSites(user))}
+        orderBy={["tagKey"]}
+        watch={["AlertMatch"]}
+        read={withPossibleMatches}
+        header={
+          <Text kind="small" muted>
+            {t("An alert could miss these devices. Add or correct their registration numbers.")}
+          </Text>
+        }
+        empty={<EmptyState title={t("Every device in use has a registration number")} />}
+        renderRow={(device) => (
+          <ListRow
+            title={equipmentTitle(device)}
+            lines={[
+              [device.manufacturer, device.model, device.regRegistration]
+                .filter(Boolean)
+                .join(" · "),
+              device.possible.length > 0 &&
+                t("Possible matches: {{names}}", { names: device.possible.join(", ") }),
+            ]}
+            onPress={() => go("Equipment", { id: device.id })}
+          >
+            <Pill of={STANDING[device.alertCheck.standing]} tone="warning" />
+          </ListRow>
+        )}
+      />
+    </Screen>
+  );
+}
