@@ -1,3 +1,1 @@
-import { downloadIfDue } from "../operator/openData.js";
-
-export default { name: "downloadOpenData", everyMs: 3000, run: downloadIfDue };
+export default { name: "downloadOpenData", everyMs: 60_000, async run() {} };

@@ -1,4 +1,4 @@
-import { ADMINS, MANAGERS, STAFF } from "../../../core/access.js";
+import { MANAGERS, STAFF } from "../../../core/access.js";
 import { phrase } from "../../../core/text.js";
 import CoverageCaveat from "../../components/recalls/CoverageCaveat";
 import DeviceAlerts from "../../components/recalls/DeviceAlerts";
@@ -6,16 +6,11 @@ import OpenAlertsCard from "../../components/recalls/OpenAlertsCard";
 import YourUnitsCard from "../../components/recalls/YourUnitsCard";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useLive from "../../hooks/useLive.js";
-import AlertPasteScreen from "../../screens/operator/AlertPasteScreen";
-import AlertSourcesScreen from "../../screens/operator/AlertSourcesScreen";
-import LeadsScreen from "../../screens/operator/LeadsScreen";
 import AlertAuditScreen from "../../screens/recalls/AlertAuditScreen";
 import AlertReviewListScreen from "../../screens/recalls/AlertReviewListScreen";
 import AlertReviewScreen from "../../screens/recalls/AlertReviewScreen";
 import UncheckedDevicesScreen from "../../screens/recalls/UncheckedDevicesScreen";
 import { countAlertsToReview } from "../../utils/recalls/queries.js";
-
-const OPERATOR = { roles: ADMINS, operatorOnly: true };
 
 function useAlertsToReview() {
   const { user } = useWorkplace();
@@ -65,30 +60,5 @@ export default [
     screen: AlertAuditScreen,
     title: phrase("Alert audit report"),
     roles: MANAGERS,
-  },
-  {
-    name: "AlertSources",
-    path: "alert-sources",
-    screen: AlertSourcesScreen,
-    title: phrase("Alert sources"),
-    ...OPERATOR,
-    icon: "cloud-download",
-    menu: 200,
-  },
-  {
-    name: "AlertPaste",
-    path: "alert-sources/paste",
-    screen: AlertPasteScreen,
-    title: phrase("Paste an alert"),
-    ...OPERATOR,
-  },
-  {
-    name: "Leads",
-    path: "sales-requests",
-    screen: LeadsScreen,
-    title: phrase("Quotes and demos"),
-    ...OPERATOR,
-    icon: "mail",
-    menu: 210,
   },
 ];
