@@ -1,18 +1,14 @@
 import { mediaUrl, mediaUrlsIn } from "../../../core/media.js";
 
 const KEEP_MS = 30 * 24 * 3600_000;
-const OPEN_ORDER = ["assigned", "in_progress", "awaiting_signature"];
 
 /** The entities whose changes can give `prefetchFiles` more to do. */
 export const PREFETCH_TOPICS = ["WorkOrder", "Ticket", "Document"];
 
 async function workInHand(store) {
   const { id, role } = store.user;
-  const mine =
-    role === "requester"
-      ? { status: "awaiting_signature" }
-      : { assigneeId: id, status: OPEN_ORDER };
-  const orders = await store.list("WorkOrder", { where: mine });
+  const mine = role === "requester" ? { status: "awaiting_signature" } : { assigneeId: id };
+  const orders = await store.list("WorkOrder", { where: { isLive: true, ...mine } });
   const tickets = await store.list("Ticket", {
     where: { id: orders.map((order) => order.ticketId).filter(Boolean) },
   });
