@@ -5,7 +5,7 @@ import useObserved from "./useObserved.js";
 /**
  * Calls `ask(question)`, a function declared outside the component, again whenever the question
  * changes or the device goes on or off line. While it loads, `data` answers the previous question.
- * `replace` swaps the answer, unless another has arrived meanwhile.
+ * `update(change)` edits the current answer.
  */
 export default function useAnswer(ask, question) {
   const { isOnline } = useObserved(connectivity);
@@ -27,7 +27,8 @@ export default function useAnswer(ask, question) {
     data: result.data,
     error: result.error,
     isLoading: result.identity !== identity || result.tries !== tries,
-    retry: () => setTries(tries + 1),
-    replace: (data) => setResult((last) => (last.data === result.data ? { ...last, data } : last)),
+    retry: () => setTries((last) => last + 1),
+    update: (change) =>
+      setResult((last) => (last.data ? { ...last, data: change(last.data) } : last)),
   };
 }

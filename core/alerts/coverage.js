@@ -2,6 +2,7 @@ import { phrase } from "../text.js";
 import { daysBetween } from "./dates.js";
 
 const FRESH_DAYS = 14;
+const GAPS_NAMED = 10;
 
 export const SOURCE_LABELS = {
   technovigilance: phrase("ANVISA technovigilance alerts"),
@@ -39,10 +40,26 @@ export function caveatsOf({ sources, missingNumbers }, today) {
     .map(({ code, params = {} }) => ({ code, text: CAVEATS[code], params }));
 }
 
+/** How many numbers between the lowest and the highest are missing, and the highest few of them. */
+function gapsIn(numbers) {
+  const falling = Int32Array.from(numbers).sort().reverse();
+  const latestMissing = [];
+  for (let at = 1; at < falling.length; at++) {
+    for (
+      let gap = falling[at - 1] - 1;
+      gap > falling[at] && latestMissing.length < GAPS_NAMED;
+      gap--
+    )
+      latestMissing.push(gap);
+  }
+  const span = falling.length && falling[0] - falling.at(-1) + 1;
+  return { missingNumbers: span - falling.length, latestMissing };
+}
+
 /** What alerts (`{publishedAt, source, number}`) cover. `importedAt` maps a source to when it last changed. */
 export function describeSources(entries, importedAt) {
   const sources = new Map();
-  let [lowest, highest, numbered] = [Infinity, 0, 0];
+  const numbers = [];
   for (const { publishedAt: day, source, number } of entries) {
     if (!sources.has(source))
       sources.set(source, {
@@ -57,17 +74,12 @@ export function describeSources(entries, importedAt) {
     if (day < facts.oldest) facts.oldest = day;
     // A mistyped date in the future must not make old data look fresh.
     if (!(day <= facts.newest) && daysBetween(facts.importedAt, day) <= 1) facts.newest = day;
-    if (source !== "technovigilance") continue;
-    [lowest, highest, numbered] = [
-      Math.min(lowest, number),
-      Math.max(highest, number),
-      numbered + 1,
-    ];
+    if (source === "technovigilance") numbers.push(number);
   }
   return {
     sources: Object.keys(SOURCE_LABELS)
       .flatMap((source) => sources.get(source) ?? [])
       .map((facts) => ({ ...facts, newest: facts.newest ?? facts.oldest })),
-    missingNumbers: numbered && highest - lowest + 1 - numbered,
+    ...gapsIn(numbers),
   };
 }

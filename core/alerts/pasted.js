@@ -5,7 +5,7 @@ import { readDay } from "./dates.js";
 import { makeEntry } from "./entry.js";
 import { plainText, trimEdges, unique, webLink } from "./plainText.js";
 import { ALERT_TYPES } from "./query.js";
-import { cleanRegistration } from "./registration.js";
+import { cleanRegistration, isWholeRegistration } from "./registration.js";
 
 const LONG_TEXT = 200_000;
 
@@ -85,12 +85,15 @@ export function readPastedAlert(pasted) {
     problem: facts.problem,
     action: facts.action,
     recommendations: facts.recommendations,
+    additional: facts.additional,
     sourceUrl: webLink(
       text.match(/https?:\/\/consultas\.anvisa\.gov\.br\/\S{0,20}alertas\S{0,200}[\w/]/)?.[0],
     ),
     revoked: facts.revoked,
   };
 }
+
+export const pastedTextSchema = shape({ text: line(2 * LONG_TEXT).required() });
 
 export const pastedAlertSchema = shape({
   number: count().min(1).max(999_999).required(),
@@ -100,17 +103,23 @@ export const pastedAlertSchema = shape({
   product: line(10_000).required(),
   maker: line(1000),
   holder: line(1000),
-  registrationNumbers: list(
-    line(40)
-      .transform(cleanRegistration)
-      .matches(/^\d{10,11}$/, phrase("A registration number has 10 or 11 digits")),
-  ),
+  // A form gives these as one text.
+  registrationNumbers: list(line(40).transform(cleanRegistration))
+    .transform((value, typed) =>
+      typeof typed === "string" ? (typed.match(/\d[\d.]*/g) ?? []) : value,
+    )
+    .test(
+      "registrations",
+      phrase("A registration number has 10 or 11 digits"),
+      (numbers) => !Array.isArray(numbers) || numbers.every(isWholeRegistration),
+    ),
   description: line(LONG_TEXT),
   models: line(LONG_TEXT),
   serials: line(LONG_TEXT),
   problem: line(LONG_TEXT),
   action: line(LONG_TEXT),
   recommendations: line(LONG_TEXT),
+  additional: line(LONG_TEXT),
   sourceUrl: line(2000).test(
     "link",
     phrase("Enter an address that starts with https://"),

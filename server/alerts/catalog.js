@@ -59,10 +59,10 @@ async function advance(db, state, imports) {
 }
 
 function coverageOf({ entries, importedAt, registered }, today) {
-  const { sources, missingNumbers } = describeSources(entries, importedAt);
+  const coverage = describeSources(entries, importedAt);
   if (registered.length > 0) {
     const { register } = importedAt;
-    sources.push({
+    coverage.sources.push({
       source: "register",
       count: registered.length,
       oldest: null,
@@ -70,11 +70,11 @@ function coverageOf({ entries, importedAt, registered }, today) {
       importedAt: register,
     });
   }
-  const caveats = caveatsOf({ sources, missingNumbers }, today).map(({ code, text, params }) => ({
+  const caveats = caveatsOf(coverage, today).map(({ code, text, params }) => ({
     code,
     message: fillPhrase(text, params),
   }));
-  return { sources, missingNumbers, caveats };
+  return { ...coverage, caveats };
 }
 
 /**

@@ -27,7 +27,7 @@ export const saveAlerts = (services, entries) =>
   });
 
 function progressMeter(inputs, onProgress) {
-  const sizes = inputs.map(({ size }) => size ?? NaN);
+  const sizes = Array.isArray(inputs) ? inputs.map(({ size }) => size ?? NaN) : [];
   const progress = {
     file: "",
     bytes: 0,
@@ -46,8 +46,13 @@ function progressMeter(inputs, onProgress) {
   return { progress, read, report };
 }
 
-function refusalOf(file, { reason, phrase }) {
-  return new Rejection(reason, phrase.text, { params: phrase.params, prefix: `${file}: `, file });
+function refusalOf(file, { reason, phrase, details }) {
+  return new Rejection(reason, phrase.text, {
+    ...details,
+    params: phrase.params,
+    prefix: `${file}: `,
+    file,
+  });
 }
 
 /**
@@ -96,7 +101,7 @@ export function importAlerts(services, inputs, { onProgress, signal } = {}) {
   }
 
   return allOrNothing(services, async (staged, summary) => {
-    for (const input of inputs) {
+    for await (const input of inputs) {
       meter.progress.file = input.name;
       await importOne(input, staged, summary).catch((error) => {
         throw error instanceof Rejection ? refusalOf(input.name, error) : error;

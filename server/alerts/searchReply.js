@@ -1,3 +1,4 @@
+import { bufferFor } from "./replyBuffers.js";
 import { cursorAfter } from "./searchQuery.js";
 
 const COMMA = 0x2c;
@@ -15,7 +16,7 @@ export const markOf = ({ source, revoked }) =>
   source === "sample" ? "sample" : revoked ? "revoked" : undefined;
 
 /** The body of a search's reply: `{coverage, alerts, total, next, marks, inRegister?}`. */
-export function searchReply({ entries, total, hasMore }, coverage, inRegister) {
+export function searchReply(response, { entries, total, hasMore }, coverage, inRegister) {
   const opening = openingFor(coverage);
   const marks = {};
   let size = opening.length + Math.max(0, entries.length - 1);
@@ -26,7 +27,7 @@ export function searchReply({ entries, total, hasMore }, coverage, inRegister) {
   const next = hasMore ? cursorAfter(entries.at(-1)) : null;
   const closing = `],${JSON.stringify({ total, next, marks, inRegister }).slice(1)}`;
 
-  const body = Buffer.allocUnsafe(size + Buffer.byteLength(closing));
+  const body = bufferFor(response, size + Buffer.byteLength(closing));
   body.set(opening);
   let end = opening.length;
   for (const { bytes } of entries) {

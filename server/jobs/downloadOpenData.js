@@ -1,1 +1,3 @@
-export default { name: "downloadOpenData", everyMs: 60_000, async run() {} };
+import { updateOpenData } from "../alerts/openData.js";
+
+export default { name: "downloadOpenData", everyMs: 60_000, run: updateOpenData };

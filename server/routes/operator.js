@@ -1,1 +1,119 @@
-export default async function operatorRoutes() {}
+import { daysBetween } from "../../core/alerts/dates.js";
+import { entryFromFields, pastedAlertSchema } from "../../core/alerts/pasted.js";
+import { invalid } from "../../core/change/rejection.js";
+import { validate } from "../../core/change/validate.js";
+import { importAlerts, saveAlerts } from "../alerts/importAlerts.js";
+import { uploadedInputs, UPLOAD_LIMITS } from "../alerts/inputs.js";
+import { describeOpenData, switchOpenData } from "../alerts/openData.js";
+import { badRequest, notAllowed, notFound } from "../errors.js";
+import { object, text } from "../http/schemas.js";
+
+const LEADS_PER_PAGE = 50;
+const PASTED_BYTES = 4 * 1024 * 1024;
+const flag = (name) => object({ [name]: { type: "boolean" } });
+
+function alertDataRoutes(app, services) {
+  const { db, clock } = services;
+
+  app.post(
+    "/operator/imports",
+    {
+      schema: { summary: "Import files of alerts or open data", consumes: ["multipart/form-data"] },
+    },
+    async (request) => {
+      if (!request.isMultipart()) throw badRequest('Send each file as a multipart field "file"');
+      try {
+        return await importAlerts(
+          services,
+          uploadedInputs(request.files({ limits: UPLOAD_LIMITS })),
+        );
+      } finally {
+        // A browser reads a refusal only after it has sent the rest of the upload.
+        request.raw.unpipe().resume();
+      }
+    },
+  );
+
+  app.post(
+    "/operator/alerts",
+    { bodyLimit: PASTED_BYTES, schema: { summary: "Save one alert", body: object({}) } },
+    async ({ body }) => {
+      const fields = validate(pastedAlertSchema, body);
+      if (daysBetween(new Date(clock()).toISOString(), fields.publishedAt) > 1)
+        throw invalid("An alert cannot be dated in the future", { field: "publishedAt" });
+      const entry = entryFromFields(fields);
+      return { id: entry.alert.id, ...(await saveAlerts(services, [entry])) };
+    },
+  );
+
+  app.get("/operator/open-data", { schema: { summary: "The state of the daily download" } }, () =>
+    describeOpenData(db),
+  );
+
+  app.put(
+    "/operator/open-data",
+    { schema: { summary: "Switch the daily download on or off", body: flag("isOn") } },
+    async ({ body }) => {
+      await switchOpenData(db, body.isOn);
+      return describeOpenData(db);
+    },
+  );
+}
+
+function inboxRoutes(app, { db, clock }) {
+  const leads = () => db.selectFrom("leads").selectAll();
+  const leadOf = (row) => ({
+    answeredAt: null,
+    ...JSON.parse(row.data),
+    receivedAt: row.received_at,
+  });
+
+  app.get(
+    "/operator/leads",
+    {
+      schema: {
+        summary: "Quote and demo requests, newest first",
+        querystring: object({ after: text(100) }, []),
+      },
+    },
+    async ({ query: { after } }) => {
+      const [time, id = ""] = after?.split("_") ?? [];
+      const rows = await leads()
+        .$if(Boolean(after), (query) =>
+          query.where(({ eb, refTuple, tuple }) =>
+            eb(refTuple("received_at", "id"), "<", tuple(time, id)),
+          ),
+        )
+        .orderBy("received_at", "desc")
+        .orderBy("id", "desc")
+        .limit(LEADS_PER_PAGE + 1)
+        .execute();
+      const last = rows.length > LEADS_PER_PAGE && rows[LEADS_PER_PAGE - 1];
+      return {
+        leads: rows.slice(0, LEADS_PER_PAGE).map(leadOf),
+        next: last ? `${last.received_at}_${last.id}` : null,
+      };
+    },
+  );
+
+  app.put(
+    "/operator/leads/:id",
+    { schema: { summary: "Mark a request as answered, or not", body: flag("isAnswered") } },
+    async ({ params: { id }, body }) => {
+      const row = await leads().where("id", "=", id).executeTakeFirst();
+      if (!row) throw notFound();
+      const answeredAt = body.isAnswered ? new Date(clock()).toISOString() : null;
+      const data = JSON.stringify({ ...JSON.parse(row.data), answeredAt });
+      await db.updateTable("leads").set({ data }).where("id", "=", id).execute();
+      return leadOf({ ...row, data });
+    },
+  );
+}
+
+export default async function operatorRoutes(app, { services }) {
+  app.addHook("onRequest", async ({ caller }) => {
+    if (!caller.isOperator) throw notAllowed("Only this server's operator can do this");
+  });
+  alertDataRoutes(app, services);
+  inboxRoutes(app, services);
+}

@@ -94,7 +94,7 @@ function Nothing({ isCached, isFiltered, onClearFilters }) {
 
 function SearchResults({ onClearFilters, ...question }) {
   const { kind, text, type, period } = question;
-  const { data: parts, isLoading, retry, replace } = useAnswer(askAll, question);
+  const { data: parts, isLoading, retry, update } = useAnswer(askAll, question);
   const answers = parts?.flatMap(({ answer }) => answer ?? []) ?? [];
   const isEmpty = answers.every(({ total }) => total === 0);
   if (isLoading && isEmpty) return <Loading />;
@@ -106,7 +106,7 @@ function SearchResults({ onClearFilters, ...question }) {
   const isFiltered = Boolean(type || period);
   const extend = async (part) => {
     const answer = await alertLookup.extend(part.query, part.answer);
-    replace(parts.map((other) => (other === part ? { ...part, answer } : other)));
+    update((current) => current.map((other) => (other === part ? { ...part, answer } : other)));
   };
 
   return (

@@ -4,6 +4,7 @@ import alerts from "./alerts.js";
 import equipment from "./equipment.js";
 import general from "./general.js";
 import office from "./office.js";
+import operator from "./operator.js";
 import orders from "./orders.js";
 import procedures from "./procedures.js";
 import recalls from "./recalls.js";
@@ -11,7 +12,7 @@ import tickets from "./tickets.js";
 
 const LAST = 1000;
 
-const ROUTES = [general, alerts, equipment, tickets, orders, recalls, procedures, office]
+const ROUTES = [general, alerts, equipment, tickets, orders, recalls, procedures, office, operator]
   .flat()
   .sort((a, b) => (a.menu ?? LAST) - (b.menu ?? LAST));
 

@@ -1,0 +1,29 @@
+import { phrase } from "../../../core/text.js";
+import AlertDataScreen from "../../screens/operator/AlertDataScreen";
+import LeadInboxScreen from "../../screens/operator/LeadInboxScreen";
+import PasteAlertScreen from "../../screens/operator/PasteAlertScreen";
+
+export default [
+  {
+    name: "AlertData",
+    path: "alert-data",
+    screen: AlertDataScreen,
+    title: phrase("Alert data"),
+    icon: "server",
+    menu: 200,
+  },
+  {
+    name: "AlertPaste",
+    path: "alert-data/paste",
+    screen: PasteAlertScreen,
+    title: phrase("Paste an alert"),
+  },
+  {
+    name: "LeadInbox",
+    path: "requests",
+    screen: LeadInboxScreen,
+    title: phrase("Quote and demo requests"),
+    icon: "mail",
+    menu: 210,
+  },
+].map((route) => ({ ...route, operatorOnly: true }));

@@ -1,0 +1,117 @@
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { alertId } from "../../../core/alerts/archive.js";
+import {
+  pastedAlertSchema,
+  pastedTextSchema,
+  readPastedAlert,
+} from "../../../core/alerts/pasted.js";
+import Button from "../../components/common/Button";
+import Card from "../../components/common/Card";
+import Loading from "../../components/common/Loading";
+import Notice from "../../components/common/Notice";
+import Screen from "../../components/common/Screen";
+import SubmitButton from "../../components/form/SubmitButton";
+import TextField from "../../components/form/TextField";
+import AlertFields from "../../components/operator/AlertFields";
+import { useFeedback } from "../../contexts/FeedbackContext.js";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import { useDraftSaving, useStoredDraft } from "../../hooks/useDraft.js";
+import useGo from "../../hooks/useGo.js";
+import useSchemaForm from "../../hooks/useSchemaForm.js";
+import useWording from "../../hooks/useWording.js";
+import { findAlert, saveAlert } from "../../utils/operatorService.js";
+
+const DRAFT = "pastedAlert";
+const asFieldsDraft = (fields) => ({ fields });
+
+function PasteStep({ text, onRead }) {
+  const { t } = useWording();
+  const form = useSchemaForm(pastedTextSchema, {
+    initial: { text },
+    onSubmit(values) {
+      const fields = readPastedAlert(values.text);
+      return onRead({ ...fields, registrationNumbers: fields.registrationNumbers.join("; ") });
+    },
+  });
+  useDraftSaving(form, DRAFT);
+  return (
+    <Screen footer={<SubmitButton form={form} label={t("Read the text")} />}>
+      <Card>
+        <TextField
+          form={form}
+          name="text"
+          type="paragraph"
+          label={t("The alert's text")}
+          hint={t("Open the alert on ANVISA's portal, select the whole page and copy it.")}
+          style={styles.text}
+        />
+      </Card>
+    </Screen>
+  );
+}
+
+function ConfirmStep({ fields, onDiscard }) {
+  const { t } = useWording();
+  const go = useGo();
+  const { confirm, notify } = useFeedback();
+
+  async function save(values) {
+    const earlier = await findAlert(alertId(values.number));
+    const question = {
+      title: t("Replace alert {{number}}?", { number: values.number }),
+      message: earlier?.product,
+      action: t("Replace"),
+    };
+    if (earlier && !(await confirm(question))) return;
+    const { id } = await saveAlert(values);
+    notify(t("Alert saved"));
+    go.replace("Alert", { id });
+    await onDiscard();
+  }
+
+  async function startAgain() {
+    const question = { title: t("Discard these fields?"), action: t("Start again"), danger: true };
+    if (await confirm(question)) await onDiscard();
+  }
+
+  const form = useSchemaForm(pastedAlertSchema, { initial: fields, onSubmit: save });
+  useDraftSaving(form, DRAFT, asFieldsDraft);
+  return (
+    <Screen footer={<SubmitButton form={form} label={t("Save alert")} />}>
+      <Notice
+        message={t(
+          "These fields were read from the text. Correct them before you save: every hospital on this server gets the alert.",
+        )}
+      />
+      <AlertFields form={form} />
+      <Button label={t("Start again")} kind="plain" danger onPress={startAgain} />
+    </Screen>
+  );
+}
+
+export default function PasteAlertScreen() {
+  const { drafts } = useWorkplace().store;
+  const stored = useStoredDraft(DRAFT);
+  const [changed, setChanged] = useState();
+  const draft = changed ?? stored;
+
+  async function keep(next) {
+    await drafts.write(DRAFT, next);
+    setChanged(next);
+  }
+
+  if (draft === undefined)
+    return (
+      <Screen>
+        <Loading />
+      </Screen>
+    );
+  return draft?.fields ? (
+    <ConfirmStep fields={draft.fields} onDiscard={() => keep({})} />
+  ) : (
+    <PasteStep text={draft?.text ?? ""} onRead={(fields) => keep({ fields })} />
+  );
+}
+
+const styles = StyleSheet.create({ text: { minHeight: 280, paddingVertical: 10 } });
