@@ -13,6 +13,7 @@ fs.cpSync(inProject("web"), webDir, {
   recursive: true,
   filter: (file) => !/\.(gz|br)$/.test(file),
 });
+await writeServiceWorkers(webDir);
 const { server, browser } = await setStage({ config: { webDir } });
 after(() => fs.rmSync(webDir, { recursive: true }));
 

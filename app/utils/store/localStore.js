@@ -9,8 +9,9 @@ import { recordQueries } from "./query.js";
 import { localRun } from "./replay.js";
 import { clearRows } from "./rows.js";
 
-/** What listeners hear about besides entities: the queues of changes and files, and "everything". */
+/** What listeners hear about besides entities: the queues of changes and files, a new change, and "everything". */
 export const QUEUE = "queue";
+export const SUBMITTED = "submitted";
 export const ANYTHING = "*";
 
 /** The device holds one user's copy of the records at a time. Queues and drafts are kept per user. */
@@ -105,7 +106,7 @@ export async function openLocalStore({ db, user, newId, clock = Date.now }) {
         if (draft) await draftShelf(tx, user.id).remove(draft);
         return run.show();
       });
-      store.announce([QUEUE, ...writes.map(({ entity }) => entity)]);
+      store.announce([SUBMITTED, QUEUE, ...writes.map(({ entity }) => entity)]);
       return changes.map((change) => change.entityId);
     },
 

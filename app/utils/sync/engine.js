@@ -1,5 +1,5 @@
 import { observable } from "../observable.js";
-import { ANYTHING, QUEUE } from "../store/localStore.js";
+import { ANYTHING, QUEUE, SUBMITTED } from "../store/localStore.js";
 import { createFileStore } from "./fileStore.js";
 import { pull } from "./pull.js";
 import { push } from "./push.js";
@@ -25,9 +25,9 @@ export function createSyncEngine({ store, api, blobs }) {
   });
 
   async function recount() {
-    const { queued, sent, rejected } = await store.changes.counts();
     const files = (await store.files.inState("queued")).length;
     const refusedFiles = (await store.files.inState("refused")).length;
+    const { queued, sent, rejected } = await store.changes.counts();
     status.update({ pending: queued + sent, rejected: rejected + refusedFiles, files });
     if (queued > 0) recordLoop.nudge();
     if (files > 0) uploadLoop.nudge();
@@ -59,6 +59,8 @@ export function createSyncEngine({ store, api, blobs }) {
 
   store.subscribe((topics) => {
     const heard = (wanted) => [ANYTHING, ...wanted].some((topic) => topics.has(topic));
+    // At once, so that no screen says "Up to date" beside work that has not left.
+    if (topics.has(SUBMITTED)) status.update({ pending: status.read().pending + 1 });
     if (heard([QUEUE])) recount().catch((error) => status.update({ error }));
     if (heard(PREFETCH_TOPICS)) downloadLoop.now();
   });
