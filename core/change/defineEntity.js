@@ -5,7 +5,8 @@
  * - `schema`: the fields that a payload may write. Anything else in a payload is ignored.
  * - `itemLists`: list field → the key of an item, for lists that merge by item.
  * - `indexes`: text fields that rules `find` by, on the server and on phones.
- * - `listIndexes`: lists of fields that screens filter and sort by, on phones only.
+ * - `listIndexes`: lists of fields that screens filter and sort by, on phones only. Ending one
+ *   with "search" and the filters' fields lets a long list be searched without reading its records.
  * - `audience(record)`: the groups that see it (see access.js).
  * - `requesterView(record)`: the part of it that a requester receives.
  * - `searchText(record)`: the texts that a list's search box looks in.

@@ -5,7 +5,7 @@ import { chunks } from "./chunks.js";
 const textsByDialect = new WeakMap();
 
 /** Runs the query that `build` gives the first time, with these parameters. `key` names its shape. */
-export async function runCompiled(db, key, build, parameters) {
+async function runCompiled(db, key, build, parameters) {
   const { adapter } = db.getExecutor();
   if (!textsByDialect.has(adapter)) textsByDialect.set(adapter, new Map());
   const texts = textsByDialect.get(adapter);
@@ -24,4 +24,15 @@ export async function insertCompiled(
     const build = () => db.insertInto(table).values(chunk).onConflict(onConflict);
     await runCompiled(db, `${table}×${chunk.length}`, build, chunk.flatMap(Object.values));
   }
+}
+
+/** The rows of `query()`, whose own parameters are `parameters`, that have one of `values` in `column`. */
+export async function selectCompiled(db, { key, query, parameters, column }, values) {
+  const rows = [];
+  for (const chunk of chunks([...new Set(values)], 100)) {
+    const build = () => query().where(column, "in", chunk);
+    const found = await runCompiled(db, `${key}×${chunk.length}`, build, [...parameters, ...chunk]);
+    for (const row of found) rows.push(row);
+  }
+  return rows;
 }

@@ -1,8 +1,7 @@
 import { sql } from "kysely";
 import { ENTITIES } from "../../core/entities/index.js";
 import { mediaHash, mediaUrlsIn } from "../../core/media.js";
-import { selectIn } from "./chunks.js";
-import { insertCompiled, runCompiled } from "./compiled.js";
+import { insertCompiled, selectCompiled } from "./compiled.js";
 
 export const jsonField = (field) => sql`data->>${sql.lit(field)}`;
 
@@ -15,19 +14,49 @@ const parse = (row) => (row?.data ? JSON.parse(row.data) : null);
 const live = (db, orgId, entity) =>
   recordsOf(db, orgId, entity).select("data").where("data", "is not", null);
 
+/** After this many look-ups of one kind, the rest that were expected are made together. */
+const SINGLE_FINDS = 8;
+
 /** One organization's records, as core's rules read them. */
 export function recordReader(db, orgId) {
-  async function select(entity, field, value) {
+  const expected = new Map();
+  const lookups = new Map();
+
+  async function select(entity, field, values) {
     const column = field === "id" ? "id" : jsonField(field);
-    const build = () => live(db, orgId, entity).where(column, "=", value);
-    return (await runCompiled(db, `${entity}.${field}`, build, [orgId, value])).map(parse);
+    const shape = {
+      key: `${entity}.${field}`,
+      query: () => live(db, orgId, entity),
+      parameters: [orgId],
+      column,
+    };
+    return (await selectCompiled(db, shape, values)).map(parse);
   }
+
+  async function findExpected(entity, field, value) {
+    const key = `${entity}.${field}`;
+    if (!lookups.has(key)) lookups.set(key, { count: 0, groups: null });
+    const lookup = lookups.get(key);
+    if (++lookup.count <= SINGLE_FINDS) return select(entity, field, [value]);
+    if (!lookup.groups) {
+      lookup.groups = new Map([...expected.get(field)].map((other) => [other, []]));
+      for (const record of await select(entity, field, expected.get(field)))
+        lookup.groups.get(record[field]).push(record);
+    }
+    return lookup.groups.get(value);
+  }
+
   return {
-    get: async (entity, id) => (await select(entity, "id", id))[0] ?? null,
-    getMany: async (entity, ids) => (await selectIn(live(db, orgId, entity), "id", ids)).map(parse),
+    get: async (entity, id) => (await select(entity, "id", [id]))[0] ?? null,
+    getMany: (entity, ids) => select(entity, "id", ids),
+
+    /** Says which values of a field are likely to be looked up. Only for a reader inside a transaction. */
+    expect: (field, values) => expected.set(field, new Set(values)),
+
     async find(entity, field, value) {
       if (!field) return (await live(db, orgId, entity).execute()).map(parse);
-      return value == null ? [] : select(entity, field, value);
+      if (expected.get(field)?.has(value)) return findExpected(entity, field, value);
+      return value == null ? [] : select(entity, field, [value]);
     },
   };
 }

@@ -2,17 +2,19 @@ import { applyChange } from "../../core/change/applyChange.js";
 import { createHoldBack } from "../../core/change/holdBack.js";
 import { ENTITIES } from "../../core/entities/index.js";
 import { ID_PATTERN } from "../../core/ids.js";
-import { selectIn } from "../db/chunks.js";
+import { selectCompiled } from "../db/compiled.js";
 import { unauthorized } from "../errors.js";
 import { fileRejection } from "../media/access.js";
 import { changeClock } from "./changeClock.js";
 import { transact } from "./transact.js";
 
 async function acceptedEarlier({ trx, orgId }, changes) {
-  const query = trx.selectFrom("events").select(["change_id", "seq"]).where("org_id", "=", orgId);
-  const rows = await selectIn(
-    query,
-    "change_id",
+  const query = () =>
+    trx.selectFrom("events").select(["change_id", "seq"]).where("org_id", "=", orgId);
+  const shape = { key: "events", query, parameters: [orgId], column: "change_id" };
+  const rows = await selectCompiled(
+    trx,
+    shape,
     changes.map((change) => change.id),
   );
   return new Map(rows.map((row) => [row.change_id, row.seq]));
@@ -20,14 +22,14 @@ async function acceptedEarlier({ trx, orgId }, changes) {
 
 /** Reads in bulk what nearly every rule asks for: the record that it changes, and the device that it names. */
 async function preloadTargets({ reader, records }, changes) {
-  const targets = changes.flatMap(({ entity, entityId, payload }) => [
-    [entity, entityId],
-    ["Equipment", payload?.equipmentId],
-  ]);
+  const isId = (id) => typeof id === "string" && ID_PATTERN.test(id);
+  const devices = changes.map(({ payload }) => payload?.equipmentId).filter(isId);
+  reader.expect("equipmentId", devices);
   for (const entity of Object.keys(ENTITIES)) {
-    const ids = targets
-      .filter(([name, id]) => name === entity && typeof id === "string" && ID_PATTERN.test(id))
-      .map(([, id]) => id);
+    const targets = changes
+      .filter((change) => change.entity === entity)
+      .map(({ entityId }) => entityId);
+    const ids = [...targets.filter(isId), ...(entity === "Equipment" ? devices : [])];
     for (const id of ids) records.preload(entity, id, null);
     for (const record of await reader.getMany(entity, ids))
       records.preload(entity, record.id, record);

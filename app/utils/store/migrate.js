@@ -20,12 +20,13 @@ const MIGRATIONS = [
 ];
 
 function declaredIndexes() {
-  return Object.values(ENTITIES).flatMap(({ name, indexes, listIndexes }) =>
-    [...indexes.map((field) => [field]), ...listIndexes].map((fields) => ({
+  return Object.values(ENTITIES).flatMap(({ name, indexes, listIndexes }) => {
+    const uncovered = indexes.filter((field) => !listIndexes.some(([first]) => first === field));
+    return [...uncovered.map((field) => [field]), ...listIndexes].map((fields) => ({
       name: `by_${name}_${fields.join("_")}`,
       definition: `records (entity, ${fields.map(jsonField).join(", ")}) where entity = '${name}'`,
-    })),
-  );
+    }));
+  });
 }
 
 /** Indexes follow the entities' declarations, so a new entity needs no migration. */

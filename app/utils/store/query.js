@@ -2,11 +2,12 @@ import { ENTITIES } from "../../../core/entities/index.js";
 import { fold, WORD_CHARACTERS, wordsOf } from "../../../core/text.js";
 
 const NOT_IN_WORDS = new RegExp(`[^\\0${WORD_CHARACTERS}]+`, "g");
+const COLUMNS = ["id", "search"];
 const OPERATORS = { lt: "<", lte: "<=", gt: ">", gte: ">=", not: "is not" };
 
 export function jsonField(field) {
   if (!/^[\w.]+$/.test(field)) throw new Error(`Not a field name: ${field}`);
-  return field === "id" ? "id" : `(data ->> '$.${field}')`;
+  return COLUMNS.includes(field) ? field : `(data ->> '$.${field}')`;
 }
 
 /** What the search box matches against: the record's folded words, run together within each text. */
