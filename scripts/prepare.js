@@ -4,7 +4,8 @@ import { realpathSync } from "node:fs";
 import path from "node:path";
 import { inProject, installWhatIsMissing, runNode } from "./lib/project.js";
 
-const { npm_command: command, INIT_CWD: calledFrom = "." } = process.env;
+const command = process.env.npm_command;
+const calledFrom = process.env.INIT_CWD ?? ".";
 const isInCheckout = path.join(realpathSync(calledFrom), path.sep).startsWith(inProject());
 
 if (process.argv.includes("--build")) {
