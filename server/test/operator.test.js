@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { once } from "node:events";
-import { createServer } from "node:http";
+import { createServer, request } from "node:http";
 import { after, test } from "node:test";
+import { setTimeout as pause } from "node:timers/promises";
 import { updateOpenData } from "../alerts/openData.js";
 import { archiveRecord } from "./support/alerts.js";
 import { call } from "./support/client.js";
@@ -60,6 +61,37 @@ test("an upload with a wrong file names it, and keeps nothing", async () => {
   assert.deepEqual([status, body.message], [400, "page.html: This is a web page, not a data file"]);
   assert.equal(alerts.get("anvisa-50"), undefined);
   assert.equal((await upload({})).status, 400);
+});
+
+test("an upload that breaks off keeps nothing", async () => {
+  const imports = async () =>
+    (
+      await server.services.db
+        .selectFrom("regulator_imports")
+        .select("id")
+        .where("version", "is", null)
+        .execute()
+    ).length;
+  const until = async (count) => {
+    for (let tries = 0; (await imports()) !== count; tries++) {
+      assert.ok(tries < 500, `still not ${count} imports under way`);
+      await pause(20);
+    }
+  };
+  const sending = request(`${server.url}/operator/imports`, {
+    method: "POST",
+    headers: {
+      authorization: `Bearer ${operator.session.accessToken}`,
+      "content-type": "multipart/form-data; boundary=b",
+    },
+  }).on("error", () => {});
+  sending.write(
+    `--b\r\nContent-Disposition: form-data; name="file"; filename="r.csv"\r\n\r\n${registerCsv(Array(50).fill({}))}`,
+  );
+  await until(1);
+  sending.destroy();
+  await until(0);
+  assert.equal(alerts.isRegistered("89999990001"), null);
 });
 
 test("a confirmed alert is saved, revised and validated", async () => {

@@ -22,7 +22,7 @@ export default [
     name: "LeadInbox",
     path: "requests",
     screen: LeadInboxScreen,
-    title: phrase("Quote and demo requests"),
+    title: phrase("Request inbox"),
     icon: "mail",
     menu: 210,
   },

@@ -47,7 +47,7 @@ function Lead({ lead, onChange }) {
           {format.dateTime(receivedAt)}
         </Text>
       </Row>
-      <Text selectable>{[email, phone].filter(Boolean).join(" · ")}</Text>
+      <Text selectable>{[email, phone].filter(Boolean).join("\n")}</Text>
       <Facts
         items={[
           [t("Organization"), organization],
