@@ -8,6 +8,8 @@ const idField = line(64);
 
 export const todoItem = (fields) => shape({ id: idField, ...fields, dueDate: day(), done: flag() });
 
+export const isOverdue = ({ done, dueDate }, today) => !done && dueDate !== null && dueDate < today;
+
 function identified(rule, known, { field, wording }) {
   const itemNames = shape({ id: idField, [wording]: line(Infinity) });
   const names = validate(list(itemNames), rule.payload[field], field);

@@ -2,6 +2,9 @@ import { useOptions } from "../../hooks/useLive.js";
 import useWording from "../../hooks/useWording.js";
 import SelectField from "../form/SelectField";
 
+/** The site that a new record starts with: the user's, if they have only one. */
+export const soleSiteOf = ({ siteIds }) => (siteIds.length === 1 ? siteIds[0] : null);
+
 /** The site of a record that may have none. */
 export default function SiteField({ form, hint }) {
   const { t } = useWording();

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { diffFields } from "../../../core/change/mergeFields.js";
 import { ENTITIES } from "../../../core/entities/index.js";
+import { isOverdue } from "../../../core/office/todoList.js";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useNames from "../../hooks/useNames.js";
 import useTask from "../../hooks/useTask.js";
@@ -10,6 +11,7 @@ import { newId } from "../../utils/newId.js";
 import Button from "../common/Button";
 import Card from "../common/Card";
 import Checkbox from "../common/Checkbox";
+import Pill from "../common/Pill";
 import Text from "../common/Text";
 import DateField from "../form/DateField";
 import FormSheet from "../form/FormSheet";
@@ -19,18 +21,23 @@ function TodoRow({ item, text, owner, isEditable, onTick, onEdit }) {
   const { t, format } = useWording();
   const [tick] = useTask(onTick);
   const { today } = useWorkplace();
-  const isLate = !item.done && Boolean(item.dueDate) && item.dueDate < today;
+  const isLate = isOverdue(item, today);
   const detail = [owner, format.day(item.dueDate), isLate && t("Overdue")].filter(Boolean);
   return (
     <View style={styles.row}>
       <View style={styles.body}>
-        <Checkbox label={text} value={item.done} disabled={!isEditable} onChange={tick} />
+        {isEditable ? (
+          <Checkbox label={text} value={item.done} onChange={tick} />
+        ) : (
+          <Text>{text}</Text>
+        )}
         {detail.length > 0 && (
-          <Text kind="small" muted tone={isLate && "danger"} style={styles.detail}>
+          <Text kind="small" muted tone={isLate && "danger"} style={isEditable && styles.detail}>
             {detail.join(" · ")}
           </Text>
         )}
       </View>
+      {!isEditable && item.done && <Pill label={t("Done")} tone="success" />}
       {isEditable && (
         <Button
           label={t("Edit {{name}}", { name: text })}
@@ -126,5 +133,5 @@ export default function TodoCard({
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "flex-start" },
   body: { flex: 1 },
-  detail: { marginLeft: 36, marginTop: -6 },
+  detail: { marginLeft: 36 },
 });

@@ -5,10 +5,11 @@ import Notice from "../../components/common/Notice";
 import PdfField from "../../components/documents/PdfField";
 import TextField from "../../components/form/TextField";
 import { peopleAt } from "../../components/office/people.js";
-import SiteField from "../../components/office/SiteField";
+import SiteField, { soleSiteOf } from "../../components/office/SiteField";
 import RecordForm from "../../components/records/RecordForm";
 import RecordsField from "../../components/records/RecordsField";
 import { ROLE_LABELS } from "../../constants/labels.js";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useGo from "../../hooks/useGo.js";
 import useWording from "../../hooks/useWording.js";
 
@@ -43,10 +44,12 @@ function DocumentFields({ form, document }) {
 
 export default function DocumentEditScreen({ id }) {
   const go = useGo();
+  const { user } = useWorkplace();
   return (
     <RecordForm
       entity="Document"
       id={id}
+      initial={id ? undefined : { siteId: soleSiteOf(user) }}
       onSaved={(savedId) => (id ? go.back() : go.replace("Document", { id: savedId }))}
     >
       {(form, document) => <DocumentFields form={form} document={document} />}

@@ -1,23 +1,20 @@
 import Card from "../../components/common/Card";
 import TextField from "../../components/form/TextField";
-import SiteField from "../../components/office/SiteField";
+import SiteField, { soleSiteOf } from "../../components/office/SiteField";
 import RecordForm from "../../components/records/RecordForm";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useGo from "../../hooks/useGo.js";
 import useWording from "../../hooks/useWording.js";
 
-export default function NonConformityEditScreen({
-  id,
-  origin = "",
-  description = "",
-  siteId = null,
-}) {
+export default function NonConformityEditScreen({ id, origin = "", description = "", siteId }) {
   const { t } = useWording();
   const go = useGo();
+  const { user } = useWorkplace();
   return (
     <RecordForm
       entity="NonConformity"
       id={id}
-      initial={id ? undefined : { origin, description, siteId }}
+      initial={id ? undefined : { origin, description, siteId: siteId ?? soleSiteOf(user) }}
       onSaved={(savedId) => (id ? go.back() : go.replace("NonConformity", { id: savedId }))}
     >
       {(form) => (

@@ -1,4 +1,5 @@
 import { nonConformityNumber, UNCLOSED_STATUSES } from "../../../core/entities/nonConformity.js";
+import { isOverdue } from "../../../core/office/todoList.js";
 import ListRow from "../../components/common/ListRow";
 import Pill from "../../components/common/Pill";
 import ListScreen from "../../components/records/ListScreen";
@@ -11,7 +12,7 @@ export default function NonConformityListScreen({ view, selectedId }) {
   const { t, format } = useWording();
   const { today } = useWorkplace();
   const go = useGo();
-  const isLate = ({ done, dueDate }) => !done && dueDate && dueDate < today;
+  const isLate = (action) => isOverdue(action, today);
   return (
     <ListScreen
       entity="NonConformity"

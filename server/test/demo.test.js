@@ -1,0 +1,56 @@
+import assert from "node:assert/strict";
+import { existsSync } from "node:fs";
+import { mkdtemp, readdir, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { test } from "node:test";
+import { apiClient, call } from "./support/client.js";
+import { startProcess } from "./support/process.js";
+
+test("the demo ignores the real settings, seeds every module, and leaves nothing behind", async (t) => {
+  const folder = await mkdtemp(path.join(tmpdir(), "medequip-"));
+  t.after(() => rm(folder, { recursive: true }));
+  const DATA_DIR = path.join(folder, "real");
+  const settings = {
+    TMPDIR: folder,
+    DATA_DIR,
+    DATABASE_URL: "not a database",
+    HOST: "not a host",
+    PORT: "none",
+  };
+  const demo = await startProcess(settings, "demo");
+  t.after(demo.kill);
+  assert.equal(new URL(demo.url).hostname, "127.0.0.1");
+
+  const { accounts, searches } = (await call(demo.url, "GET", "/public/server")).body.demo;
+  assert.equal(new Set(accounts.map(({ password }) => password)).size, 4);
+  for (const search of searches) {
+    const field = /^\d+$/.test(search) ? "registration" : "manufacturer";
+    const { alerts } = (await call(demo.url, "GET", `/public/alerts?${field}=${search}`)).body;
+    assert.ok(alerts.length > 0 && alerts.every(({ product }) => product.startsWith("[SAMPLE]")));
+  }
+
+  const body = accounts.find(({ role }) => role === "admin");
+  const admin = apiClient(demo, (await call(demo.url, "POST", "/auth/login", { body })).body);
+  const seeded = new Set((await admin.pull()).records.map(({ entity }) => entity));
+  const wanted = [
+    "Ticket",
+    "WorkOrder",
+    "AlertMatch",
+    "ProcedureRun",
+    "ThermalReport",
+    "Movement",
+    "NonConformity",
+    "Document",
+    "Implementation",
+    "Trip",
+  ];
+  assert.deepEqual(
+    wanted.filter((entity) => !seeded.has(entity)),
+    [],
+  );
+
+  assert.equal(existsSync(DATA_DIR), false);
+  assert.equal((await demo.stop()).code, 0);
+  assert.deepEqual(await readdir(folder), []);
+});
