@@ -22,7 +22,7 @@ export async function insertCompiled(
 ) {
   for (const chunk of chunks(rows, 100)) {
     const build = () => db.insertInto(table).values(chunk).onConflict(onConflict);
-    await runCompiled(db, `${table}×${chunk.length}`, build, chunk.flatMap(Object.values));
+    await runCompiled(db, `insert ${table}×${chunk.length}`, build, chunk.flatMap(Object.values));
   }
 }
 
@@ -31,7 +31,10 @@ export async function selectCompiled(db, { key, query, parameters, column }, val
   const rows = [];
   for (const chunk of chunks([...new Set(values)], 100)) {
     const build = () => query().where(column, "in", chunk);
-    const found = await runCompiled(db, `${key}×${chunk.length}`, build, [...parameters, ...chunk]);
+    const found = await runCompiled(db, `select ${key}×${chunk.length}`, build, [
+      ...parameters,
+      ...chunk,
+    ]);
     for (const row of found) rows.push(row);
   }
   return rows;
