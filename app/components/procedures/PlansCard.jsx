@@ -6,6 +6,7 @@ import useLive from "../../hooks/useLive.js";
 import useWording from "../../hooks/useWording.js";
 import Button from "../common/Button";
 import Card from "../common/Card";
+import EmptyState from "../common/EmptyState";
 import ListRow from "../common/ListRow";
 import Text from "../common/Text";
 import { PlanPills, readPlans } from "./PlanRow";
@@ -23,7 +24,9 @@ export default function PlansCard({ device }) {
     (store) => readPlans(store, { where: { equipmentId }, orderBy: ["nextDue"] }),
     equipmentId,
   );
-  if (!plans || device.status === "retired") return null;
+  if (!plans) return null;
+  if (device.status === "retired")
+    return <EmptyState icon="calendar-outline" title={t("A retired device has nothing due.")} />;
 
   const open = (plan) =>
     mayPlan ? setEditing({ plan }) : go("RunNew", { equipmentId, templateId: plan.templateId });

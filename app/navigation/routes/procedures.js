@@ -3,6 +3,7 @@ import { overdueCalibrations } from "../../../core/procedures/plans.js";
 import { phrase } from "../../../core/text.js";
 import AwayNotice from "../../components/movements/AwayNotice";
 import MovementRow from "../../components/movements/MovementRow";
+import OverdueNotices from "../../components/procedures/OverdueNotices";
 import PlansCard from "../../components/procedures/PlansCard";
 import RunRow from "../../components/procedures/RunRow";
 import ThermalRow from "../../components/thermal/ThermalRow";
@@ -30,7 +31,8 @@ export default [
     icon: "calendar",
     menu: 50,
     tabFor: ["technician"],
-    deviceCard: { Component: PlansCard },
+    deviceCard: { Component: OverdueNotices },
+    deviceTab: { label: phrase("Plans"), Component: PlansCard },
   },
   {
     name: "OverdueCalibrations",

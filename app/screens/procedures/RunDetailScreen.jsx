@@ -62,7 +62,7 @@ function RunDetail({ run }) {
       <Card>
         <Facts
           items={[
-            [t("Kind"), t(PROCEDURE_KIND[run.kind].label)],
+            [t("Type"), t(PROCEDURE_KIND[run.kind].label)],
             [t("Technician"), run.technicianName],
             [t("Performed"), format.dateTime(run.performedAt)],
             run.overallPass && [t("Next due"), format.day(run.nextDue)],

@@ -21,7 +21,7 @@ export default function TemplateEditScreen({ id }) {
             <ChipsField
               form={form}
               name="kind"
-              label={t("Kind")}
+              label={t("Type")}
               options={optionsOf(PROCEDURE_KIND)}
             />
             <TextField

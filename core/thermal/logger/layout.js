@@ -5,6 +5,7 @@ import { isMeasure, measureIn, quantityIn, unitIn } from "./quantities.js";
 import { hasDate, splitStamp } from "./stamps.js";
 
 const SAMPLE_ROWS = 600;
+const MAX_ROWS = 300_000;
 const MAX_COLUMNS = 400;
 const HEADER_DEPTH = 8;
 const TIME_TITLE = /dat[aeu]|time|hor[aá]|zeit|fecha|tempo\b|instante/i;
@@ -115,13 +116,18 @@ function guessTemperatureColumns(columns, sensorColumn) {
   const choices = temperatureChoices(columns).filter(
     ({ index, example }) => example && index !== sensorColumn,
   );
-  const stated = choices.filter(({ quantity }) => quantity === "temperature");
-  const unstated = choices.filter(({ quantity, isCounter }) => !quantity && !isCounter);
-  return (stated.length > 0 ? stated : unstated).map(({ index }) => index);
+  // A sensor left out could hide an excursion, so only a stated unit rules out untitled columns.
+  const isUnitStated = choices.some(({ unit }) => unit);
+  const mayBeSensor = ({ quantity, isCounter }) => !quantity && !isCounter && !isUnitStated;
+  return choices
+    .filter((column) => column.quantity === "temperature" || mayBeSensor(column))
+    .map(({ index }) => index);
 }
 
 /** `{rows, start, header, columns, guess}`, where `guess` is the choices for a person to confirm. */
 export function findLayout(rows) {
+  if (rows.length > MAX_ROWS)
+    throw invalid("The file has more than {{limit}} rows", { params: { limit: MAX_ROWS } });
   const sample = rows.slice(0, SAMPLE_ROWS);
   const width = Math.max(0, ...sample.map((row) => row.length));
   if (width > MAX_COLUMNS)

@@ -12,7 +12,6 @@ const SUMMARY_LABEL = /^(min|max|mean|media|av(era)?g|total|std|desvio|mkt)/;
 
 /** The date and time of each row of the table, and the `orders` in which its dates can be read. */
 export function readStamps({ rows, start }, { dateColumn, clockColumn }) {
-  requireWithinLimit((rows.length - start) / 3);
   const textOf = (row) => [row[dateColumn], row[clockColumn]].filter(Boolean).join(" ");
   const stamps = rows
     .slice(start)
