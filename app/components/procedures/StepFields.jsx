@@ -32,7 +32,7 @@ export default function StepFields({ form, name, number }) {
         form={form}
         name={`${name}.type`}
         label={t("Type")}
-        options={[choice("measure", t("Measurement")), choice("check", t("Yes/no check"))]}
+        options={[choice("measure", t("Measurement")), choice("check", t("Yes/no"))]}
       />
       {type === "measure" && (
         <Row fill={90} align="flex-start">

@@ -72,7 +72,10 @@ export default function ImportSheet({ name, layout, onConfirm, onClose }) {
   }));
 
   return (
-    <Sheet title={name} onClose={onClose}>
+    <Sheet title={t("Check the file")} onClose={onClose}>
+      <Text kind="small" muted numberOfLines={1}>
+        {name}
+      </Text>
       <ColumnChoices columns={layout.columns} choices={choices} onChange={choose} />
       {orderOptions.length > 1 && (
         <>

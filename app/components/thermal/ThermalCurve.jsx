@@ -40,6 +40,7 @@ export default function ThermalCurve({ report }) {
   const limitLine = {
     color: tones.danger.text,
     thickness: 1,
+    type: "dashed",
     dashWidth: 5,
     dashGap: 4,
     width: plotWidth,

@@ -49,7 +49,7 @@ function ThermalDetail({ report }) {
   return (
     <Screen title={name}>
       <ResultNotice pass={report.pass} message={finding} />
-      <Row fill={140}>
+      <Row fill={160}>
         <Button
           label={t("Open PDF")}
           icon="document-text-outline"
