@@ -21,16 +21,30 @@ export const ENFORCEMENT_COLUMNS = [
   "REGISTRO",
 ];
 
-export const isAboutDevices = (row) => DEVICE_TYPES.includes(Number(row.CO_TIPO_PRODUTO));
+export function isAboutDevices(row) {
+  if (!/^\s*\d+\s*$/.test(row.CO_TIPO_PRODUTO)) throw invalid("The row has no product type");
+  return DEVICE_TYPES.includes(Number(row.CO_TIPO_PRODUTO));
+}
 
-/** A spreadsheet that saved the file again may have swapped days and months. */
-export const hasDayFirstDate = (row) =>
-  !readDay(row.DT_PUBLICACAO, { monthFirst: true }) && Boolean(readDay(row.DT_PUBLICACAO));
+/** Refuses a file that a spreadsheet has spoiled, since its other rows would be misread in silence. */
+export function checkUnspoiled({ DT_PUBLICACAO: date, REGISTRO: registration }, line) {
+  const params = { line };
+  if (!readDay(date, { monthFirst: true }) && readDay(date))
+    throw invalid(
+      "Line {{line}} has the day before the month. Import the file as the regulator publishes it.",
+      { params },
+    );
+  if (/^\d(?:[.,]\d+)?e\+\d+$/i.test(registration))
+    throw invalid(
+      "Line {{line}} has a rounded registration. Import the file as the regulator publishes it.",
+      { params },
+    );
+}
 
 // A sole trader's company name carries their personal tax number.
 function party(name, taxNumber) {
   const digits = cleanRegistration(taxNumber).length;
-  const text = plainText(name);
+  const text = plainText(name).replaceAll("\n", " ");
   return { name: text, isPerson: (digits > 0 && digits <= 11) || PERSONAL_TAX_NUMBER.test(text) };
 }
 

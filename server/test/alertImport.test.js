@@ -138,6 +138,7 @@ test("a truncated or wrong file is refused with its cause, and nothing of the im
       /Line 3 has the day before the month/,
     ],
     ["NUMERO_REGISTRO_CADASTRO;NOME_COMERCIAL\n1;a\n", /DETENTOR_REGISTRO_CADASTRO is missing/],
+    [enforcementCsv([{ REGISTRO: "8,99999E+10" }]), /Line 2 has a rounded registration/],
     ["ANO;QUEIXA\n2024;vazamento\n", /not a list of alerts/],
     ['{"alerts": []}', /JSON object/],
     ['[{"name": "Ana"}]', /No record.*not an alert/],
@@ -158,7 +159,7 @@ test("the enforcement file gives one alert for each dossier about devices", asyn
   const { load, alerts, storedRows } = await emptyServer(t);
   const dossier = (number, row) => ({ CO_SEQ_DOSSIE_INVESTIG_MED: number, ...row });
   const rows = [
-    dossier(1, { REGISTRO: "89999990001" }),
+    dossier(1, { REGISTRO: "89999990001.0" }),
     dossier(2, {
       CO_TIPO_PRODUTO: 12,
       NO_EMPRESA_INVESTIGADA: "SOL &amp; LUA \x96 ME",

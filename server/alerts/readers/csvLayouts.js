@@ -1,7 +1,7 @@
 import {
   dossierEntry,
   ENFORCEMENT_COLUMNS,
-  hasDayFirstDate,
+  checkUnspoiled,
   isAboutDevices,
   readMeasure,
 } from "../../../core/alerts/enforcement.js";
@@ -11,7 +11,6 @@ import {
   readRegisterRow,
   REGISTER_COLUMNS,
 } from "../../../core/alerts/register.js";
-import { invalid } from "../../../core/change/rejection.js";
 import { attempt } from "./attempt.js";
 import { openCsv } from "./csvRows.js";
 
@@ -22,19 +21,12 @@ async function* readEnforcement(rows) {
   const dossiers = new Map();
   for await (const item of rows) {
     const { where, row } = item;
-    if (row && hasDayFirstDate(row))
-      throw invalid(
-        "Line {{line}} has the day before the month. Import the file as the regulator publishes it.",
-        {
-          params: { line: where },
-        },
-      );
-    if (!row || !isAboutDevices(row)) {
-      yield row ? { layout } : item;
-      continue;
-    }
-    const measure = attempt(where, () => structuredClone(readMeasure(row)));
-    if (measure.fault) yield measure;
+    if (row) checkUnspoiled(row, where);
+    const measure = row
+      ? attempt(where, () => isAboutDevices(row) && structuredClone(readMeasure(row)))
+      : item;
+    if (!measure) yield { layout };
+    else if (measure.fault) yield measure;
     else if (dossiers.has(measure.dossier)) dossiers.get(measure.dossier).push(measure);
     else dossiers.set(measure.dossier, [measure]);
   }

@@ -87,6 +87,9 @@ async function readHeader(lines, layouts) {
   throw invalid("This is not a list of alerts, the enforcement file or the product register");
 }
 
+// A data tool that saves the file again writes whole numbers with ".0".
+const asWritten = (cell) => cell.replace(/^(\d+)[.,]00?$/, "$1");
+
 async function* rowsOf(lines, header) {
   const split = rowSplitter(header);
   const broken = ({ number }) => ({
@@ -114,7 +117,7 @@ async function* rowsOf(lines, header) {
     lastCell = cells.at(-1);
     yield {
       where: line.number,
-      row: Object.fromEntries(header.columns.map((name, at) => [name, cells[at]])),
+      row: Object.fromEntries(header.columns.map((name, at) => [name, asWritten(cells[at])])),
     };
   }
   if (partial.length > 0) throw truncated(partial[0].number);
