@@ -62,6 +62,10 @@ const LAYOUTS = {
     2025-02-13T13:05:00Z,A,C,6`,
     ["A 2025-02-13T13:00 5", "A 2025-02-13T13:05 6"],
   ],
+  "numbers as a spreadsheet writes them in exponent form": [
+    "time;°C\n2025-02-13 10:00;3,84E+01",
+    ["°C 2025-02-13T10:00 38.4"],
+  ],
   "numbered sensors": [
     `sensor,time,tempC
     1,2025-02-13 10:00,37

@@ -17,6 +17,8 @@ const NOT_A_READING =
 const OTHER_QUANTITY =
   /press|batt|bateria|volt|\b(uv|light|luz|co2|lux|lx|lxh|bar|hpa|kpa|ppm|vpd|f0|kelvin)\b|\((k|v|s|min)\)|\/cm2|serial|serie|ind(ex|ice)|elapsed|date|time|tempo\b|status|^(#|no?\.?|nº|id|obs)$/;
 
+const EXPONENT_FORM = /^[+-]?\d([.,]\d+)?e[+-]?\d+$/i;
+
 /** "C", "F" or null. */
 export function unitIn(text) {
   const folded = fold(text);
@@ -37,6 +39,7 @@ export function quantityIn(text) {
 
 /** `{value, suffix}` of a cell such as "37,2" or "98.6 °F". The value is NaN for anything else. */
 export function measureIn(cell = "") {
+  if (EXPONENT_FORM.test(cell)) return { value: Number(cell.replace(",", ".")), suffix: "" };
   const [, number, suffix] = cell.match(/^([^°º˚℃℉%a-z]*)(.*)$/is);
   const isKnown = suffix === "" || /^([°º˚]? ?[cf]|[°º˚℃℉]|% ?(rh|ur)?)$/i.test(suffix);
   return { value: isKnown ? (parseDecimal(number) ?? NaN) : NaN, suffix };

@@ -90,7 +90,7 @@ export function readLogger(
   function readCell(row, column, time, number) {
     const cell = row[column.index];
     const { value, suffix } = measureIn(cell);
-    const owner = row[choices.sensorColumn] ?? "";
+    const owner = (row[choices.sensorColumn] ?? "").replace(/\s+/g, " ");
     const said = [suffix, ...describers.map(({ index }) => row[index] ?? "")];
     const namesOther = (text) => ["humidity", "other"].includes(quantityOf(text));
     const stated = said.map(unitOf).find(Boolean) ?? column.unit ?? unitOf(owner);
