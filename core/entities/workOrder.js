@@ -136,7 +136,10 @@ export default defineEntity({
   schema: workOrderSchema,
   itemLists: { photoUrls: byValue },
   indexes: ["equipmentId"],
-  listIndexes: [["isLive", "workKey"], ["createdAt"]],
+  listIndexes: [
+    ["isLive", "workKey", "assigneeId", "search"],
+    ["createdAt", "search", "type", "status", "assigneeId", "siteId"],
+  ],
   audience: (order) => (order.ticketId ? everyoneAt(order.siteId) : [staffAt(order.siteId)]),
   searchText: (order) => [
     order.number,

@@ -1,10 +1,10 @@
 import { useRecord } from "../../hooks/useLive.js";
 import useRouteSlots from "../../hooks/useRouteSlots.js";
 
-/** What the routes offer under `deviceCard`, such as the device's open alerts. */
-export default function DeviceWarnings({ equipmentId }) {
+/** What the routes offer under `deviceCard`, such as the device's open alerts, but for the route `except`. */
+export default function DeviceWarnings({ equipmentId, except }) {
   const device = useRecord("Equipment", equipmentId);
-  const cards = useRouteSlots("deviceCard");
+  const cards = useRouteSlots("deviceCard").filter(({ route }) => route !== except);
   return device
     ? cards.map(({ route, Component }, index) => <Component key={route + index} device={device} />)
     : null;

@@ -123,7 +123,9 @@ export function OrderDetail({ order }) {
       <Standing order={order} />
       {isStaff && <LateWorkNotice workOrderId={order.id} />}
       {isStaff && !canWork && <UnsentWork order={order} />}
-      {isStaff && <DeviceWarnings equipmentId={order.equipmentId} />}
+      {isStaff && (
+        <DeviceWarnings equipmentId={order.equipmentId} except={order.ticketId && "Ticket"} />
+      )}
       <Overview order={order} />
       <RequestCard order={order} />
       {isStaff && <OrderRuns order={order} canRun={canWork} />}

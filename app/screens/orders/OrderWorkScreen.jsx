@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useFormState, useWatch } from "react-hook-form";
+import { StyleSheet } from "react-native";
 import { missingFor } from "../../../core/cycle/orderContent.js";
 import { isWorkable } from "../../../core/entities/workOrder.js";
 import Button from "../../components/common/Button";
@@ -71,9 +72,19 @@ function Execution({ order, draft }) {
 
   const otherStep =
     step === STEP.work ? (
-      <Button label={t("Parts and photos")} kind="outline" onPress={() => setStep(STEP.extras)} />
+      <Button
+        label={t("Parts and photos")}
+        kind="outline"
+        style={styles.tall}
+        onPress={() => setStep(STEP.extras)}
+      />
     ) : (
-      <Button label={t("Checklist")} kind="outline" onPress={() => setStep(STEP.work)} />
+      <Button
+        label={t("Checklist")}
+        kind="outline"
+        style={styles.tall}
+        onPress={() => setStep(STEP.work)}
+      />
     );
 
   return (
@@ -85,7 +96,7 @@ function Execution({ order, draft }) {
           {hasTried && <StillMissing form={form} />}
           <Row fill={130} align="stretch">
             {otherStep}
-            <Button label={t("Finish")} icon="checkmark" onPress={finish} />
+            <Button label={t("Finish")} icon="checkmark" style={styles.tall} onPress={finish} />
           </Row>
         </>
       }
@@ -152,3 +163,5 @@ export default function OrderWorkScreen({ id }) {
     </WithRecord>
   );
 }
+
+const styles = StyleSheet.create({ tall: { flexGrow: 1 } });
