@@ -137,7 +137,10 @@ export default defineEntity({
   schema: equipmentSchema,
   itemLists: { photoUrls: byValue },
   indexes: ["tagKey"],
-  listIndexes: [["sector", "siteId"]],
+  listIndexes: [
+    ["tagKey", "search", "status", "siteId", "sector"],
+    ["sector", "siteId"],
+  ],
   audience: (device) => [
     ...[device.siteId, ...(device.ticketSiteIds ?? [])].flatMap(everyoneAt),
     ...(device.orderSiteIds ?? []).map(staffAt),
