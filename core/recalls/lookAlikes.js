@@ -57,22 +57,22 @@ function describeDevice({ model, name }) {
   };
 }
 
+const hasAll = (words, tokens) => tokens.length > 0 && tokens.every((token) => words.has(token));
+
 function namesModel({ words, namesEveryModel, namesNumbers }, unit) {
-  const hasAll = (tokens) => tokens.length > 0 && tokens.every((token) => words.has(token));
-  if (hasAll(unit.tokens) || words.has(unit.whole)) return true;
+  if (hasAll(words, unit.tokens) || words.has(unit.whole)) return true;
   if (words.has(unit.family) && (!namesNumbers || unit.numbers.every((one) => words.has(one))))
     return true;
-  if (unit.numbers.some((number) => number.length > 2) && hasAll(unit.numbers)) return true;
-  return (namesEveryModel || unit.tokens.length === 0) && hasAll(unit.nameWords);
+  if (unit.numbers.some((number) => number.length > 2) && hasAll(words, unit.numbers)) return true;
+  return (namesEveryModel || unit.tokens.length === 0) && hasAll(words, unit.nameWords);
 }
 
 /** Indexes entries, and returns a function from a device to the ids of those that may be about it. */
 export function indexLookAlikes(entries) {
   const byBrand = new Map();
   const known = new Map();
-  const once = (text, keysOf) => known.get(text) ?? known.set(text, keysOf()).get(text);
   const companyKeys = (names) =>
-    once(`maker ${names}`, () => names.split(" / ").flatMap(brandKeysOf));
+    known.get(names) ?? known.set(names, names.split(" / ").flatMap(brandKeysOf)).get(names);
 
   for (const entry of entries) {
     const { id, manufacturer, product } = entry.alert;
@@ -86,11 +86,17 @@ export function indexLookAlikes(entries) {
   }
 
   return (device) => {
+    if (entries.length === 0) return [];
     const unit = describeDevice(device);
     const makerKeys = brandKeysOf(device.manufacturer);
     const keys = makerKeys.length > 0 || !unit.family ? makerKeys : [brandKey(unit.family)];
-    return [...new Set(keys.flatMap((key) => byBrand.get(key) ?? []))]
-      .filter((one) => namesModel((one.described ??= describeAlert(one.entry)), unit))
-      .map(({ id }) => id);
+    const ids = new Set();
+    for (const key of keys) {
+      for (const candidate of byBrand.get(key) ?? []) {
+        candidate.described ??= describeAlert(candidate.entry);
+        if (namesModel(candidate.described, unit)) ids.add(candidate.id);
+      }
+    }
+    return [...ids];
   };
 }

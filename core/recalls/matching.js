@@ -1,7 +1,7 @@
 import { prepareJudgement, VERDICTS } from "../alerts/verdict.js";
 import { indexLookAlikes } from "./lookAlikes.js";
-import { matchIdOf, withState } from "./review.js";
-import { identityOf, standingOf } from "./unit.js";
+import { matchIdOf, progressOf } from "./review.js";
+import { standingOf } from "./unit.js";
 
 const BY_LOOKS = { verdict: "check", reason: "maker_model" };
 
@@ -24,7 +24,7 @@ export function createFinder(catalog) {
     const standing = standingOf(device, catalog.isRegistered);
     const entries =
       standing === "no_registration" ? [] : catalog.withRegistration(device.regRegistration);
-    const named = entries.map(({ id }) => id);
+    const named = [...new Set(entries.map(({ id }) => id))];
     const alike = lookAlikes(device, standing).filter((id) => !named.includes(id));
     return { standing, named, alike };
   };
@@ -41,47 +41,60 @@ export const unitFacts = (device) => ({
 });
 
 /** Reads each entry's lists at most once, however many units are judged by it. */
-export function judgeBy(entries) {
-  const judges = new Map(entries.map((entry) => [entry.alert.id, { entry }]));
-  return (alertId, device, isNamed) => {
-    const known = judges.get(alertId);
-    if (!known) return null;
-    const { revision } = known.entry;
-    if (!isNamed) return { ...BY_LOOKS, revision };
-    known.judge ??= prepareJudgement(known.entry);
-    return {
-      ...known.judge({ registration: device.regRegistration, serial: device.serial }),
-      revision,
-    };
+export function judgesOf(entries) {
+  const judgeOf = (entry) => {
+    let judge;
+    return { revision: entry.revision, judge: (unit) => (judge ??= prepareJudgement(entry))(unit) };
   };
+  return new Map(entries.map((entry) => [entry.alert.id, judgeOf(entry)]));
 }
-
-const newMatch = (alertId, device, now) => ({
-  id: matchIdOf(alertId, device.id),
-  orgId: device.orgId,
-  alertId,
-  equipmentId: device.id,
-  createdAt: now,
-  decisions: [],
-  orders: [],
-});
 
 /**
  * Every match of one device, from what the finder `found` and the matches `stored` for it. One that
  * no longer applies is kept with its `lapse`, so that a decision made on it offline is not lost.
  */
-export function matchesOf({ device, found, stored, judge, now, identity = identityOf(device) }) {
+export function matchesOf({ device, identity, found, stored, judges, now }) {
+  const facts = unitFacts(device);
+  const unit = { registration: device.regRegistration, serial: device.serial };
+  const matches = [];
+
+  // Spelled out, because spreading several objects into each of 40,000 matches is many times slower.
+  function add(alertId, known, { verdict, reason }, revision, lapse) {
+    const match = {
+      id: known?.id ?? matchIdOf(alertId, device.id),
+      orgId: device.orgId,
+      alertId,
+      equipmentId: device.id,
+      createdAt: known?.createdAt ?? now,
+      decisions: known?.decisions ?? [],
+      orders: known?.orders ?? [],
+      siteId: facts.siteId,
+      otherSiteIds: facts.otherSiteIds,
+      sector: facts.sector,
+      deviceTag: facts.deviceTag,
+      deviceName: facts.deviceName,
+      serial: facts.serial,
+      identity,
+      revision,
+      verdict,
+      reason,
+      rank: VERDICTS.indexOf(verdict),
+      lapse,
+      state: null,
+      reviewCause: null,
+    };
+    matches.push(Object.assign(match, progressOf(match)));
+  }
+
   const left = new Map(stored.map((match) => [match.alertId, match]));
-  const facts = { ...unitFacts(device), identity };
   const lapse = device.status === "retired" ? "retired" : null;
-  const matches = [...found.named, ...found.alike].flatMap((alertId, index) => {
-    const judged = judge(alertId, device, index < found.named.length);
-    if (!judged) return [];
-    const match = left.get(alertId) ?? newMatch(alertId, device, now);
+  [...found.named, ...found.alike].forEach((alertId, index) => {
+    const alert = judges.get(alertId);
+    if (!alert) return;
+    const judgement = index < found.named.length ? alert.judge(unit) : BY_LOOKS;
+    add(alertId, left.get(alertId), judgement, alert.revision, lapse);
     left.delete(alertId);
-    const rank = VERDICTS.indexOf(judged.verdict);
-    return withState({ ...match, ...facts, ...judged, rank, lapse });
   });
-  const unmatched = (match) => withState({ ...match, ...facts, lapse: "unmatched" });
-  return [...matches, ...[...left.values()].map(unmatched)];
+  for (const match of left.values()) add(match.alertId, match, match, match.revision, "unmatched");
+  return matches;
 }

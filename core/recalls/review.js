@@ -35,11 +35,13 @@ function stateOf(match, cause) {
   return match.decisions.length > 0 ? "done" : "lapsed";
 }
 
-/** Sets `state`: "review", "in_progress", "done", or "lapsed" when it ceased to apply undecided. */
-export function withState(match) {
+/** `state` is "review", "in_progress", "done", or "lapsed" when it ceased to apply undecided. */
+export function progressOf(match) {
   const cause = reviewCause(match);
-  return { ...match, state: stateOf(match, cause), reviewCause: match.lapse ? null : cause };
+  return { state: stateOf(match, cause), reviewCause: match.lapse ? null : cause };
 }
+
+const withState = (match) => ({ ...match, ...progressOf(match) });
 
 export function withOrder(match, { id, number, status, outcome, adoptedFrom = null }) {
   const order = { id, number, status, outcome, adoptedFrom };

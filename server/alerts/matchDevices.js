@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
 import { sql } from "kysely";
-import { createFinder, judgeBy, matchesOf, unitFacts } from "../../core/recalls/matching.js";
+import { createFinder, judgesOf, matchesOf, unitFacts } from "../../core/recalls/matching.js";
 import { matchIdOf, withOrder } from "../../core/recalls/review.js";
 import { identityOf } from "../../core/recalls/unit.js";
 import { selectIn } from "../db/chunks.js";
@@ -33,6 +33,12 @@ async function copyAlerts({ reader, records, orgId, now }, entries) {
   }
 }
 
+const isStoredAs = (match, stored) =>
+  stored &&
+  Object.keys(match).every(
+    (key) => match[key] === stored[key] || isDeepStrictEqual(match[key], stored[key]),
+  );
+
 /** Brings the devices' matches, and the alerts behind them, up to date. Writes only what differs. */
 async function matchDevices({ alerts }, batch, devices, storedMatches) {
   const { records, trx, now } = batch;
@@ -42,7 +48,7 @@ async function matchDevices({ alerts }, batch, devices, storedMatches) {
   // Alerts are written first, so that no phone gets a match before the text that it rests on.
   await copyAlerts(batch, entries);
 
-  const judge = judgeBy(entries);
+  const judges = judgesOf(entries);
   const storedFor = new Map(devices.map(({ id }) => [id, []]));
   const before = new Map(storedMatches.map((match) => [match.id, match]));
   for (const match of storedMatches) storedFor.get(match.equipmentId)?.push(match);
@@ -52,8 +58,8 @@ async function matchDevices({ alerts }, batch, devices, storedMatches) {
       storedFor.get(device.id),
       identityOf(device),
     ];
-    for (const match of matchesOf({ device, found, stored, judge, now, identity }))
-      if (!isDeepStrictEqual(match, before.get(match.id))) records.put("AlertMatch", match);
+    for (const match of matchesOf({ device, found, stored, judges, now, identity }))
+      if (!isStoredAs(match, before.get(match.id))) records.put("AlertMatch", match);
     const { standing } = found;
     if (device.alertCheck?.identity !== identity || device.alertCheck.standing !== standing)
       records.put("Equipment", { ...device, alertCheck: { identity, standing } });
