@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { readFileSync } from "node:fs";
+import { readdirSync, readFileSync } from "node:fs";
 import { after, test } from "node:test";
 import { inventorySheets, mappingOf, MAX_IMPORT_ROWS } from "../../../core/inventory/columns.js";
 import { registrationIn } from "../../../core/inventory/values.js";
@@ -150,9 +150,9 @@ test("a later file fills a device's empty fields, and replaces others only when 
 test("an export in either language gives another hospital the same devices", async () => {
   const portuguese = Object.assign(
     {},
-    ...["common", "inventory"].map((name) =>
-      JSON.parse(readFileSync(inProject(`app/locales/pt/${name}.json`))),
-    ),
+    ...readdirSync(inProject("app/locales/pt"))
+      .filter((name) => name.endsWith(".json"))
+      .map((name) => JSON.parse(readFileSync(inProject(`app/locales/pt/${name}`)))),
   );
   const tableOf = async ({ devices, admin }, t = String) =>
     inventoryTable(await devices(), await admin.all("Site"), t);
