@@ -34,25 +34,30 @@ function TabBar({ state }) {
         const color = isCurrent ? colors.primary : colors.muted;
         const label = t(route.tabLabel ?? route.title);
         return (
-          <Touchable
-            key={route.name}
-            role="tab"
-            aria-label={label}
-            aria-selected={isCurrent}
-            onPress={() => go(route.name)}
-            style={styles.tab}
-          >
-            <Icon name={isCurrent ? route.icon : `${route.icon}-outline`} size={24} color={color} />
-            <Text
-              kind="caption"
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
-              style={[styles.label, { color }]}
+          <View key={route.name} style={styles.slot}>
+            <Touchable
+              role="tab"
+              aria-label={label}
+              aria-selected={isCurrent}
+              onPress={() => go(route.name)}
+              style={styles.tab}
             >
-              {label}
-            </Text>
+              <Icon
+                name={isCurrent ? route.icon : `${route.icon}-outline`}
+                size={24}
+                color={color}
+              />
+              <Text
+                kind="caption"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+                style={[styles.label, { color }]}
+              >
+                {label}
+              </Text>
+            </Touchable>
             {route.useBadge && <MenuBadge useBadge={route.useBadge} style={styles.badge} />}
-          </Touchable>
+          </View>
         );
       })}
     </View>
@@ -76,7 +81,8 @@ export default function BottomTabs() {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: "row", borderTopWidth: 1 },
-  tab: { flex: 1, alignItems: "center", paddingTop: 8, paddingBottom: 6 },
+  slot: { flex: 1 },
+  tab: { alignItems: "center", paddingTop: 8, paddingBottom: 6 },
   label: { fontSize: 11 },
-  badge: { position: "absolute", top: 2, left: "55%" },
+  badge: { position: "absolute", top: 2, left: "55%", pointerEvents: "none" },
 });

@@ -46,20 +46,21 @@ export default function Sidebar({ current }) {
             const isCurrent = route.name === (shown?.list ?? current);
             const color = isCurrent ? colors.onPrimary : colors.text;
             return (
-              <Touchable
-                key={route.name}
-                role="link"
-                aria-label={t(route.title)}
-                aria-current={isCurrent ? "page" : undefined}
-                onPress={() => go.afresh(route.name)}
-                style={[styles.item, isCurrent && { backgroundColor: colors.primary }]}
-              >
-                <Icon name={`${route.icon}-outline`} size={20} color={color} />
-                <Text kind="label" style={[styles.label, { color }]}>
-                  {t(route.title)}
-                </Text>
+              <View key={route.name}>
+                <Touchable
+                  role="link"
+                  aria-label={t(route.title)}
+                  aria-current={isCurrent ? "page" : undefined}
+                  onPress={() => go.afresh(route.name)}
+                  style={[styles.item, isCurrent && { backgroundColor: colors.primary }]}
+                >
+                  <Icon name={`${route.icon}-outline`} size={20} color={color} />
+                  <Text kind="label" style={[styles.label, { color }]}>
+                    {t(route.title)}
+                  </Text>
+                </Touchable>
                 {route.useBadge && <MenuBadge useBadge={route.useBadge} style={styles.badge} />}
-              </Touchable>
+              </View>
             );
           })}
       </ScrollView>
@@ -79,5 +80,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   label: { flex: 1 },
-  badge: { alignSelf: "center" },
+  badge: { position: "absolute", top: 12, right: 10, pointerEvents: "none" },
 });

@@ -7,7 +7,6 @@ import Touchable from "./Touchable";
 /** Numbered steps across the top. Those before `current` are ticked, unless `isDone(index)` says otherwise. */
 export default function Stepper({ steps, current, onSelect, isDone = (index) => index < current }) {
   const { colors } = useTheme();
-  const Step = onSelect ? Touchable : View;
   const link = (isShown, isReached) => [
     styles.link,
     isShown && { backgroundColor: isReached ? colors.primary : colors.border },
@@ -18,10 +17,9 @@ export default function Stepper({ steps, current, onSelect, isDone = (index) => 
       {steps.map((label, index) => {
         const isLit = index === current || isDone(index);
         return (
-          <Step
+          <View
             key={label}
-            aria-current={index === current ? "step" : undefined}
-            {...(onSelect && { "aria-label": label, onPress: () => onSelect(index) })}
+            aria-current={!onSelect && index === current ? "step" : undefined}
             style={styles.step}
           >
             <View style={styles.track}>
@@ -48,7 +46,15 @@ export default function Stepper({ steps, current, onSelect, isDone = (index) => 
             <Text kind="caption" muted tone={index === current && "info"} style={styles.label}>
               {label}
             </Text>
-          </Step>
+            {onSelect && (
+              <Touchable
+                aria-label={label}
+                aria-current={index === current ? "step" : undefined}
+                onPress={() => onSelect(index)}
+                style={StyleSheet.absoluteFill}
+              />
+            )}
+          </View>
         );
       })}
     </View>

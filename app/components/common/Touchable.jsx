@@ -20,6 +20,6 @@ export default function Touchable({ role = "button", style, disabled, ...props }
 
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH, minWidth: TOUCH },
-  hovered: { opacity: 0.92 },
+  hovered: { opacity: 0.97 },
   dimmed: { opacity: 0.55 },
 });

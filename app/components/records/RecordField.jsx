@@ -32,7 +32,6 @@ export function RecordPicker({
       <PickerButton
         label={label}
         text={chosen && titleOf(chosen)}
-        placeholder={t("Choose")}
         icon="search"
         invalid={invalid}
         onPress={() => setOpen(true)}

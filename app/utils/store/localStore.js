@@ -95,6 +95,7 @@ export async function openLocalStore({ db, user, newId, clock = Date.now }) {
       const changes = actions.map(newChange);
       const writes = await db.transaction(async (tx) => {
         const run = localRun(tx, user);
+        await run.preload(changes);
         for (const change of changes) {
           const { rejection, creates, requiredFiles } = await run.apply(change);
           if (rejection) throw rejection;

@@ -1,13 +1,17 @@
 import { applyChange } from "../../../core/change/applyChange.js";
 import { createWorkspace } from "../../../core/change/workspace.js";
+import { bulkReader } from "./bulkReader.js";
 import { changeQueue, REPLAYED } from "./changeQueue.js";
 import { recordQueries } from "./query.js";
 import { overlayRows, restoreRows } from "./rows.js";
 
 /** Runs changes through core's rules over the visible rows. `show` stores what the accepted ones wrote. */
 export function localRun(tx, user) {
-  const workspace = createWorkspace(recordQueries(tx));
+  const reader = bulkReader(recordQueries(tx));
+  const workspace = createWorkspace(reader);
   return {
+    preload: reader.preload,
+
     async apply(change) {
       const actor = (await workspace.get("User", user.id)) ?? user;
       const outcome = await applyChange({
@@ -41,6 +45,8 @@ export async function rebuild(tx, user, updateConfirmed) {
   await restoreRows(tx);
   await updateConfirmed?.();
   const run = localRun(tx, user);
-  for (const change of await changeQueue(tx, user.id).inStates(REPLAYED)) await run.apply(change);
+  const changes = await changeQueue(tx, user.id).inStates(REPLAYED);
+  await run.preload(changes);
+  for (const change of changes) await run.apply(change);
   await run.show();
 }

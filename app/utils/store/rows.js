@@ -1,5 +1,6 @@
 // `records` holds what screens show: the server's rows with pending changes replayed over them.
 // `confirmed` keeps the server's version of just those rows that a pending change has touched.
+import { recordKey } from "../../../core/change/workspace.js";
 import { searchColumn } from "./query.js";
 
 const keysOf = (writes) => JSON.stringify(writes.map(({ entity, id }) => [entity, id]));
@@ -11,7 +12,7 @@ const insertInto = (table) => `insert or replace into ${table}
   select ?, substr(key, instr(key, '|') + 1), substr(key, 1, instr(key, '|') - 1), jsonb(value)
   from json_each(?)`;
 
-/** Stores `{entity, id, data}` rows in `records` or `incoming`, in one statement to an entity. */
+/** Stores `{entity, id, data}` rows in one of those tables or `incoming`, in one statement to an entity. */
 export async function writeRows(tx, table, writes) {
   const members = new Map();
   for (const { entity, id, data } of writes) {
@@ -42,6 +43,28 @@ export async function overlayRows(tx, writes) {
 }
 
 export const overlaidKeys = (tx) => tx.all("select entity, id from confirmed");
+
+/** Stores the server's rows without disturbing what pending changes show. The next replay picks them up. */
+export async function writeBeneath(tx, writes) {
+  const overlaid = new Set((await overlaidKeys(tx)).map(({ entity, id }) => recordKey(entity, id)));
+  const isOverlaid = ({ entity, id }) => overlaid.has(recordKey(entity, id));
+  const beneath = writes.filter(isOverlaid);
+  const removed = beneath.filter(({ data }) => !data);
+  await writeRows(
+    tx,
+    "records",
+    writes.filter((write) => !isOverlaid(write)),
+  );
+  await writeRows(
+    tx,
+    "confirmed",
+    beneath.filter(({ data }) => data),
+  );
+  if (removed.length > 0)
+    await tx.run(`update confirmed set data = null where (entity, id) in (${KEYS})`, [
+      keysOf(removed),
+    ]);
+}
 
 /** Takes the effects of pending changes off again. */
 export const restoreRows = (tx) =>

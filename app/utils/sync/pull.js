@@ -4,7 +4,13 @@ import { readFact, writeFact } from "../store/facts.js";
 import { fileQueue } from "../store/fileQueue.js";
 import { ANYTHING, QUEUE } from "../store/localStore.js";
 import { rebuild } from "../store/replay.js";
-import { clearIncoming, overlaidKeys, swapInIncoming, writeRows } from "../store/rows.js";
+import {
+  clearIncoming,
+  overlaidKeys,
+  swapInIncoming,
+  writeBeneath,
+  writeRows,
+} from "../store/rows.js";
 
 const nextTurn = () => new Promise((resolve) => setTimeout(resolve));
 
@@ -46,7 +52,14 @@ async function savePage(tx, store, page, since) {
   }
   // Only the last page is sure to hold all of a change's effects.
   const hasRetired = !hasMore && (await queue.retireUpTo(cursor));
-  const next = { ...copy, scope, cursor, incoming: null, isComplete: copy.isComplete || !hasMore };
+  const next = {
+    ...copy,
+    scope,
+    cursor,
+    incoming: null,
+    isComplete: copy.isComplete || !hasMore,
+    isMidway: hasMore,
+  };
 
   if (copy.incoming) {
     await writeRows(tx, "incoming", records);
@@ -55,16 +68,15 @@ async function savePage(tx, store, page, since) {
     return { copy: next, topics: [ANYTHING] };
   }
 
-  const write = () => writeRows(tx, "records", records);
+  // However many pages a pull has, the pending changes are replayed once, after the last.
   if (
-    hasRetired ||
-    next.isComplete !== copy.isComplete ||
-    (await touchesPending(tx, queue, records))
+    !hasMore &&
+    (hasRetired || copy.isMidway || !copy.isComplete || (await touchesPending(tx, queue, records)))
   ) {
-    await rebuild(tx, user, write);
+    await rebuild(tx, user, () => writeRows(tx, "records", records));
     return { copy: next, topics: [ANYTHING] };
   }
-  await write();
+  await writeBeneath(tx, records);
   return { copy: next, topics: records.map(({ entity }) => entity) };
 }
 
@@ -85,6 +97,7 @@ export async function pull({ store, api, onRecords }) {
       page.cursor === since &&
       page.scope === store.copy.scope &&
       store.copy.isComplete &&
+      !store.copy.isMidway &&
       !store.copy.incoming;
     if (isQuiet && (await store.changes.counts()).accepted === 0) {
       store.copy = { ...store.copy, ...times };

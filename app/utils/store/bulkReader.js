@@ -1,0 +1,50 @@
+import { recordKey } from "../../../core/change/workspace.js";
+
+const LOOKUPS_BEFORE_BULK = 100;
+const IDS_PER_QUERY = 2000;
+
+/**
+ * A rule's reader for a run of many changes, during which the rows do not change. An import asks
+ * thousands of times for a tag that is not there, and each query is a trip to another
+ * thread. So once a field has been asked for often, its values are read once and misses cost nothing.
+ */
+export function bulkReader(queries) {
+  const targets = new Map();
+  const lookups = new Map();
+  const valuesOf = new Map();
+
+  async function mayHave(entity, field, value) {
+    const key = `${entity}.${field}`;
+    lookups.set(key, (lookups.get(key) ?? 0) + 1);
+    if (lookups.get(key) <= LOOKUPS_BEFORE_BULK || typeof value !== "string") return true;
+    if (!valuesOf.has(key)) {
+      const rows = await queries.pick(entity, [field]);
+      valuesOf.set(key, new Set(rows.map((row) => row[field])));
+    }
+    return valuesOf.get(key).has(value);
+  }
+
+  return {
+    /** Reads the records that these changes target, in few queries. */
+    async preload(changes) {
+      for (const entity of new Set(changes.map((change) => change.entity))) {
+        const ids = changes
+          .filter((change) => change.entity === entity)
+          .map(({ entityId }) => entityId);
+        for (const id of ids) targets.set(recordKey(entity, id), null);
+        for (let start = 0; start < ids.length; start += IDS_PER_QUERY) {
+          const where = { id: ids.slice(start, start + IDS_PER_QUERY) };
+          for (const record of await queries.list(entity, { where }))
+            targets.set(recordKey(entity, record.id), record);
+        }
+      }
+    },
+
+    get: async (entity, id) =>
+      targets.has(recordKey(entity, id))
+        ? targets.get(recordKey(entity, id))
+        : queries.get(entity, id),
+    find: async (entity, field, value) =>
+      !field || (await mayHave(entity, field, value)) ? queries.find(entity, field, value) : [],
+  };
+}
