@@ -1,7 +1,6 @@
 import { instantOf } from "../calendar.js";
 import { thermalSchema } from "../entities/thermalReport.js";
 import { day, decimal, line, list, shape } from "../fields.js";
-import { LIMITS } from "../limits.js";
 import { phrase } from "../text.js";
 
 const CLOCK = /^([01]?\d|2[0-3])[:h.]?([0-5]\d)$/;
@@ -13,9 +12,8 @@ const typedReadingSchema = shape({
   tempC: decimal().min(-273).max(2000).required(),
 });
 
-/** A report while it is typed. `imported` is the JSON of a file's series, and replaces `typed`. */
+/** A report while it is typed. With a `sourceName`, that file's readings replace `typed`. */
 export const thermalFormSchema = thermalSchema.shape({
-  imported: line(LIMITS.bodyBytes),
   typed: list(typedReadingSchema),
 });
 

@@ -104,6 +104,9 @@ test("field case 14: a Windows-1252 file is imported once its date order is chos
   await (await chooser).setFiles({ name: "estufa.csv", mimeType: "text/csv", buffer });
   await tiago.tap("Day first: 1 Feb 2025", "radio");
   await tiago.tap("Use these readings");
+  await tiago.sees("Overall result: Fail");
+  await tiago.page.reload();
+  await tiago.sees("Overall result: Fail");
   await tiago.tap("Save report");
   await tiago.sees("Logger file");
   await tiago.synced();

@@ -13,7 +13,7 @@ import ImportSheet from "./ImportSheet";
 import TypedReadings from "./TypedReadings";
 
 /** A report's readings: from a logger's file, or typed. */
-export default function ReadingsCard({ form }) {
+export default function ReadingsCard({ form, onSeries }) {
   const { t } = useWording();
   const { confirm } = useFeedback();
   const [file, setFile] = useState(null);
@@ -31,9 +31,9 @@ export default function ReadingsCard({ form }) {
     if (!hasTyped || (await confirm(question))) setFile({ name, layout });
   }
 
-  function keep({ readings, unreadable }) {
+  async function keep({ readings, unreadable }) {
+    await onSeries(toSeries(readings));
     setAll({
-      imported: JSON.stringify(toSeries(readings)),
       typed: [],
       omittedCount: unreadable,
       sourceName: file.name.slice(-200),
@@ -42,7 +42,7 @@ export default function ReadingsCard({ form }) {
     setFile(null);
   }
 
-  const remove = () => setAll({ imported: "", omittedCount: null, sourceName: "" });
+  const remove = () => setAll({ omittedCount: null, sourceName: "" });
   return (
     <Card title={t("Readings")}>
       {sourceName ? (

@@ -15,22 +15,20 @@ import ThermalFigures from "../../components/thermal/ThermalFigures";
 import { newReading } from "../../components/thermal/TypedReadings";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useGo from "../../hooks/useGo.js";
+import useImportedSeries from "../../hooks/useImportedSeries.js";
 import useWording from "../../hooks/useWording.js";
 import { describeError } from "../../utils/language.js";
 import { attempt } from "../../utils/procedures/attempt.js";
 import { findingText } from "../../utils/procedures/thermalWording.js";
 
-function LiveResult({ form, timeZone }) {
+function LiveResult({ form, series, timeZone }) {
   const wording = useWording();
-  const name = ["setpointC", "allowedDevC", "imported", "typed"];
-  const [setpoint, deviation, imported, typed] = useDeferredValue(
+  const name = ["setpointC", "allowedDevC", "sourceName", "typed"];
+  const [setpoint, deviation, sourceName, typed] = useDeferredValue(
     useWatch({ control: form.control, name }),
   );
-  const fromFile = useMemo(
-    () => imported && readingsOf({ series: JSON.parse(imported) }),
-    [imported],
-  );
-  const readings = fromFile || typedReadings(typed, timeZone);
+  const fromFile = useMemo(() => readingsOf({ series }), [series]);
+  const readings = sourceName ? fromFile : typedReadings(typed, timeZone);
   const limits = { setpointC: parseDecimal(setpoint), allowedDevC: parseDecimal(deviation) };
   const hasLimits = Object.values(limits).every(Number.isFinite) && limits.allowedDevC >= 0;
   if (!hasLimits || readings.length < typed.length) return <ResultNotice pass={null} />;
@@ -51,20 +49,25 @@ export default function ThermalNewScreen({ equipmentId = null }) {
   const { today, organization } = useWorkplace();
   const timeZone = organization?.timeZone;
   const first = { sensor: "S1", day: today };
-  const withSeries = ({ imported, typed, ...fields }) => ({
+  const draftName = `ThermalReport/${equipmentId}`;
+  const imported = useImportedSeries(draftName);
+  const withSeries = ({ typed, ...fields }) => ({
     ...fields,
-    series: imported ? JSON.parse(imported) : toSeries(typedReadings(typed, timeZone)),
+    series: fields.sourceName ? imported.series : toSeries(typedReadings(typed, timeZone)),
   });
 
   return (
     <RecordForm
       entity="ThermalReport"
       schema={thermalFormSchema}
-      draftName={`ThermalReport/${equipmentId}`}
+      draftName={draftName}
       initial={{ equipmentId, typed: [newReading(first), newReading(first)] }}
       action={t("Save report")}
       prepare={withSeries}
-      onSaved={(id) => go.replace("ThermalReport", { id })}
+      onSaved={(id) => {
+        go.replace("ThermalReport", { id });
+        return imported.forget();
+      }}
     >
       {(form) => (
         <>
@@ -81,8 +84,8 @@ export default function ThermalNewScreen({ equipmentId = null }) {
               />
             </Row>
           </Card>
-          <ReadingsCard form={form} />
-          <LiveResult form={form} timeZone={timeZone} />
+          <ReadingsCard form={form} onSeries={imported.keep} />
+          <LiveResult form={form} series={imported.series} timeZone={timeZone} />
           <Card>
             <TextField form={form} name="notes" label={t("Notes")} type="paragraph" />
           </Card>
