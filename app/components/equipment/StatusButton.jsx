@@ -10,7 +10,7 @@ export default function StatusButton({ device, isRelease, Control = Button }) {
     <>
       <Control
         label={isRelease ? t("Release to service") : t("Change status")}
-        icon={isRelease ? "shield-checkmark-outline" : "swap-horizontal"}
+        icon={isRelease ? "shield-checkmark-outline" : "toggle-outline"}
         kind="outline"
         onPress={() => setOpen(true)}
       />

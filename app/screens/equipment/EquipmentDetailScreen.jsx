@@ -87,7 +87,7 @@ function Detail({ device }) {
           <StatusButton device={device} isRelease />
         )}
       </Card>
-      <Row fill={82} align="stretch">
+      <Row fill={90} align="stretch">
         {actions.map(({ route, label, icon, params }) => (
           <ActionTile
             key={label}
