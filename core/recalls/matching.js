@@ -30,6 +30,18 @@ export function createFinder(catalog) {
   };
 }
 
+/** A finder for one run, in which devices of one kind share an answer. */
+export function rememberingKinds(find) {
+  const answers = new Map();
+  return (device) => {
+    const kind = [device.regRegistration, device.manufacturer, device.model, device.name].join(
+      "\0",
+    );
+    if (!answers.has(kind)) answers.set(kind, find(device));
+    return answers.get(kind);
+  };
+}
+
 /** What a match repeats of its device, for lists to sort and search by. */
 export const unitFacts = (device) => ({
   siteId: device.siteId,
@@ -52,8 +64,9 @@ export function judgesOf(entries) {
 /**
  * Every match of one device, from what the finder `found` and the matches `stored` for it. One that
  * no longer applies is kept with its `lapse`, so that a decision made on it offline is not lost.
+ * Unless `afresh`, a verdict is kept while its alert and device stay the same.
  */
-export function matchesOf({ device, identity, found, stored, judges, now }) {
+export function matchesOf({ device, identity, found, stored, judges, now, afresh }) {
   const facts = unitFacts(device);
   const unit = { registration: device.regRegistration, serial: device.serial };
   const matches = [];
@@ -86,13 +99,21 @@ export function matchesOf({ device, identity, found, stored, judges, now }) {
     matches.push(Object.assign(match, progressOf(match)));
   }
 
+  const stillHolds = (known, { revision }) =>
+    !afresh &&
+    known?.revision === revision &&
+    known.identity === identity &&
+    known.serial === device.serial &&
+    known.lapse !== "unmatched";
+
   const left = new Map(stored.map((match) => [match.alertId, match]));
   const lapse = device.status === "retired" ? "retired" : null;
   [...found.named, ...found.alike].forEach((alertId, index) => {
     const alert = judges.get(alertId);
     if (!alert) return;
-    const judgement = index < found.named.length ? alert.judge(unit) : BY_LOOKS;
-    add(alertId, left.get(alertId), judgement, alert.revision, lapse);
+    const known = left.get(alertId);
+    const judged = () => (stillHolds(known, alert) ? known : alert.judge(unit));
+    add(alertId, known, index < found.named.length ? judged() : BY_LOOKS, alert.revision, lapse);
     left.delete(alertId);
   });
   for (const match of left.values()) add(match.alertId, match, match, match.revision, "unmatched");

@@ -1,13 +1,11 @@
 import { registrationKey } from "../alerts/registration.js";
-import { wordsOf } from "../text.js";
+import { compact } from "../alerts/serialKeys.js";
 
 /** The standings of a device that no registration number can vouch for. */
 export const UNCHECKED = ["no_registration", "unknown_registration"];
 
-const compact = (text) => wordsOf(text).join("");
-
 /** What a device is to an alert. A check or a decision holds only while this stays the same. */
-export const identityOf = ({ regRegistration, serial, manufacturer, model }) =>
+export const identityOf = ({ regRegistration, serial = "", manufacturer = "", model = "" }) =>
   `${registrationKey(regRegistration)}|${compact(serial)}|${compact(manufacturer)}|${compact(model)}`;
 
 /** `isRegistered(number)` is null when no register is loaded. */

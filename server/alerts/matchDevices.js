@@ -1,6 +1,12 @@
 import { isDeepStrictEqual } from "node:util";
 import { sql } from "kysely";
-import { createFinder, judgesOf, matchesOf, unitFacts } from "../../core/recalls/matching.js";
+import {
+  createFinder,
+  judgesOf,
+  matchesOf,
+  rememberingKinds,
+  unitFacts,
+} from "../../core/recalls/matching.js";
 import { matchIdOf, withOrder } from "../../core/recalls/review.js";
 import { identityOf } from "../../core/recalls/unit.js";
 import { selectIn } from "../db/chunks.js";
@@ -8,19 +14,11 @@ import { jsonField } from "../db/records.js";
 
 const finders = new WeakMap();
 
-/** A finder for the catalog as it is now. Devices of one kind share an answer within one run. */
+/** A finder for the catalog as it is now. */
 function finderFor(catalog) {
   if (finders.get(catalog)?.version !== catalog.version)
     finders.set(catalog, { version: catalog.version, find: createFinder(catalog) });
-  const { find } = finders.get(catalog);
-  const answers = new Map();
-  return (device) => {
-    const kind = [device.regRegistration, device.manufacturer, device.model, device.name].join(
-      "\0",
-    );
-    if (!answers.has(kind)) answers.set(kind, find(device));
-    return answers.get(kind);
-  };
+  return rememberingKinds(finders.get(catalog).find);
 }
 
 async function copyAlerts({ reader, records, orgId, now }, entries) {
@@ -40,7 +38,7 @@ const isStoredAs = (match, stored) =>
   );
 
 /** Brings the devices' matches, and the alerts behind them, up to date. Writes only what differs. */
-async function matchDevices({ alerts }, batch, devices, storedMatches) {
+async function matchDevices({ alerts }, batch, devices, storedMatches, afresh = false) {
   const { records, trx, now } = batch;
   const findings = devices.map(finderFor(alerts));
   const ids = [...new Set(findings)].flatMap(({ named, alike }) => [...named, ...alike]);
@@ -58,7 +56,7 @@ async function matchDevices({ alerts }, batch, devices, storedMatches) {
       storedFor.get(device.id),
       identityOf(device),
     ];
-    for (const match of matchesOf({ device, found, stored, judges, now, identity }))
+    for (const match of matchesOf({ device, found, stored, judges, now, identity, afresh }))
       if (!isStoredAs(match, before.get(match.id))) records.put("AlertMatch", match);
     const { standing } = found;
     if (device.alertCheck?.identity !== identity || device.alertCheck.standing !== standing)
@@ -67,7 +65,7 @@ async function matchDevices({ alerts }, batch, devices, storedMatches) {
 }
 
 /** Matches every device of the batch's organization, and records what they were matched against. */
-export async function matchEveryDevice(services, batch) {
+export async function matchEveryDevice(services, batch, { afresh } = {}) {
   const { records, orgId, now } = batch;
   const known = await records.get("AlertCoverage", orgId);
   const devices = await records.find("Equipment");
@@ -76,7 +74,7 @@ export async function matchEveryDevice(services, batch) {
   const { version } = services.alerts;
   const { sources, missingNumbers } = services.alerts.coverage();
   if (known?.version > version) return;
-  await matchDevices(services, batch, devices, matches);
+  await matchDevices(services, batch, devices, matches, afresh);
   if (known?.version === version && !known.isBehind) return;
   const coverage = { id: orgId, orgId, version, sources, missingNumbers, matchedAt: now };
   records.put("AlertCoverage", coverage);

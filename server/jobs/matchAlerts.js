@@ -31,7 +31,8 @@ export default {
       const { version, isBehind } = JSON.parse(data) ?? {};
       const isCurrent = matched.has(id) && version >= services.alerts.version && !isBehind;
       if (isCurrent || signal?.aborted) continue;
-      await transact(services, id, (batch) => matchEveryDevice(services, batch)).then(
+      const afresh = !matched.has(id);
+      await transact(services, id, (batch) => matchEveryDevice(services, batch, { afresh })).then(
         () => matched.add(id),
         (fault) => faults.push(fault),
       );

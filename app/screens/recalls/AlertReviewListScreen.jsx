@@ -13,11 +13,12 @@ import { useCount } from "../../hooks/useLive.js";
 import useWording from "../../hooks/useWording.js";
 import { ownSites, readAlertReviews, uncheckedAt } from "../../utils/recalls/queries.js";
 
-function UnitPills({ units: { review, in_progress: working } }) {
+function UnitPills({ units: { review, in_progress: working }, affected }) {
   const { t } = useWording();
   if (review + working === 0) return <Pill tone="success" label={t("Settled")} />;
   return (
     <>
+      {affected > 0 && <Pill tone="danger" label={t("Affected: {{total}}", { total: affected })} />}
       {review > 0 && <Pill tone="warning" label={t("To review: {{total}}", { total: review })} />}
       {working > 0 && <Pill tone="info" label={t("Open orders: {{total}}", { total: working })} />}
     </>
@@ -89,7 +90,7 @@ export default function AlertReviewListScreen({ view, selectedId }) {
             selected={alert.id === selectedId}
             onPress={() => go("AlertReview", { id: alert.id })}
           >
-            <UnitPills units={alert.units} />
+            <UnitPills units={alert.units} affected={alert.affected} />
           </AlertRow>
         )}
       />

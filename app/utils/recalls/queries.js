@@ -1,3 +1,4 @@
+import { OPEN_STATES } from "../../../core/recalls/review.js";
 import { UNCHECKED } from "../../../core/recalls/unit.js";
 
 /** A user also sees devices that have moved away. Reviews and reports are about their own sites. */
@@ -19,16 +20,28 @@ const unitsByAlert = (store, user, state) =>
 export const countAlertsToReview = async (store, { user }) =>
   Object.keys(await unitsByAlert(store, user, "review")).length;
 
-/** A page of the alerts that have units in the state `view`, each with its `units` by state. */
+/** A page of the alerts that have units in the state `view`, with their `units` by state and how many open ones are `affected`. */
 export async function readAlertReviews(store, user, { view, search, orderBy, limit }) {
   const counts = {};
   for (const state of matchesAt().state) counts[state] = await unitsByAlert(store, user, state);
   const shown = counts[view] ? [counts[view]] : Object.values(counts);
   const where = { id: [...new Set(shown.flatMap(Object.keys))] };
   const alerts = await store.list("AlertRecord", { where, search, orderBy, limit });
+  const affected = await store.countBy("AlertMatch", "alertId", {
+    where: {
+      alertId: alerts.map(({ id }) => id),
+      rank: 0,
+      state: OPEN_STATES,
+      siteId: ownSites(user),
+    },
+  });
   const unitsOf = ({ id }) =>
     Object.fromEntries(Object.entries(counts).map(([state, byId]) => [state, byId[id] ?? 0]));
-  return alerts.map((alert) => ({ ...alert, units: unitsOf(alert) }));
+  return alerts.map((alert) => ({
+    ...alert,
+    units: unitsOf(alert),
+    affected: affected[alert.id] ?? 0,
+  }));
 }
 
 /** A device's alerts, newest first, as `{alert, match}`. Until it has synced, some may lack a match. */
