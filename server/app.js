@@ -6,6 +6,7 @@ import { LIMITS } from "../core/limits.js";
 import { newSecret } from "./accounts/secrets.js";
 import { createSessions } from "./accounts/sessions.js";
 import { settleSetting } from "./db/settings.js";
+import { pacePulls } from "./http/crowds.js";
 import { refuseUnreadable, replyWithError } from "./http/errorReplies.js";
 import { readJsonBodies } from "./http/jsonBodies.js";
 import { loggingOptions, logRequests } from "./http/logging.js";
@@ -44,6 +45,7 @@ async function authApi(scope, { services }) {
 
 async function signedInApi(scope, { services }) {
   logRequests(scope);
+  pacePulls(scope);
   scope.decorateRequest("caller", null);
   scope.addHook("onRequest", async (request) => {
     request.caller = await scope.sessions.authenticate(request.headers.authorization);

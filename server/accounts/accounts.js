@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto";
-import { hash } from "@node-rs/argon2";
 import { sql } from "kysely";
 import { validate } from "../../core/change/validate.js";
 import { organizationSchema } from "../../core/entities/organization.js";
@@ -9,9 +8,10 @@ import { phrase } from "../../core/text.js";
 import { settleSetting } from "../db/settings.js";
 import { badRequest, conflict } from "../errors.js";
 import { transactIn } from "../sync/transact.js";
+import { hashOf } from "./passwords.js";
 import { newEpoch } from "./secrets.js";
 
-export const hashPassword = (password) => hash(validate(passwordField(), password, "password"));
+export const hashPassword = (password) => hashOf(validate(passwordField(), password, "password"));
 
 export const accountByEmail = (db, email) =>
   db.selectFrom("accounts").selectAll().where("email", "=", email).executeTakeFirst();

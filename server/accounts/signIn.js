@@ -1,10 +1,10 @@
 // Only failures count, so that a whole hospital behind one address can sign in at once. The tallies
 // are in the database, where every process shares them.
-import { hash, verify } from "@node-rs/argon2";
 import { sql } from "kysely";
 import { phrase } from "../../core/text.js";
 import { tooMany } from "../errors.js";
 import { accountByEmail } from "./accounts.js";
+import { passwordMatches } from "./passwords.js";
 import { digest } from "./secrets.js";
 
 const WINDOW_MS = 15 * 60_000;
@@ -71,13 +71,6 @@ export async function trustAddress({ db, clock }, attempt) {
       conflict.column("hash").doUpdateSet({ total: 0, expires_at: sql`excluded.expires_at` }),
     )
     .execute();
-}
-
-/** Takes as long for an unknown address as for a wrong password. */
-async function passwordMatches(account, password) {
-  if (account?.password_hash) return verify(account.password_hash, password);
-  await hash(password);
-  return false;
 }
 
 /** The account of `{email, password, address}`, if the password is right. Throws when over a limit. */

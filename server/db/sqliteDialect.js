@@ -4,6 +4,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import Database from "better-sqlite3";
 import { SqliteDialect } from "kysely";
 import { busy } from "../errors.js";
+import { createTurns } from "../turns.js";
 
 const CACHED_STATEMENTS = 300;
 const LOCK_WAIT_MS = 30_000;
@@ -45,15 +46,6 @@ function openHandle(file, timeout) {
     return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
   }
   return { database, prepare, run };
-}
-
-/** Resolves, for one caller at a time and in order, with the function that ends the turn. */
-function createTurns() {
-  let last = Promise.resolve();
-  return () =>
-    new Promise((begin) => {
-      last = last.then(() => new Promise(begin));
-    });
 }
 
 /** Undoes whatever was not committed, and lets the next writer in. */
