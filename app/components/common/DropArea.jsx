@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { RADIUS } from "../../constants/theme.js";
 import useFileDrop from "../../hooks/useFileDrop";
@@ -34,27 +34,28 @@ export default function DropArea({ label, hint, type, onFile }) {
 
   return (
     <>
-      <Touchable
-        ref={attach}
-        aria-label={label}
-        aria-busy={isBusy}
-        onPress={() => take(() => pickFile({ type }))}
-        style={[styles.area, skin]}
-      >
-        {isBusy ? (
-          <ActivityIndicator aria-hidden size={44} color={colors.primary} />
-        ) : (
-          <IconTile name="cloud-upload-outline" />
-        )}
-        <Text kind="strong" tone="info" style={styles.centred}>
-          {label}
-        </Text>
+      <View ref={attach} style={[styles.area, skin]}>
+        <Touchable
+          aria-label={label}
+          aria-busy={isBusy}
+          onPress={() => take(() => pickFile({ type }))}
+          style={styles.button}
+        >
+          {isBusy ? (
+            <ActivityIndicator aria-hidden size={44} color={colors.primary} />
+          ) : (
+            <IconTile name="cloud-upload-outline" />
+          )}
+          <Text kind="strong" tone="info" style={styles.centred}>
+            {label}
+          </Text>
+        </Touchable>
         {hint ? (
           <Text kind="small" muted style={styles.centred}>
             {hint}
           </Text>
         ) : null}
-      </Touchable>
+      </View>
       {fault && <Notice tone="danger" message={describeError(fault)} />}
     </>
   );
@@ -63,11 +64,12 @@ export default function DropArea({ label, hint, type, onFile }) {
 const styles = StyleSheet.create({
   area: {
     alignItems: "center",
-    gap: 6,
-    padding: 24,
+    paddingHorizontal: 16,
+    paddingBottom: 18,
     borderRadius: RADIUS.card,
     borderWidth: 1.5,
     borderStyle: "dashed",
   },
+  button: { alignSelf: "stretch", alignItems: "center", gap: 6, paddingTop: 24, paddingBottom: 6 },
   centred: { textAlign: "center" },
 });
