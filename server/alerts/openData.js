@@ -4,7 +4,6 @@ import { readSetting, settleSetting, writeSetting } from "../db/settings.js";
 import { download } from "./download.js";
 import { importAlerts } from "./importAlerts.js";
 
-const OPEN_DATA_URL = "https://dados.anvisa.gov.br/dados";
 const FILES = {
   enforcement:
     "CONSULTAS/EMPRESA_FISCALIZACAO_PRODUTO/TA_CONSULTA_PRODUTOS_IRREGULARES_RESULTADO.CSV",
@@ -58,7 +57,7 @@ async function fetchAndImport(
   etag,
   { retryDelays = RETRY_DELAYS_MS, ...options },
 ) {
-  const url = `${(services.config.openDataUrl ?? OPEN_DATA_URL).replace(/\/$/, "")}/${FILES[source]}`;
+  const url = `${services.config.openDataUrl}/${FILES[source]}`;
   for (let attempt = 0; ; attempt++) {
     try {
       const file = await download(url, { etag, ...options });
