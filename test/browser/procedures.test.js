@@ -17,6 +17,14 @@ async function open(path) {
   await tiago.synced();
 }
 
+/** Starts the app afresh on this form. Going Home first lets its draft finish being written. */
+async function reopen() {
+  const url = tiago.page.url();
+  await tiago.tap("Back");
+  await tiago.control(/^Overdue calibrations: \d/).waitFor();
+  await tiago.page.goto(url);
+}
+
 async function startReport(tag) {
   const equipmentId = await hospital.addDevice({ tag });
   await open(`/thermal/new?equipmentId=${equipmentId}`);
@@ -60,7 +68,7 @@ test("acceptance 7: 10.7 against 10 ± 0.5 fails the step and the run, and survi
   await tiago.sees("Fail");
   await tiago.sees("Overall result: Fail");
 
-  await tiago.page.reload();
+  await reopen();
   await tiago.sees("Deviation: +0.7 mL/h");
   await tiago.tap("Save run");
   await tiago.sees("Out of service");
@@ -105,7 +113,7 @@ test("field case 14: a Windows-1252 file is imported once its date order is chos
   await tiago.tap("Day first: 1 Feb 2025", "radio");
   await tiago.tap("Use these readings");
   await tiago.sees("Overall result: Fail");
-  await tiago.page.reload();
+  await reopen();
   await tiago.sees("Overall result: Fail");
   await tiago.tap("Save report");
   await tiago.sees("Logger file");

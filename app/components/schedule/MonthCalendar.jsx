@@ -5,7 +5,7 @@ import { parseISO } from "date-fns/parseISO";
 import { StyleSheet, View } from "react-native";
 import Calendar from "react-native-calendars/src/calendar";
 import { useTheme } from "react-native-paper";
-import { RADIUS } from "../../constants/theme.js";
+import { RADIUS, TOUCH } from "../../constants/theme.js";
 import useWording from "../../hooks/useWording.js";
 import Button from "../common/Button";
 import Text from "../common/Text";
@@ -46,23 +46,26 @@ function Day({ date, marking: { total = 0, selected, isToday, isLate } = {}, onP
   const { colors, tones } = useTheme();
   const countColor = isLate ? tones.danger.text : tones.info.text;
   return (
-    <Touchable
-      aria-label={t("{{day}}: {{total}} due", { day: spell.day(date.dateString), total })}
-      aria-pressed={Boolean(selected)}
-      onPress={() => onPress(date)}
+    <View
       style={[
         styles.day,
         isToday && { borderColor: colors.primary },
         selected && { backgroundColor: colors.primary },
       ]}
     >
-      <Text kind="label" style={selected && { color: colors.onPrimary }}>
+      <Text aria-hidden kind="label" style={selected && { color: colors.onPrimary }}>
         {date.day}
       </Text>
-      <Text kind="caption" style={{ color: selected ? colors.onPrimary : countColor }}>
+      <Text aria-hidden kind="caption" style={{ color: selected ? colors.onPrimary : countColor }}>
         {total > 0 ? `•${total}` : " "}
       </Text>
-    </Touchable>
+      <Touchable
+        aria-label={t("{{day}}: {{total}} due", { day: spell.day(date.dateString), total })}
+        aria-pressed={Boolean(selected)}
+        onPress={() => onPress(date)}
+        style={styles.target}
+      />
+    </View>
   );
 }
 
@@ -94,9 +97,10 @@ const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center" },
   centred: { flex: 1, textAlign: "center" },
   month: { textTransform: "capitalize" },
+  target: { position: "absolute", top: -1, right: -1, bottom: -1, left: -1, minWidth: 0 },
   day: {
     width: "100%",
-    minWidth: 0,
+    minHeight: TOUCH,
     maxWidth: 64,
     alignItems: "center",
     justifyContent: "center",

@@ -19,8 +19,8 @@ export default function TypedReadings({ form }) {
       "aria-label": `${t("Reading {{number}}", { number: index + 1 })}: ${label}`,
     });
     return (
-      <Row fill={260} align="flex-start">
-        <Row fill={120} align="flex-start">
+      <Row fill={300} align="flex-start">
+        <Row fill={150} align="flex-start">
           <TextField {...field("sensor", t("Sensor"))} />
           <DateField form={form} name={`${name}.day`} label={t("Date")} />
         </Row>

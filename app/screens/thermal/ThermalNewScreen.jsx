@@ -73,7 +73,7 @@ export default function ThermalNewScreen({ equipmentId = null }) {
         <>
           <Card>
             <EquipmentField form={form} label={t("Chamber or equipment")} />
-            <Row fill={140} align="flex-start">
+            <Row fill={190} align="flex-start">
               <TextField form={form} name="setpointC" label={t("Setpoint (°C)")} type="signed" />
               <TextField
                 form={form}
