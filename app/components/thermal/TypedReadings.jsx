@@ -1,6 +1,7 @@
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useWording from "../../hooks/useWording.js";
 import Row from "../common/Row";
+import Text from "../common/Text";
 import DateField from "../form/DateField";
 import ListField from "../form/ListField";
 import TextField from "../form/TextField";
@@ -12,23 +13,29 @@ export default function TypedReadings({ form }) {
   const { today } = useWorkplace();
 
   function renderItem(name, index) {
+    const title = t("Reading {{number}}", { number: index + 1 });
     const field = (key, label) => ({
       form,
       label,
       name: `${name}.${key}`,
-      "aria-label": `${t("Reading {{number}}", { number: index + 1 })}: ${label}`,
+      "aria-label": `${title}: ${label}`,
     });
     return (
-      <Row fill={300} align="flex-start">
-        <Row fill={150} align="flex-start">
-          <TextField {...field("sensor", t("Sensor"))} />
-          <DateField form={form} name={`${name}.day`} label={t("Date")} />
+      <>
+        <Text kind="caption" tone="info">
+          {title}
+        </Text>
+        <Row fill={300} align="flex-start">
+          <Row fill={150} align="flex-start">
+            <TextField {...field("sensor", t("Sensor"))} />
+            <DateField form={form} name={`${name}.day`} label={t("Date")} />
+          </Row>
+          <Row fill={80} align="flex-start">
+            <TextField {...field("clock", t("Time of day"))} type="digits" placeholder="hh:mm" />
+            <TextField {...field("tempC", "°C")} type="signed" />
+          </Row>
         </Row>
-        <Row fill={80} align="flex-start">
-          <TextField {...field("clock", t("Time of day"))} type="digits" placeholder="hh:mm" />
-          <TextField {...field("tempC", "°C")} type="signed" />
-        </Row>
-      </Row>
+      </>
     );
   }
 

@@ -48,11 +48,16 @@ export default function ScheduleScreen() {
   const { user, today } = useWorkplace();
   const [view, setView] = useState("month");
   const overdue = dueBetween(user, "0", today);
-  const plans = useCount("Plan", { where: overdue.plans }) ?? 0;
-  const orders = useCount("WorkOrder", { where: overdue.orders }) ?? 0;
+  const plans = useCount("Plan", { where: overdue.plans });
+  const orders = useCount("WorkOrder", { where: overdue.orders });
   const views = [
     { value: "month", label: t("Calendar") },
-    { value: "overdue", label: t("Overdue ({{total}})", { total: plans + orders }) },
+    {
+      value: "overdue",
+      label: t("Overdue ({{total}})", {
+        total: Number.isNaN(plans + orders) ? "…" : plans + orders,
+      }),
+    },
   ];
   return (
     <Screen>
