@@ -9,7 +9,12 @@ export default function MatchedAlertRow({ alert, match }) {
   const go = useGo();
   const params = { id: alert.id, equipmentId: match?.equipmentId };
   return (
-    <AlertRow alert={alert} mark={alert.mark} onPress={() => go("AlertReview", params)}>
+    <AlertRow
+      alert={alert}
+      mark={alert.mark}
+      lines={[alert.summary]}
+      onPress={() => go("AlertReview", params)}
+    >
       {match?.lapse !== "unmatched" && <VerdictPill verdict={match?.verdict ?? "check"} />}
       {match && <Pill of={stateLabel(match)} />}
     </AlertRow>
