@@ -95,7 +95,7 @@ test("a non-conformity is counted on Home, and closes offline once its action is
   assert.deepEqual([status, actions[0].ownerId], ["closed", technician.id]);
 });
 
-test("a PDF is uploaded and read, then signed with a location and without one", async () => {
+test("a PDF is uploaded and read, then signed with a location and with one that never comes", async () => {
   const pdf = textPdf("Contract", ["Terms"]);
   async function upload(name, buffer) {
     const chooser = carla.page.waitForEvent("filechooser");
@@ -117,7 +117,12 @@ test("a PDF is uploaded and read, then signed with a location and without one", 
     await person.tap("Confirm signature");
     await person.sees("Signature hash");
   }
-  await sign(carla, /You can sign without it/);
+  await carla.tap("Sign");
+  await carla.sees("No location is available. You can sign without it.");
+  await carla.tap("Close");
+  await carla.page.context().grantPermissions(["geolocation"]);
+  await carla.page.evaluate("void (navigator.geolocation.getCurrentPosition = () => {})");
+  await sign(carla, "Looking for your location. You can sign without it.");
 
   const geolocation = { latitude: -22.9, longitude: -47.06 };
   const rita = await browser.signedIn(requester, { permissions: ["geolocation"], geolocation });
