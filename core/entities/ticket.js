@@ -76,7 +76,7 @@ export default defineEntity({
   listIndexes: [
     ["isLive", "triageKey"],
     ["isLive", "createdAt"],
-    ["createdAt"],
+    ["createdAt", "search", "priority", "siteId", "sector"],
     ["openedBy", "updatedAt"],
     ["patientAffected", "createdAt"],
   ],
