@@ -4,7 +4,7 @@ import { deriveId } from "../ids.js";
 
 export const matchIdOf = (alertId, equipmentId) => deriveId("alert match", alertId, equipmentId);
 
-export const OPEN_STATES = ["review", "in_progress"];
+const OPEN_STATES = ["review", "in_progress"];
 
 const isLive = (order) => LIVE_ORDER_STATUSES.includes(order.status);
 const isRemedy = (order) => order.status === "done" && order.outcome !== "not_repaired";

@@ -1,4 +1,3 @@
-import { OPEN_STATES } from "../../../core/recalls/review.js";
 import { UNCHECKED } from "../../../core/recalls/unit.js";
 
 /** A user also sees devices that have moved away. Reviews and reports are about their own sites. */
@@ -31,7 +30,8 @@ export async function readAlertReviews(store, user, { view, search, orderBy, lim
     where: {
       alertId: alerts.map(({ id }) => id),
       rank: 0,
-      state: OPEN_STATES,
+      state: { not: "done" },
+      lapse: null,
       siteId: ownSites(user),
     },
   });
