@@ -8,6 +8,7 @@ import Icon from "./components/common/Icon";
 import { DARK_THEME, FONTS, LIGHT_THEME } from "./constants/theme.js";
 import FeedbackProvider from "./contexts/FeedbackProvider";
 import useObserved from "./hooks/useObserved.js";
+import FailureBoundary from "./navigation/FailureBoundary";
 import SignedInEntry from "./navigation/SignedInEntry";
 import VisitorNavigator from "./navigation/VisitorNavigator";
 import { launch } from "./utils/launch.js";
@@ -32,11 +33,13 @@ export default function App() {
       <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
         <FeedbackProvider>
           <StatusBar style="auto" />
-          {session ? (
-            <SignedInEntry key={session.user.id} user={session.user} />
-          ) : (
-            <VisitorNavigator />
-          )}
+          <FailureBoundary>
+            {session ? (
+              <SignedInEntry key={session.user.id} user={session.user} />
+            ) : (
+              <VisitorNavigator />
+            )}
+          </FailureBoundary>
         </FeedbackProvider>
       </PaperProvider>
     </SafeAreaProvider>

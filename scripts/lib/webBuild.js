@@ -3,7 +3,7 @@ import fs from "node:fs";
 import path from "node:path";
 import { gzipSync } from "node:zlib";
 import { inProject, runExpo } from "./project.js";
-import { writeServiceWorkers } from "./serviceWorkers.js";
+import { writeServiceWorker } from "./serviceWorker.js";
 import { WEB_TOOLS } from "./webTools.js";
 
 const SOURCES = ["app", "core", "scripts/lib", "package-lock.json"];
@@ -40,7 +40,7 @@ export async function buildWebIfStale() {
   for (const [name, source] of Object.entries(WEB_TOOLS)) {
     fs.cpSync(inProject("node_modules", source), path.join(output, "tools", name));
   }
-  await writeServiceWorkers(output);
+  writeServiceWorker(output);
   for (const name of fs
     .readdirSync(output, { recursive: true })
     .filter((file) => COMPRESSIBLE.test(file))) {

@@ -34,3 +34,20 @@ test("a second tab says why it waits, and takes over when the first closes", asy
   await second.sees("Hello, Carla");
   await first.leave();
 });
+
+test("a visitor can reload the alert search offline, and has downloaded no staff screens", async () => {
+  const visitor = await browser.visit("/alerts");
+  await visitor.page.waitForFunction(() => navigator.serviceWorker.controller);
+  await visitor.setOffline(true);
+  await visitor.page.reload();
+  await visitor.page.getByRole("searchbox").waitFor();
+  const kept = await visitor.page.evaluate(async () => {
+    const [name] = await caches.keys();
+    return (await (await caches.open(name)).keys()).map(({ url }) => url);
+  });
+  assert.deepEqual(
+    kept.filter((url) => /Workplace|wasm|tools/.test(url)),
+    [],
+  );
+  await visitor.leave();
+});

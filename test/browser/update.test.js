@@ -4,7 +4,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { after, test } from "node:test";
 import { inProject } from "../../scripts/lib/project.js";
-import { writeServiceWorkers } from "../../scripts/lib/serviceWorkers.js";
+import { writeServiceWorker } from "../../scripts/lib/serviceWorker.js";
 import { createHospital } from "../../server/test/support/hospital.js";
 import { setStage } from "../support/stage.js";
 
@@ -13,33 +13,38 @@ fs.cpSync(inProject("web"), webDir, {
   recursive: true,
   filter: (file) => !/\.(gz|br)$/.test(file),
 });
-await writeServiceWorkers(webDir);
-const { server, browser } = await setStage({ config: { webDir } });
+writeServiceWorker(webDir);
+let isRefusing = true;
+const refuseChanges = (app) =>
+  app.addHook("onRequest", async (request, reply) => {
+    if (isRefusing && request.url === "/changes") await reply.code(503).send({});
+  });
+const { server, browser } = await setStage({ config: { webDir }, prepare: refuseChanges });
 after(() => fs.rmSync(webDir, { recursive: true }));
 
-async function release(marker) {
+function release(marker) {
   fs.appendFileSync(path.join(webDir, "index.html"), `<meta name="${marker}">`);
-  await writeServiceWorkers(webDir);
+  writeServiceWorker(webDir);
 }
 
 test("a new version waits to be asked for, and keeps the queue", async () => {
   const { coordinator, addDevice } = await createHospital(server);
   const id = await addDevice();
   const carla = await browser.signedIn(coordinator);
-  await carla.page.context().route("**/changes", (route) => route.abort());
   await carla.setOffline(true);
   await carla.open(`/equipment/${id}/edit`);
   await carla.fill("Model", "Before the update");
   await carla.tap("Save");
+  await carla.sees(/^Hello/);
   await carla.tap(/^Sync Status: /);
   await carla.sees("1 pending change");
 
-  await release("second-version");
+  release("second-version");
   await carla.setOffline(false);
   await carla.tap("Update now");
   await carla.page.locator("meta[name=second-version]").waitFor({ state: "attached" });
   await carla.sees("1 pending change");
-  await carla.page.context().unroute("**/changes");
+  isRefusing = false;
   await carla.tap("Sync now");
   await carla.sees("0 pending changes");
   assert.equal((await coordinator.get("Equipment", id)).model, "Before the update");

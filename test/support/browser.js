@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { chromium } from "playwright-core";
+import { until } from "../../app/test/support/until.js";
 import { browserPath } from "../../scripts/lib/browserPath.js";
 import { PASSWORD } from "../../server/test/support/hospital.js";
 
@@ -41,9 +42,9 @@ function actionsOn(page, server) {
     /** Someone signed in loses the signal only once the app has stored its screens and tools. */
     async setOffline(isOffline) {
       if (isOffline && person.isSignedIn) {
-        await page.waitForFunction(() =>
-          navigator.serviceWorker.controller?.scriptURL.endsWith("/offline-worker.js"),
-        );
+        const isKept = async () =>
+          Boolean(navigator.serviceWorker.controller && (await caches.match("/everything-kept")));
+        await until(() => page.evaluate(isKept));
       }
       await page.context().setOffline(isOffline);
     },
@@ -86,6 +87,14 @@ export async function openBrowser(server, { cameraFile, patience = PATIENCE_MS }
     });
     context.setDefaultTimeout(patience);
     context.on("weberror", (event) => faults.push(event.error().stack));
+    // React reports here what an error boundary catches.
+    context.on(
+      "console",
+      (message) =>
+        message.type() === "error" &&
+        /^\w*Error: /.test(message.text()) &&
+        faults.push(message.text()),
+    );
     context.on(
       "request",
       (request) =>

@@ -1,37 +1,36 @@
 import { observable } from "../observable.js";
 
-const VISITOR_WORKER = "/visitor-worker.js";
-const FULL_WORKER = "/offline-worker.js";
 const CHECK_EVERY_MS = 5 * 60_000;
 
 /** `isProtected`: the browser has promised not to clear this site's storage when space runs short. */
 export const offlineCopy = observable({ isReady: false, hasUpdate: false, isProtected: false });
 
 const workers = __DEV__ ? undefined : navigator.serviceWorker;
-const isFull = (worker) => Boolean(worker?.scriptURL.endsWith(FULL_WORKER));
-const takeOver = (worker) => worker.postMessage({ type: "SKIP_WAITING" });
 
-export async function keepVisitorScreens() {
-  if (workers && !(await workers.getRegistration())) await workers.register(VISITOR_WORKER);
-}
-
-function review({ active, waiting }) {
-  if (isFull(waiting) && !isFull(active)) takeOver(waiting);
-  offlineCopy.update({
-    isReady: isFull(workers.controller),
-    hasUpdate: isFull(waiting) && isFull(active),
+const ask = (worker, message) =>
+  new Promise((resolve) => {
+    const { port1, port2 } = new MessageChannel();
+    port1.onmessage = ({ data }) => resolve(data);
+    worker.postMessage(message, [port2]);
   });
+
+export const keepVisitorScreens = async () => workers?.register("/offline-worker.js");
+
+async function review({ active, waiting }) {
+  if (waiting)
+    ask(waiting, "keep-everything").then((hasUpdate) => offlineCopy.update({ hasUpdate }));
+  offlineCopy.update({ isReady: await ask(active, "keep-everything") });
 }
 
-/** Also resumes a download that was cut off, and looks for a new version. */
-async function register() {
-  const registration = await workers.register(FULL_WORKER);
+/** Resumes a download that was cut off, and looks for a new version. */
+async function check() {
+  if (!workers.controller) await keepVisitorScreens();
+  const registration = await workers.ready;
   const follow = () =>
     registration.installing?.addEventListener("statechange", () => review(registration));
   registration.onupdatefound = follow;
-  workers.oncontrollerchange = () => review(registration);
   follow();
-  review(registration);
+  await review(registration);
   await registration.update();
 }
 
@@ -40,19 +39,18 @@ let isKeeping = false;
 export async function keepEverything() {
   if (!workers || isKeeping) return;
   isKeeping = true;
-  offlineCopy.update({ isReady: isFull(workers.controller) });
   // Offline, this fails. The next turn tries again, and Sync Status says meanwhile what is ready.
-  const attempt = () => register().catch(() => {});
+  const attempt = () => check().catch(() => {});
   setInterval(attempt, CHECK_EVERY_MS);
   window.addEventListener("online", attempt);
   attempt();
   offlineCopy.update({ isProtected: Boolean(await navigator.storage.persist?.()) });
 }
 
-/** Switches to the new version. The queue and drafts are in the database, which stays. */
+/** Reloads, into the new version if one waits. The queue and drafts are in the database, which stays. */
 export async function applyUpdate() {
-  const { waiting } = await workers.getRegistration();
+  const waiting = (await workers?.getRegistration())?.waiting;
+  if (!waiting) return window.location.reload();
   workers.addEventListener("controllerchange", () => window.location.reload());
-  if (waiting) takeOver(waiting);
-  else window.location.reload();
+  return ask(waiting, "take-over");
 }

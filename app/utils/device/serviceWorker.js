@@ -1,0 +1,61 @@
+// The service worker. A visitor keeps only the pages they load; after sign-in, every screen and tool.
+// The build puts RELEASE, `{version, visitorFiles, files, pageExceptions}`, above this line.
+/* global RELEASE */
+const PREFIX = "medequip-release-";
+const CACHE = PREFIX + RELEASE.version;
+const SIGNED_IN = "medequip-signed-in";
+const PAGE = "/index.html";
+const NOT_A_PAGE = new RegExp(RELEASE.pageExceptions);
+
+/** One file at a time, so that a download which is cut off goes on from where it stopped. */
+async function keep(files) {
+  const cache = await caches.open(CACHE);
+  for (const file of files) if (!(await cache.match(file))) await cache.add(file);
+}
+
+const kept = (file) => caches.match(file, { cacheName: CACHE, ignoreVary: true });
+
+/** After sign-in a new version waits to be asked, since the open page may still need the old files. */
+async function install() {
+  if (await caches.has(SIGNED_IN)) return keep(RELEASE.files);
+  await keep(RELEASE.visitorFiles);
+  return self.skipWaiting();
+}
+
+async function activate() {
+  for (const name of await caches.keys()) {
+    if (name.startsWith(PREFIX) && name !== CACHE) await caches.delete(name);
+  }
+  await self.clients.claim();
+}
+
+async function keepEverything() {
+  const marks = await caches.open(SIGNED_IN);
+  await keep(RELEASE.files);
+  await marks.put("/everything-kept", new Response());
+}
+
+async function page(request) {
+  if (await caches.has(SIGNED_IN)) return (await kept(PAGE)) ?? fetch(request);
+  return fetch(request).catch(() => kept(PAGE));
+}
+
+self.addEventListener("install", (event) => event.waitUntil(install()));
+self.addEventListener("activate", (event) => event.waitUntil(activate()));
+
+self.addEventListener("message", (event) => {
+  const work = event.data === "take-over" ? self.skipWaiting() : keepEverything();
+  const reply = (isDone) => () => event.ports[0]?.postMessage(isDone);
+  event.waitUntil(work.then(reply(true), reply(false)));
+});
+
+self.addEventListener("fetch", (event) => {
+  const { request } = event;
+  const { origin, pathname } = new URL(request.url);
+  if (request.method !== "GET" || origin !== self.location.origin) return;
+  if (RELEASE.files.includes(pathname)) {
+    event.respondWith(kept(pathname).then((response) => response ?? fetch(request)));
+  } else if (request.mode === "navigate" && !NOT_A_PAGE.test(pathname)) {
+    event.respondWith(page(request));
+  }
+});

@@ -1,0 +1,31 @@
+import { createHash } from "node:crypto";
+import fs from "node:fs";
+import path from "node:path";
+import { PAGE_EXCEPTIONS } from "../../core/paths.js";
+import { inProject } from "./project.js";
+
+const APP_FILE = /^\/(index\.html$|favicon\.ico$|(_expo|assets|tools)\/)/;
+
+/** Writes the service worker into a web build, with the list of that build's files. */
+export function writeServiceWorker(folder) {
+  const read = (file) => fs.readFileSync(path.join(folder, file));
+  const files = fs
+    .readdirSync(folder, { recursive: true })
+    .map((name) => `/${name.replaceAll(path.sep, "/")}`)
+    .filter((file) => APP_FILE.test(file) && fs.statSync(path.join(folder, file)).isFile())
+    .sort();
+  const page = read("/index.html").toString();
+  const release = {
+    version: files
+      .reduce((hash, file) => hash.update(read(file)), createHash("sha256"))
+      .digest("hex"),
+    visitorFiles: files.filter((file) => /\.(html|ttf)$/.test(file) || page.includes(file)),
+    files,
+    pageExceptions: PAGE_EXCEPTIONS.source,
+  };
+  const source = fs.readFileSync(inProject("app/utils/device/serviceWorker.js"));
+  fs.writeFileSync(
+    path.join(folder, "offline-worker.js"),
+    `const RELEASE = ${JSON.stringify(release)};\n${source}`,
+  );
+}
