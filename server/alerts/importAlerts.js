@@ -1,5 +1,6 @@
 import { invalid, Rejection } from "../../core/change/rejection.js";
 import { readInput } from "./readers/readInput.js";
+import { currentRows } from "./rows.js";
 import { beginImport } from "./staging.js";
 
 const PROBLEMS_LISTED = 50;
@@ -16,7 +17,8 @@ async function allOrNothing(services, fill) {
     throw error;
   }
   const counts = await staged.commit();
-  await services.alerts.refresh();
+  // The command has no catalog: servers catch up by themselves.
+  await services.alerts?.refresh();
   return { ...counts, ...summary };
 }
 
@@ -65,10 +67,11 @@ export function importAlerts(services, inputs, { onProgress, signal } = {}) {
   const deviceAlerts = new Set();
 
   // Each of the regulator's areas numbers its own alerts, and none may hide one about a device.
-  function wouldHideDeviceAlert({ alert: { id }, source }) {
+  async function wouldHideDeviceAlert({ alert: { id }, source }) {
     if (source === "technovigilance") deviceAlerts.add(id);
-    const isTaken = deviceAlerts.has(id) || services.alerts.get(id)?.source === "technovigilance";
-    return source === "other_areas" && isTaken;
+    if (source !== "other_areas") return false;
+    const stored = (await currentRows(services.db, "alert", [id], ["data"])).get(id);
+    return deviceAlerts.has(id) || JSON.parse(stored?.data ?? "{}").source === "technovigilance";
   }
 
   async function importOne(input, staged, summary) {
@@ -91,7 +94,7 @@ export function importAlerts(services, inputs, { onProgress, signal } = {}) {
       }
       readable++;
       if (product) await staged.addProduct(product);
-      else if (entry && !wouldHideDeviceAlert(entry)) await staged.addAlert(entry);
+      else if (entry && !(await wouldHideDeviceAlert(entry))) await staged.addAlert(entry);
       else summary.skipped++;
     }
     if (firstFault && readable === 0)

@@ -1,6 +1,7 @@
 import { selectIn } from "../db/chunks.js";
 
-const PAGE = 1000;
+// Small enough that a page is garbage before the collector moves it to the old heap.
+const PAGE = 200;
 
 /** The current row for each of the ids that has one, by id. */
 export async function currentRows(db, kind, ids, columns) {

@@ -1,7 +1,7 @@
 import { importAlerts } from "../alerts/importAlerts.js";
 import { inputsAt } from "../alerts/inputs.js";
 import { readConfig } from "../config.js";
-import { withServices } from "../services.js";
+import { openDatabase } from "../db/open.js";
 
 const LOG_EVERY_MS = 5000;
 
@@ -40,8 +40,11 @@ export default (program) =>
     .action(async (sources) => {
       const inputs = (await Promise.all(sources.map(inputsAt))).flat();
       const progress = progressPrinter();
-      const summary = await withServices(readConfig(), (services) =>
-        importAlerts(services, inputs, { onProgress: progress.print }),
-      ).finally(progress.clear);
+      const db = await openDatabase(readConfig());
+      const summary = await importAlerts({ db, clock: Date.now }, inputs, {
+        onProgress: progress.print,
+      })
+        .finally(progress.clear)
+        .finally(() => db.destroy());
       printSummary(summary);
     });

@@ -1,5 +1,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
+import fc from "fast-check";
+import { addPlaces, emptySet, pageOf } from "../alerts/search/bits.js";
 import { archiveRecord, loadAlerts } from "./support/alerts.js";
 import { call } from "./support/client.js";
 import { startTestServer } from "./support/server.js";
@@ -164,4 +166,29 @@ test("paging gives every alert once, even when an import lands between pages", a
   }
   assert.deepEqual([whole.total, page.total], [60, 61]);
   assert.deepEqual(alerts, whole.alerts);
+});
+
+test("property: a page of a set is what filtering a list gives", () => {
+  const bound = fc.nat(130);
+  fc.assert(
+    fc.property(
+      fc.uniqueArray(fc.nat(129), { size: "large" }),
+      bound,
+      bound,
+      bound,
+      (members, start, end, pageStart) => {
+        const within = members
+          .filter((place) => place >= start && place < end)
+          .sort((a, b) => a - b);
+        assert.deepEqual(
+          pageOf(addPlaces(emptySet(130), members), { start, end, pageStart, limit: 5 }),
+          {
+            places: within.filter((place) => place >= pageStart).slice(0, 5),
+            total: within.length,
+          },
+        );
+      },
+    ),
+    { seed: 4, numRuns: 1000 },
+  );
 });

@@ -56,11 +56,12 @@ function filtersOver({ registrations, companyWords, productWords, addNamesWith, 
       return key ? registrations.addPrefixed(lend(), key) : lend();
     },
     manufacturer(text) {
-      const [words, whole] = [searchWords(text), squash(text)];
+      const typed = wordsOf(text);
+      const whole = typed.join("");
       const isLong = whole.length >= SHORTEST_TEXT;
       // A name with a word that begins with the whole text also holds it.
-      if (isLong && words[0] === whole) return addNamesWith(lend(), whole);
-      const set = withEvery(words, (word) => companyWords.addPrefixed(lend(), word));
+      if (isLong && typed.length === 1) return addNamesWith(lend(), whole);
+      const set = withEvery(searchWords(text), (word) => companyWords.addPrefixed(lend(), word));
       return isLong ? addNamesWith(set, whole) : set;
     },
     // "drager oxylog" names a company and a product. At least one word has to be the product's.

@@ -26,16 +26,26 @@ export function unite(set, other) {
   return set;
 }
 
+function bitCount(word) {
+  const pairs = word - ((word >>> 1) & 0x55555555);
+  const nibbles = (pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333);
+  return Math.imul((nibbles + (nibbles >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
+}
+
 /** How many places the set has from `start` to before `end`, and the first `limit` of them from `pageStart`. */
 export function pageOf(set, { start, end, pageStart, limit }) {
   const places = [];
+  const [first, last] = [start >>> 5, (end - 1) >> 5];
   let total = 0;
-  for (let at = start >>> 5; at < set.length; at++) {
-    for (let word = set[at]; word !== 0; word &= word - 1) {
+  for (let at = first; at <= last; at++) {
+    let word = set[at];
+    if (word === 0) continue;
+    if (at === first) word &= -1 << start;
+    if (at === last) word &= -1 >>> -end;
+    total += bitCount(word);
+    for (; word !== 0 && places.length < limit; word &= word - 1) {
       const place = (at << 5) + 31 - Math.clz32(word & -word);
-      if (place < start || place >= end) continue;
-      total++;
-      if (place >= pageStart && places.length < limit) places.push(place);
+      if (place >= pageStart) places.push(place);
     }
   }
   return { places, total };
