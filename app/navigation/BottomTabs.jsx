@@ -81,7 +81,7 @@ export default function BottomTabs() {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: "row", borderTopWidth: 1 },
-  slot: { flex: 1 },
+  slot: { flexGrow: 1, flexShrink: 1, minWidth: 48 },
   tab: { alignItems: "center", paddingTop: 8, paddingBottom: 6 },
   label: { fontSize: 11 },
   badge: { position: "absolute", top: 2, left: "55%", pointerEvents: "none" },

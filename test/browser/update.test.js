@@ -14,7 +14,7 @@ fs.cpSync(inProject("web"), webDir, {
   filter: (file) => !/\.(gz|br)$/.test(file),
 });
 writeServiceWorker(webDir);
-let isRefusing = true;
+let isRefusing = false;
 const refuseChanges = (app) =>
   app.addHook("onRequest", async (request, reply) => {
     if (isRefusing && request.url === "/changes") await reply.code(503).send({});
@@ -31,6 +31,7 @@ test("a new version waits to be asked for, and keeps the queue", async () => {
   const { coordinator, addDevice } = await createHospital(server);
   const id = await addDevice();
   const carla = await browser.signedIn(coordinator);
+  isRefusing = true;
   await carla.setOffline(true);
   await carla.open(`/equipment/${id}/edit`);
   await carla.fill("Model", "Before the update");

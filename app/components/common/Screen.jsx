@@ -33,7 +33,7 @@ export default function Screen({ title, actions, footer, scroll = true, children
         {pane.onBack && (
           <Button label={t("Back")} icon="arrow-back" kind="plain" iconOnly onPress={pane.onBack} />
         )}
-        <Text kind="title" numberOfLines={1} style={styles.fill}>
+        <Text kind="title" numberOfLines={2} style={styles.fill}>
           {title ?? t(pane.title)}
         </Text>
         {actions}

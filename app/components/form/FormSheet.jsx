@@ -1,4 +1,8 @@
+import { useState } from "react";
 import useSchemaForm from "../../hooks/useSchemaForm.js";
+import useWording from "../../hooks/useWording.js";
+import Button from "../common/Button";
+import Notice from "../common/Notice";
 import Sheet from "../common/Sheet";
 import SubmitButton from "./SubmitButton";
 
@@ -13,6 +17,8 @@ export default function FormSheet({
   onClose,
   children,
 }) {
+  const { t } = useWording();
+  const [isLeaving, setLeaving] = useState(false);
   const form = useSchemaForm(schema, {
     initial,
     async onSubmit(values) {
@@ -20,8 +26,14 @@ export default function FormSheet({
       onClose();
     },
   });
+  const hasEdits = Object.keys(form.formState.dirtyFields).length > 0;
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} onClose={hasEdits && !isLeaving ? () => setLeaving(true) : onClose}>
+      {isLeaving && (
+        <Notice tone="warning" message={t("What you entered has not been saved.")}>
+          <Button label={t("Discard")} kind="outline" danger onPress={onClose} />
+        </Notice>
+      )}
       {children(form)}
       <SubmitButton form={form} label={action} danger={danger} />
     </Sheet>

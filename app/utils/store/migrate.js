@@ -19,6 +19,8 @@ const MIGRATIONS = [
    create table drafts (user_id text not null, name text not null, value text not null, primary key (user_id, name));`,
 ];
 
+export const DEVICE_FORMAT = MIGRATIONS.length;
+
 function declaredIndexes() {
   return Object.values(ENTITIES).flatMap(({ name, indexes, listIndexes }) => {
     const uncovered = indexes.filter((field) => !listIndexes.some(([first]) => first === field));
@@ -45,7 +47,7 @@ async function alignIndexes(tx) {
 export const migrate = (db) =>
   db.transaction(async (tx) => {
     const [{ user_version: version }] = await tx.all("pragma user_version");
-    if (version > MIGRATIONS.length) {
+    if (version > DEVICE_FORMAT) {
       throw new Error(
         phrase(
           "This device holds data from a newer version of the app. Update the app to open it.",
@@ -53,6 +55,6 @@ export const migrate = (db) =>
       );
     }
     for (const step of MIGRATIONS.slice(version)) await tx.exec(step);
-    if (version < MIGRATIONS.length) await tx.exec(`pragma user_version = ${MIGRATIONS.length}`);
+    if (version < DEVICE_FORMAT) await tx.exec(`pragma user_version = ${DEVICE_FORMAT}`);
     await alignIndexes(tx);
   });
