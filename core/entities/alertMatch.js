@@ -66,7 +66,7 @@ export default defineEntity({
   indexes: ["equipmentId"],
   listIndexes: [
     ["alertId", "rank", "sector"],
-    ["state", "siteId", "alertId"],
+    ["state", "alertId", "siteId"],
   ],
   audience: (match) => [match.siteId, ...match.otherSiteIds].map(staffAt),
   searchText: (match) => [match.deviceTag, match.deviceName, match.serial, match.sector],
