@@ -64,21 +64,24 @@ function actionsOn(page, server) {
 
 /**
  * Chromium, with one context to each person. `cameraFile` is a JPEG, named `.mjpeg`, that the
- * camera shows. Closing fails if a page threw, or called anything but the server.
+ * camera shows. `profile` is a folder for one person's storage, as in everyday use; without it,
+ * storage is in memory and much slower. Closing fails if a page threw, or called anything but the server.
  */
-export async function openBrowser(server, { cameraFile, patience = PATIENCE_MS } = {}) {
+export async function openBrowser(server, { cameraFile, profile, patience = PATIENCE_MS } = {}) {
   const camera = [
     "--use-fake-device-for-media-stream",
     ...(cameraFile ? [`--use-file-for-fake-video-capture=${cameraFile}`] : []),
   ];
-  const browser = await chromium.launch({
-    executablePath: browserPath(),
-    args: [...QUIET, ...camera],
-  });
+  const launch = { executablePath: browserPath(), args: [...QUIET, ...camera] };
+  const browser = await chromium.launch(launch);
+  const newContext = (options) =>
+    profile
+      ? chromium.launchPersistentContext(profile, { ...launch, ...options })
+      : browser.newContext(options);
   const faults = [];
 
   async function visit(path, options) {
-    const context = await browser.newContext({
+    const context = await newContext({
       viewport: PHONE,
       locale: "en-GB",
       timezoneId: "America/Sao_Paulo",
