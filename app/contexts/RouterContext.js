@@ -1,7 +1,11 @@
 import { createContext } from "react";
+import { observable } from "../utils/observable.js";
 
 /** `{go, routes}`: the routes that this user has, and how to open one. */
 export const RouterContext = createContext(null);
 
-/** Where a screen stands: its title, whether it is on top, and what its header offers. */
-export const PaneContext = createContext({ isFocused: true });
+/**
+ * Where a screen stands: its title and what its header offers. `focus` says whether it is on top,
+ * and is an observable so that changing screens redraws only what watches it.
+ */
+export const PaneContext = createContext({ focus: observable({ isFocused: true }) });

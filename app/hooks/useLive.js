@@ -1,19 +1,25 @@
 import { useContext, useEffect, useLayoutEffect, useRef, useState } from "react";
 import { PaneContext } from "../contexts/RouterContext.js";
 import { useWorkplace } from "../contexts/WorkplaceContext.js";
+import { observable } from "../utils/observable.js";
 import { ANYTHING } from "../utils/store/localStore.js";
 
-/** Runs `read` now and after each relevant announcement, one run at a time. Returns how to stop. */
-export function watchStore(store, topics, read, onResult) {
+const ALWAYS_ON_TOP = observable({ isFocused: true });
+
+/**
+ * Runs `read` now and after each relevant announcement, one run at a time. While its screen is
+ * covered it only notes that it is stale. Returns how to stop.
+ */
+export function watchStore(store, topics, read, onResult, focus = ALWAYS_ON_TOP) {
   let isStopped = false;
   let isReading = false;
   let isStale = false;
 
-  async function refresh() {
-    isStale = true;
+  async function refresh(hasChanged) {
+    isStale ||= hasChanged;
     if (isReading) return;
     isReading = true;
-    while (isStale && !isStopped) {
+    while (isStale && !isStopped && focus.read().isFocused) {
       isStale = false;
       const result = await read().then(
         (data) => ({ data }),
@@ -24,13 +30,17 @@ export function watchStore(store, topics, read, onResult) {
     isReading = false;
   }
 
-  const unsubscribe = store.subscribe(
-    (heard) => (heard.has(ANYTHING) || topics.some((topic) => heard.has(topic))) && refresh(),
-  );
-  refresh();
+  const subscriptions = [
+    store.subscribe((heard) =>
+      refresh(heard.has(ANYTHING) || topics.some((topic) => heard.has(topic))),
+    ),
+    // With no topics to tell it, a query reads again whenever its screen comes back.
+    focus.subscribe(() => refresh(topics.length === 0)),
+  ];
+  refresh(true);
   return () => {
     isStopped = true;
-    unsubscribe();
+    for (const unsubscribe of subscriptions) unsubscribe();
   };
 }
 
@@ -40,18 +50,17 @@ export function watchStore(store, topics, read, onResult) {
  */
 export default function useLive(entities, read, key) {
   const { store } = useWorkplace();
-  const { isFocused } = useContext(PaneContext);
+  const { focus } = useContext(PaneContext);
   const identity = JSON.stringify([entities, key]);
   const [result, setResult] = useState({});
   const latestRead = useRef(read);
   useLayoutEffect(() => void (latestRead.current = read));
 
   useEffect(() => {
-    if (!isFocused) return undefined;
     const [topics] = JSON.parse(identity);
     const run = async () => latestRead.current(store);
-    return watchStore(store, topics, run, (next) => setResult({ ...next, identity }));
-  }, [store, identity, isFocused]);
+    return watchStore(store, topics, run, (next) => setResult({ ...next, identity }), focus);
+  }, [store, identity, focus]);
   return { data: result.data, error: result.error, isLoading: result.identity !== identity };
 }
 

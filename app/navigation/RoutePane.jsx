@@ -1,22 +1,24 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useContext, useMemo } from "react";
+import { useContext, useEffect, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { PaneContext, RouterContext } from "../contexts/RouterContext.js";
 import useIsWide from "../hooks/useIsWide.js";
+import { observable } from "../utils/observable.js";
 
 function Pane({ entry, params, onBack, accessory, isAboveTabs, selectedId }) {
   const isFocused = useIsFocused();
-  const { title, screen: Component } = entry;
-  const pane = useMemo(
-    () => ({ title, params, isFocused, onBack, accessory, isAboveTabs }),
-    [title, params, isFocused, onBack, accessory, isAboveTabs],
-  );
-  return (
-    <PaneContext.Provider value={pane}>
-      <Component {...params} {...entry.props} selectedId={selectedId} />
-    </PaneContext.Provider>
-  );
+  const [focus] = useState(() => observable({ isFocused }));
+  useEffect(() => focus.update({ isFocused }), [focus, isFocused]);
+
+  return useMemo(() => {
+    const { title, screen: Component, props } = entry;
+    return (
+      <PaneContext.Provider value={{ title, params, focus, onBack, accessory, isAboveTabs }}>
+        <Component {...params} {...props} selectedId={selectedId} />
+      </PaneContext.Provider>
+    );
+  }, [entry, params, focus, onBack, accessory, isAboveTabs, selectedId]);
 }
 
 /** A route's screen, with its URL's parameters as props. On a wide screen, a detail has its `list` beside it. */

@@ -1,9 +1,10 @@
 // The English text is the key. `locales/pt` holds its Brazilian Portuguese, one file to an area.
 import { getLocales } from "expo-localization";
 import { createInstance } from "i18next";
-import { initReactI18next } from "react-i18next";
 import pt from "../locales/pt/index.js";
 import preferences from "./device/preferences";
+import { FORMATS } from "./format.js";
+import { observable } from "./observable.js";
 
 export const LANGUAGES = [
   { value: "en", label: "English" },
@@ -12,7 +13,7 @@ export const LANGUAGES = [
 
 export const i18n = createInstance();
 
-i18n.use(initReactI18next).init({
+i18n.init({
   lng: getLocales()[0]?.languageCode === "pt" ? "pt" : "en",
   resources: { pt: { translation: pt } },
   fallbackLng: false,
@@ -20,8 +21,24 @@ i18n.use(initReactI18next).init({
   nsSeparator: false,
   initAsync: false,
   interpolation: { escapeValue: false },
-  react: { useSuspense: false },
 });
+
+function wordingIn(language) {
+  const translate = i18n.getFixedT(language);
+  const plain = new Map();
+  function t(text, params) {
+    if (params) return translate(text, params);
+    if (!plain.has(text)) plain.set(text, translate(text));
+    return plain.get(text);
+  }
+  const optionsOf = (labels) =>
+    Object.entries(labels).map(([value, { label }]) => ({ value, label: t(label) }));
+  return { t, optionsOf, language, format: FORMATS[language] };
+}
+
+/** Shared by every component, since most of them translate something. */
+export const wording = observable(wordingIn(i18n.language));
+i18n.on("languageChanged", (language) => wording.update(wordingIn(language)));
 
 export async function loadLanguage() {
   await i18n.changeLanguage((await preferences.read("language")) ?? i18n.language);

@@ -3,6 +3,7 @@ import { useContext, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { RADIUS } from "../../constants/theme.js";
 import { PaneContext } from "../../contexts/RouterContext.js";
+import useObserved from "../../hooks/useObserved.js";
 import useWording from "../../hooks/useWording.js";
 import { prepareQrDecoder } from "../../utils/device/qrDecoder";
 import Text from "../common/Text";
@@ -13,7 +14,7 @@ const QR_ONLY = { barcodeTypes: ["qr"] };
 /** The camera's view. `onCode(text)` is called again and again while a QR code is in it. */
 export default function QrScanner({ onCode }) {
   const { t } = useWording();
-  const { isFocused } = useContext(PaneContext);
+  const { isFocused } = useObserved(useContext(PaneContext).focus);
   const [state, setState] = useState("starting");
 
   useEffect(() => {

@@ -10,6 +10,7 @@ import OpenDataCard from "../../components/operator/OpenDataCard";
 import { PaneContext } from "../../contexts/RouterContext.js";
 import useAnswer from "../../hooks/useAnswer.js";
 import useGo from "../../hooks/useGo.js";
+import useObserved from "../../hooks/useObserved.js";
 import useWording from "../../hooks/useWording.js";
 import { readCoverage } from "../../utils/operatorService.js";
 
@@ -17,7 +18,7 @@ const REFRESH_MS = 20_000;
 
 /** A value that changes on coming back to the screen, and now and then while it is on top. */
 function useVisit() {
-  const { isFocused } = useContext(PaneContext);
+  const { isFocused } = useObserved(useContext(PaneContext).focus);
   const [ticks, setTicks] = useState(0);
   useEffect(() => {
     const timer = isFocused && setInterval(() => setTicks((last) => last + 1), REFRESH_MS);
