@@ -7,13 +7,16 @@ import { refusedChanges } from "../../utils/tickets/readTickets.js";
 import Button from "../common/Button";
 import Notice from "../common/Notice";
 
-/** A refused ticket leaves the lists, so this says where it went. `id` narrows it to one ticket. */
-export default function RefusedNotice({ id }) {
+/**
+ * A refused ticket leaves the lists, so this says where it went. `id` narrows it to one ticket, and
+ * `children` are shown when nothing was refused.
+ */
+export default function RefusedNotice({ id, children = null }) {
   const { t } = useWording();
   const go = useGo();
   const refused = useLive([QUEUE], (store) => refusedChanges(store, id), id).data ?? [];
   const change = refused.find(({ op }) => op === "create") ?? refused[0];
-  if (!change) return null;
+  if (!change) return children;
   return (
     <Notice
       tone="danger"

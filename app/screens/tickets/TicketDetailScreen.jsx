@@ -58,16 +58,17 @@ export default function TicketDetailScreen({ id }) {
   if (found?.[0]) return <Detail ticket={found[0]} />;
   return (
     <Screen>
-      <RefusedNotice id={id} />
-      {found ? (
-        <EmptyState
-          icon="help-circle-outline"
-          title={t("Not on this device")}
-          message={t("It may not have synced yet, or you may have no access to it.")}
-        />
-      ) : (
-        <Loading />
-      )}
+      <RefusedNotice id={id}>
+        {found ? (
+          <EmptyState
+            icon="help-circle-outline"
+            title={t("Not on this device")}
+            message={t("It may not have synced yet, or you may have no access to it.")}
+          />
+        ) : (
+          <Loading />
+        )}
+      </RefusedNotice>
     </Screen>
   );
 }
