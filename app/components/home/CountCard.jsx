@@ -8,6 +8,7 @@ import useWording from "../../hooks/useWording.js";
 import Card from "../common/Card";
 import IconTile from "../common/IconTile";
 import Text from "../common/Text";
+import Touchable from "../common/Touchable";
 
 /**
  * A route's `homeCount`, opening its list: how many records match `where(workplace)`, or what
@@ -28,18 +29,20 @@ export default function CountCard({ route, params, label, icon, entity, where, c
   const figure = isComplete && data !== undefined ? data : "…";
 
   return (
-    <Card
-      aria-label={`${t(label)}: ${figure}`}
-      onPress={() => go(route, params)}
-      style={styles.card}
-    >
-      <IconTile name={icon} />
-      <Text kind="small" muted style={styles.label}>
-        {t(label)}
-      </Text>
-      <Text kind="figure" style={{ color: colors.primary }}>
-        {figure}
-      </Text>
+    <Card style={styles.card}>
+      <Touchable
+        aria-label={`${t(label)}: ${figure}`}
+        onPress={() => go(route, params)}
+        style={styles.count}
+      >
+        <IconTile name={icon} />
+        <Text kind="small" muted style={styles.label}>
+          {t(label)}
+        </Text>
+        <Text kind="figure" style={{ color: colors.primary }}>
+          {figure}
+        </Text>
+      </Touchable>
       {Caveat && <Caveat />}
     </Card>
   );
@@ -47,5 +50,6 @@ export default function CountCard({ route, params, label, icon, entity, where, c
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: 4, padding: 14 },
-  label: { flexGrow: 1, marginTop: 6 },
+  label: { marginTop: 6 },
+  count: { gap: 4, margin: -14, padding: 14 },
 });
