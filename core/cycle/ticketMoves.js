@@ -187,7 +187,9 @@ function refusal(rule, ticket, status) {
 /** Saves the ticket at the status that the change asks for. */
 export async function moveTicket(rule, ticket, status) {
   const orderCount = validate(count(), rule.payload.orderCount, "orderCount");
-  if (orderCount !== null && orderCount !== ticket.orderIds.length) {
+  // The count can agree by chance, when the sender's own earlier acceptance never arrived.
+  const acceptsAgain = status === "accepted" && ticket.status === "accepted";
+  if (orderCount !== null && (acceptsAgain || orderCount !== ticket.orderIds.length)) {
     throw regression("Someone else has acted on this ticket in the meantime");
   }
   if (status === ticket.status) return saveTicket(rule, ticket);

@@ -23,6 +23,8 @@ export const movementSchema = returnSchema.shape({
   movedOn: day(),
 });
 
+const withinSiteSchema = movementSchema.shape({ toSiteId: reference() });
+
 const SETTLED_FIELDS = ["equipmentId", "external", "toSiteId", "toSector", "reason"];
 
 function timeOf(rule, when, field) {
@@ -70,8 +72,11 @@ export default defineEntity({
 
   async create(rule) {
     requireRole(rule.actor, MANAGERS);
-    const { movedOn, returnedOn, ...fields } = rule.created();
+    // A move between sectors need not name the site.
+    const schema = rule.payload.toSector ? withinSiteSchema : movementSchema;
+    const { movedOn, returnedOn, ...fields } = rule.created(schema);
     const { device } = await deviceAndSite(rule, fields.equipmentId);
+    fields.toSiteId ??= device.siteId;
     const movedAt = timeOf(rule, { instant: fields.movedAt, day: movedOn }, "movedOn");
     const dated = { ...fields, movedAt };
     const movement = {

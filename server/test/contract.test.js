@@ -142,3 +142,16 @@ test("whole records, with nulls and empty lists, are kept as sent and can be sen
     status: "pending",
   });
 });
+
+test("a move between sectors need not name the site", async () => {
+  const { admin, siteA, addDevice } = await createHospital(server);
+  const equipmentId = await addDevice();
+  await admin.create("Movement", {
+    equipmentId,
+    toSiteId: null,
+    toSector: "Laboratory",
+    reason: "Lent",
+  });
+  const { siteId, sector } = await admin.get("Equipment", equipmentId);
+  assert.deepEqual([siteId, sector], [siteA, "Laboratory"]);
+});

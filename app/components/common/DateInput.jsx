@@ -1,4 +1,4 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
 import { useState } from "react";
@@ -15,6 +15,15 @@ export default function DateInput({ label, value, invalid, onChange }) {
     onChange(lightFormat(date, "yyyy-MM-dd"));
   }
 
+  const picker = {
+    value: value ? parseISO(value) : new Date(),
+    mode: "date",
+    onValueChange: choose,
+  };
+  // Drawn as a component, Android's dialog would go back to its first day at every redraw.
+  const open = () =>
+    process.env.EXPO_OS === "android" ? DateTimePickerAndroid.open(picker) : setOpen(!isOpen);
+
   return (
     <>
       <PickerButton
@@ -23,17 +32,9 @@ export default function DateInput({ label, value, invalid, onChange }) {
         placeholder={t("Choose")}
         icon="calendar-outline"
         invalid={invalid}
-        onPress={() => setOpen(!isOpen)}
+        onPress={open}
       />
-      {isOpen && (
-        <DateTimePicker
-          value={value ? parseISO(value) : new Date()}
-          mode="date"
-          display={process.env.EXPO_OS === "ios" ? "inline" : "default"}
-          onValueChange={choose}
-          onDismiss={() => setOpen(false)}
-        />
-      )}
+      {isOpen && <DateTimePicker {...picker} display="inline" />}
     </>
   );
 }

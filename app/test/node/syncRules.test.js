@@ -111,6 +111,15 @@ test("the follow-ups of a stale acceptance never land on someone else's order", 
   assert.equal((await phone.store.get("WorkOrder", workOrderId)).status, "assigned");
 });
 
+test("an acceptance whose count agrees only by chance is refused, not swallowed", async () => {
+  const { ticketId } = await cycle.accepted();
+  const result = await admin.attempt("Ticket", "update", ticketId, {
+    status: "accepted",
+    orderCount: 1,
+  });
+  assert.equal(result.reason, "status_regression");
+});
+
 test("a first sync that is cut off resumes where it stopped", async () => {
   const phone = await phoneOf(admin);
   await phone.store.forgetCopy();

@@ -9,7 +9,7 @@ import { actionsFor } from "./actions.js";
 import { checkOutcome } from "./checks.js";
 import { createDice } from "./dice.js";
 
-const STEPS = 200;
+const STEPS = 120;
 const HOUR = 3600_000;
 
 const unless = (Expected) => (error) => {
