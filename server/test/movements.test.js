@@ -50,7 +50,11 @@ test("a movement needs a manager of both sites, a destination, a reason and a da
   const move = moveOf(await addDevice(), { toSiteId: siteA, toSector: "Laboratory" });
   assert.equal((await tryMove(technician, move)).reason, "forbidden");
   assert.equal((await tryMove(coordinator, { ...move, toSiteId: siteB })).reason, "forbidden");
-  for (const fault of [{ toSiteId: null }, { reason: " " }, { movedOn: "2999-01-01" }])
+  for (const fault of [
+    { toSiteId: null, toSector: "" },
+    { reason: " " },
+    { movedOn: "2999-01-01" },
+  ])
     assert.equal((await tryMove(coordinator, { ...move, ...fault })).reason, "validation");
 });
 
