@@ -25,6 +25,7 @@ test("axe finds nothing serious on Welcome or any screen of an admin's menu", as
   const found = await seriousViolations(admin);
   await admin.tap("Admin");
   await admin.synced();
+  await admin.page.locator("[inert] [tabindex]").first().waitFor({ state: "attached" });
   const links = await admin.page.getByRole("navigation").getByRole("link").all();
   assert.ok(links.length > 10);
   for (const link of links) {

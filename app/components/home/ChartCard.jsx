@@ -36,7 +36,7 @@ export default function ChartCard({ title, figure, caption, color, bars, onOpen 
           nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)
         }
       >
-        <View aria-hidden style={[styles.plot, { left: spacing / 2 }]}>
+        <View aria-hidden inert style={[styles.plot, { left: spacing / 2 }]}>
           {width > 0 && (
             <BarChart
               data={bars.map(({ value }) => ({ value: (100 * (value ?? 0)) / highest }))}
