@@ -11,8 +11,8 @@ import useObserved from "./hooks/useObserved.js";
 import FailureBoundary from "./navigation/FailureBoundary";
 import SignedInEntry from "./navigation/SignedInEntry";
 import VisitorNavigator from "./navigation/VisitorNavigator";
+import { connection } from "./utils/api/sessionService.js";
 import { launch } from "./utils/launch.js";
-import { connection } from "./utils/sessionService.js";
 
 const FONT_FILES = {
   [FONTS.regular]: require("@expo-google-fonts/poppins/400Regular/Poppins_400Regular.ttf"),

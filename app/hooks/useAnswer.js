@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { connectivity } from "../utils/connectivity.js";
+import { connectivity } from "../utils/api/connectivity.js";
 import useObserved from "./useObserved.js";
 
 /**

@@ -1,5 +1,5 @@
 import { useWorkplace } from "../contexts/WorkplaceContext.js";
-import { connectivity } from "../utils/connectivity.js";
+import { connectivity } from "../utils/api/connectivity.js";
 import { offlineCopy } from "../utils/device/offlineCopy";
 import useObserved from "./useObserved.js";
 import useWording from "./useWording.js";

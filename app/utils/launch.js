@@ -1,7 +1,7 @@
-import { connectivity } from "./connectivity.js";
+import { connectivity } from "./api/connectivity.js";
+import { sendQueuedLeads } from "./api/leadService.js";
+import { loadConnection } from "./api/sessionService.js";
 import { loadLanguage } from "./language.js";
-import { sendQueuedLeads } from "./leadService.js";
-import { loadConnection } from "./sessionService.js";
 import { repeat } from "./sync/repeat.js";
 
 const LEAD_RETRY_MS = 20_000;

@@ -1,10 +1,10 @@
 import { AppState } from "react-native";
-import { connectivity } from "./connectivity.js";
+import { connectivity } from "./api/connectivity.js";
+import { api } from "./api/sessionService.js";
 import blobs from "./device/blobs";
 import { deviceDatabase } from "./device/database.js";
 import { keepEverything } from "./device/offlineCopy";
 import { newId } from "./newId.js";
-import { api } from "./sessionService.js";
 import { openLocalStore } from "./store/localStore.js";
 import { createSyncEngine } from "./sync/engine.js";
 import { forgetOldWork } from "./sync/upkeep.js";

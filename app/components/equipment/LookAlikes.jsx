@@ -2,7 +2,7 @@ import { useWatch } from "react-hook-form";
 import { equipmentTitle } from "../../../core/entities/equipment.js";
 import useLive from "../../hooks/useLive.js";
 import useWording from "../../hooks/useWording.js";
-import { devicesWithSerial, findDevice } from "../../utils/findDevice.js";
+import { devicesWithSerial, findDevice } from "../../utils/equipment/findDevice.js";
 import Button from "../common/Button";
 import Notice from "../common/Notice";
 

@@ -4,7 +4,7 @@ import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useGo from "../../hooks/useGo.js";
 import useObserved from "../../hooks/useObserved.js";
 import useWording from "../../hooks/useWording.js";
-import { connectivity } from "../../utils/connectivity.js";
+import { connectivity } from "../../utils/api/connectivity.js";
 import Button from "../common/Button";
 import Notice from "../common/Notice";
 

@@ -3,7 +3,7 @@ import { Keyboard, StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { RADIUS } from "../../constants/theme.js";
 import useWording from "../../hooks/useWording.js";
-import { PEN } from "../../utils/ink.js";
+import { PEN } from "../../utils/files/ink.js";
 import Button from "../common/Button";
 import Row from "../common/Row";
 import Text from "../common/Text";

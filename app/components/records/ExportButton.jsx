@@ -1,6 +1,6 @@
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useWording from "../../hooks/useWording.js";
-import { shareCsv } from "../../utils/shareCsv.js";
+import { shareCsv } from "../../utils/files/shareCsv.js";
 import Button from "../common/Button";
 
 /**

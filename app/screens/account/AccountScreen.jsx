@@ -12,7 +12,7 @@ import { ROLE_LABELS } from "../../constants/labels.js";
 import { useFeedback } from "../../contexts/FeedbackContext.js";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useWording from "../../hooks/useWording.js";
-import { changePassword, signOut } from "../../utils/sessionService.js";
+import { changePassword, signOut } from "../../utils/api/sessionService.js";
 
 const passwordChangeSchema = newPasswordSchema.shape({ currentPassword: password().min(1) });
 

@@ -13,7 +13,7 @@ import { useFeedback } from "../../contexts/FeedbackContext.js";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useGo from "../../hooks/useGo.js";
 import useWording from "../../hooks/useWording.js";
-import { devicesWithSerial } from "../../utils/findDevice.js";
+import { devicesWithSerial } from "../../utils/equipment/findDevice.js";
 
 /** Shorter serials recur between makers, so their matches are offered and not taken. */
 const TELLING_SERIAL_LENGTH = 6;

@@ -7,7 +7,7 @@ import CameraAccess from "../../components/media/CameraAccess";
 import TagEntry from "../../components/media/TagEntry";
 import useGo from "../../hooks/useGo.js";
 import useLive from "../../hooks/useLive.js";
-import { findDevice } from "../../utils/findDevice.js";
+import { findDevice } from "../../utils/equipment/findDevice.js";
 
 /** Opens the device whose label is scanned or whose tag is typed, or route `next` for that device. */
 export default function ScanScreen({ next }) {

@@ -12,7 +12,7 @@ import useAnswer from "../../hooks/useAnswer.js";
 import useGo from "../../hooks/useGo.js";
 import useObserved from "../../hooks/useObserved.js";
 import useWording from "../../hooks/useWording.js";
-import { readCoverage } from "../../utils/operatorService.js";
+import { readCoverage } from "../../utils/api/operatorService.js";
 
 const REFRESH_MS = 20_000;
 

@@ -11,7 +11,7 @@ import Text from "../../components/common/Text";
 import NoAnswerYet from "../../components/operator/NoAnswerYet";
 import useAnswer from "../../hooks/useAnswer.js";
 import useWording from "../../hooks/useWording.js";
-import { markLead, readLeads } from "../../utils/operatorService.js";
+import { markLead, readLeads } from "../../utils/api/operatorService.js";
 
 const KINDS = {
   quote: { label: phrase("Quote"), tone: "info" },

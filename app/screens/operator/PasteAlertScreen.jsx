@@ -20,7 +20,7 @@ import { useDraftSaving, useStoredDraft } from "../../hooks/useDraft.js";
 import useGo from "../../hooks/useGo.js";
 import useSchemaForm from "../../hooks/useSchemaForm.js";
 import useWording from "../../hooks/useWording.js";
-import { findAlert, saveAlert } from "../../utils/operatorService.js";
+import { findAlert, saveAlert } from "../../utils/api/operatorService.js";
 
 const DRAFT = "pastedAlert";
 const asFieldsDraft = (fields) => ({ fields });

@@ -13,10 +13,10 @@ import useAlertCoverage from "../../hooks/useAlertCoverage.js";
 import { useOptions } from "../../hooks/useLive.js";
 import usePdfPreview from "../../hooks/usePdfPreview.js";
 import useWording from "../../hooks/useWording.js";
+import { shareCsv } from "../../utils/files/shareCsv.js";
 import { readAudit } from "../../utils/recalls/audit.js";
 import { ownSites } from "../../utils/recalls/queries.js";
 import { auditHtml, auditRows } from "../../utils/reports/alertAudit.js";
-import { shareCsv } from "../../utils/shareCsv.js";
 
 export default function AlertAuditScreen({ alertId }) {
   const wording = useWording();

@@ -9,7 +9,7 @@ import RecordForm from "../../components/records/RecordForm";
 import AccessFields from "../../components/settings/AccessFields";
 import LinkSheet from "../../components/settings/LinkSheet";
 import useWording from "../../hooks/useWording.js";
-import { makeResetLink } from "../../utils/userService.js";
+import { makeResetLink } from "../../utils/api/userService.js";
 
 export default function UserEditScreen({ id }) {
   const { t } = useWording();

@@ -13,7 +13,7 @@ import useGo from "../../hooks/useGo.js";
 import { useOptions } from "../../hooks/useLive.js";
 import useNames from "../../hooks/useNames.js";
 import useWording from "../../hooks/useWording.js";
-import { inviteUser } from "../../utils/userService.js";
+import { inviteUser } from "../../utils/api/userService.js";
 
 export default function UserListScreen({ selectedId }) {
   const { t, optionsOf } = useWording();

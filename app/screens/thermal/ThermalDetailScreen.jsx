@@ -14,10 +14,10 @@ import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import { useRecord } from "../../hooks/useLive.js";
 import usePdfPreview from "../../hooks/usePdfPreview.js";
 import useWording from "../../hooks/useWording.js";
+import { shareCsv } from "../../utils/files/shareCsv.js";
 import { allReadings } from "../../utils/procedures/thermalService.js";
 import { findingText, reportFacts } from "../../utils/procedures/thermalWording.js";
 import { thermalNumber, thermalReport } from "../../utils/reports/thermalReport.js";
-import { shareCsv } from "../../utils/shareCsv.js";
 
 function ThermalDetail({ report }) {
   const wording = useWording();

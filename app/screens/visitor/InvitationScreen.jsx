@@ -2,7 +2,7 @@ import { newPasswordSchema } from "../../../core/accounts.js";
 import FormScreen from "../../components/form/FormScreen";
 import TextField from "../../components/form/TextField";
 import useWording from "../../hooks/useWording.js";
-import { acceptInvitation } from "../../utils/sessionService.js";
+import { acceptInvitation } from "../../utils/api/sessionService.js";
 
 export default function InvitationScreen({ token }) {
   const { t } = useWording();

@@ -7,7 +7,7 @@ import FormScreen from "../../components/form/FormScreen";
 import TextField from "../../components/form/TextField";
 import useGo from "../../hooks/useGo.js";
 import useWording from "../../hooks/useWording.js";
-import { submitLead } from "../../utils/leadService.js";
+import { submitLead } from "../../utils/api/leadService.js";
 
 export default function LeadScreen({ kind }) {
   const { t } = useWording();

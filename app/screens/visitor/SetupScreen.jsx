@@ -4,7 +4,7 @@ import FormScreen from "../../components/form/FormScreen";
 import SelectField from "../../components/form/SelectField";
 import TextField from "../../components/form/TextField";
 import useWording from "../../hooks/useWording.js";
-import { api, setUpOrganization } from "../../utils/sessionService.js";
+import { api, setUpOrganization } from "../../utils/api/sessionService.js";
 
 const FIRST_ZONE = "America/Sao_Paulo";
 

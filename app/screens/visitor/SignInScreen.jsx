@@ -3,7 +3,7 @@ import Text from "../../components/common/Text";
 import FormScreen from "../../components/form/FormScreen";
 import TextField from "../../components/form/TextField";
 import useWording from "../../hooks/useWording.js";
-import { signIn } from "../../utils/sessionService.js";
+import { signIn } from "../../utils/api/sessionService.js";
 
 export default function SignInScreen() {
   const { t } = useWording();

@@ -15,7 +15,7 @@ import { HERO_GRADIENT, LIGHT_THEME } from "../../constants/theme.js";
 import useGo from "../../hooks/useGo.js";
 import useObserved from "../../hooks/useObserved.js";
 import useWording from "../../hooks/useWording.js";
-import { connection } from "../../utils/sessionService.js";
+import { connection } from "../../utils/api/sessionService.js";
 
 const WHITE = LIGHT_THEME.colors.card;
 

@@ -5,7 +5,7 @@ import { startTestServer } from "../../../server/test/support/server.js";
 import { createAlertLookup } from "../../utils/alerts/alertLookup.js";
 import { createAnswerCache } from "../../utils/alerts/answerCache.js";
 import { excerptAround, inParagraphs } from "../../utils/alerts/readable.js";
-import { createApiClient } from "../../utils/apiClient.js";
+import { createApiClient } from "../../utils/api/apiClient.js";
 
 const server = await startTestServer();
 after(server.close);

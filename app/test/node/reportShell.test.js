@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { safeFileName } from "../../utils/fileName.js";
+import { safeFileName } from "../../utils/files/fileName.js";
 import {
   facts,
   paragraph,

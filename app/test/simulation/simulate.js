@@ -1,7 +1,7 @@
 // Several phones, running the app's own store and engine, against the real server over a bad network.
 import { Rejection } from "../../../core/change/rejection.js";
 import { createHospital } from "../../../server/test/support/hospital.js";
-import { ApiError } from "../../utils/apiClient.js";
+import { ApiError } from "../../utils/api/apiClient.js";
 import { changesHeldBy, discardChange, retryChange } from "../../utils/sync/resolve.js";
 import { FAULTS, faultyNetwork } from "../support/network.js";
 import { openPhone } from "../support/phone.js";

@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from "node:crypto";
 import Database from "better-sqlite3";
-import { createApiClient } from "../../utils/apiClient.js";
+import { createApiClient } from "../../utils/api/apiClient.js";
 import { DATABASE_SETTINGS } from "../../utils/device/databaseAccess.js";
 import { openLocalStore } from "../../utils/store/localStore.js";
 import { serialDatabase } from "../../utils/store/serialDatabase.js";

@@ -1,6 +1,6 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { File } from "expo-file-system";
-import { readPickedFile } from "../pickedFile.js";
+import { readPickedFile } from "../files/pickedFile.js";
 
 /** Opens the system's file picker. Returns `{name, bytes}`, or null when the user backs out. */
 export async function pickFile({ type = "*/*" } = {}) {

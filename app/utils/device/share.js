@@ -1,7 +1,7 @@
 import { File, Paths } from "expo-file-system";
 import { printAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
-import { safeFileName } from "../fileName.js";
+import { safeFileName } from "../files/fileName.js";
 
 function cached(name, bytes) {
   const file = new File(Paths.cache, safeFileName(name));

@@ -1,4 +1,4 @@
-import { safeFileName } from "../fileName.js";
+import { safeFileName } from "../files/fileName.js";
 
 const DOWNLOAD_START_MS = 60_000;
 

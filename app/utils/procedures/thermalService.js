@@ -1,5 +1,5 @@
 import { invalid } from "../../../core/change/rejection.js";
-import { api } from "../sessionService.js";
+import { api } from "../api/sessionService.js";
 
 /** Every reading of a report. Those of a large one are only on the server. */
 export async function allReadings(report) {

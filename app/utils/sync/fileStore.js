@@ -1,7 +1,7 @@
 import { invalid } from "../../../core/change/rejection.js";
 import { LIMITS } from "../../../core/limits.js";
 import { mediaHash, mediaKind, mediaUrl } from "../../../core/media.js";
-import { transferTimeout } from "../apiClient.js";
+import { transferTimeout } from "../api/apiClient.js";
 
 /** Photos, signatures and PDFs by their `/media/<sha256>` URL: from this device, or else downloaded and kept. */
 export function createFileStore({ store, api, blobs }) {

@@ -1,6 +1,6 @@
 import { mediaHash } from "../../../core/media.js";
 import { phrase } from "../../../core/text.js";
-import { transferTimeout } from "../apiClient.js";
+import { transferTimeout } from "../api/apiClient.js";
 import { QUEUE } from "../store/localStore.js";
 
 const NEVER_ACCEPTED = [413, 415];

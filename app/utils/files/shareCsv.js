@@ -1,6 +1,6 @@
-import { toCsv } from "../../core/tables/toCsv.js";
-import { shareFile } from "./device/share";
-import { i18n } from "./language.js";
+import { toCsv } from "../../../core/tables/toCsv.js";
+import { shareFile } from "../device/share";
+import { i18n } from "../language.js";
 
 /** Shares rows as `<name>.csv`, spelled as spreadsheets in the user's language expect. */
 export function shareCsv(name, rows) {

@@ -1,5 +1,5 @@
-import { tagKeyOf } from "../../core/entities/equipment.js";
-import { serialKeyOf } from "../../core/inventory/values.js";
+import { tagKeyOf } from "../../../core/entities/equipment.js";
+import { serialKeyOf } from "../../../core/inventory/values.js";
 
 /** The device that a label's QR code or a typed tag names, or null. */
 export async function findDevice(store, code) {

@@ -1,9 +1,9 @@
 // The one connection to the server, and who is signed in on it.
+import { DEFAULT_SERVER_URL, launchPath } from "../device/host";
+import keychain from "../device/keychain";
+import preferences from "../device/preferences";
+import { observable } from "../observable.js";
 import { createApiClient } from "./apiClient.js";
-import { DEFAULT_SERVER_URL, launchPath } from "./device/host";
-import keychain from "./device/keychain";
-import preferences from "./device/preferences";
-import { observable } from "./observable.js";
 
 export const connection = observable({
   isLoaded: false,

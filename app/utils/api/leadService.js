@@ -1,5 +1,5 @@
-import preferences from "./device/preferences";
-import { newId } from "./newId.js";
+import preferences from "../device/preferences";
+import { newId } from "../newId.js";
 import { api } from "./sessionService.js";
 
 const QUEUE = "unsentLeads";
