@@ -1,23 +1,29 @@
+const escaped = (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, "0")}`;
+
+/** JSON in ASCII alone, which takes one byte a character in memory and needs no encoding to be sent. */
+export const asciiJson = (value) =>
+  Buffer.from(JSON.stringify(value).replace(/[^\0-\x7f]/g, escaped)).toString();
+
 const ALERT = {
   enumerable: true,
   get() {
-    return JSON.parse(this.bytes);
+    return JSON.parse(this.json);
   },
 };
 
 /**
  * An entry as the catalog holds it, without its notice. The eight fields are kept only as the
- * `bytes` that a reply sends, so each read of `alert` parses them: loops should use `id`.
+ * `json` that a reply sends, so each read of `alert` parses them: loops should use `id`.
  */
 export class ListedEntry {
-  #bytes;
+  #json;
 
   /** `shared` returns one copy of a text that many entries have. */
   constructor(
     { alert, source, number, revoked, maker, holder, models, keywords, revision },
     shared,
   ) {
-    this.#bytes = Buffer.from(JSON.stringify(alert));
+    this.#json = asciiJson(alert);
     this.id = alert.id;
     this.publishedAt = shared(alert.publishedAt);
     this.source = shared(source);
@@ -31,7 +37,7 @@ export class ListedEntry {
     Object.defineProperty(this, "alert", ALERT);
   }
 
-  get bytes() {
-    return this.#bytes;
+  get json() {
+    return this.#json;
   }
 }

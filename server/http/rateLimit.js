@@ -9,7 +9,7 @@ const NO_HEADERS = {
 };
 
 /** The client's IPv4 address or IPv6 network. A client that has already hung up has none. */
-export const addressOf = (request) => normalizeIP(request.ip ?? "");
+export const addressOf = ({ ip = "" }) => (ip.includes(":") ? normalizeIP(ip) : ip);
 
 /** Gives the routes of this scope one allowance per address, counted in this process's memory. */
 export async function limitRate(scope, perMinute) {

@@ -34,7 +34,7 @@ export default async function alertRoutes(app, { services: { alerts } }) {
       : undefined;
     reply
       .type("application/json; charset=utf-8")
-      .send(searchReply(reply.raw, alerts.search(query), alerts.coverage(), inRegister));
+      .send(searchReply(alerts.search(query), alerts.coverage(), inRegister));
   });
 
   route("/public/alerts/coverage", "What the loaded alerts cover", {}, async () =>

@@ -2,7 +2,7 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 import { searchWords, SHORTEST_TEXT, squash } from "../../../core/alerts/query.js";
 import { registrationKey } from "../../../core/alerts/registration.js";
 import { wordsOf } from "../../../core/text.js";
-import { addPlaces, emptySet, intersect, pageOf, setLender, unite } from "./bits.js";
+import { addPlace, emptySet, intersect, pageOf, setLender, unite } from "./bits.js";
 import { buildCompanyGuide } from "./companyGuide.js";
 import { buildNameIndex } from "./nameIndex.js";
 import { firstIndex, newestFirst } from "./sorted.js";
@@ -21,35 +21,31 @@ function productTerms(product, { number, models, keywords }) {
 }
 
 async function buildParts(entries) {
-  const [registrations, companyWords, productWords] = [1, 2, 3].map(termIndexBuilder);
-  const [placesByName, wordsByName] = [new Map(), new Map()];
+  const [registrations, productWords] = [termIndexBuilder(), termIndexBuilder()];
+  const placesByName = new Map();
   const types = { alert: emptySet(entries.length), recall: emptySet(entries.length) };
   for (const [place, entry] of entries.entries()) {
     const { product, manufacturer, registrationNumbers, type } = entry.alert;
-    if (!placesByName.has(manufacturer)) {
-      placesByName.set(manufacturer, []);
-      wordsByName.set(manufacturer, wordsOf(manufacturer));
-    }
+    if (!placesByName.has(manufacturer)) placesByName.set(manufacturer, []);
     placesByName.get(manufacturer).push(place);
-    for (const word of wordsByName.get(manufacturer)) companyWords.add(word, place);
     for (const term of productTerms(product, entry)) productWords.add(term, place);
     for (const number of registrationNumbers) registrations.add(registrationKey(number), place);
-    addPlaces(types[type], [place]);
+    addPlace(types[type], place);
     if (place % ALERTS_PER_TURN === 0) await nextTurn();
   }
   return {
     types,
     registrations: await nextTurn(registrations.seal()),
-    companyWords: await nextTurn(companyWords.seal()),
     productWords: await nextTurn(productWords.seal()),
-    addNamesWith: await nextTurn(buildNameIndex(placesByName)),
+    names: await nextTurn(buildNameIndex(placesByName)),
     guide: buildCompanyGuide(placesByName),
   };
 }
 
 /** For each filter, a function from its value to the set of alerts that pass it. */
-function filtersOver({ registrations, companyWords, productWords, addNamesWith, types }, lend) {
+function filtersOver({ registrations, productWords, names, types }, lend, lendNames) {
   const withEvery = (words, find) => words.map(find).reduce(intersect);
+  const namesWithWord = (word) => names.addWithWord(lendNames(), word);
   return Object.entries({
     registration(digits) {
       const key = registrationKey(digits);
@@ -60,9 +56,9 @@ function filtersOver({ registrations, companyWords, productWords, addNamesWith, 
       const whole = typed.join("");
       const isLong = whole.length >= SHORTEST_TEXT;
       // A name with a word that begins with the whole text also holds it.
-      if (isLong && typed.length === 1) return addNamesWith(lend(), whole);
-      const set = withEvery(searchWords(text), (word) => companyWords.addPrefixed(lend(), word));
-      return isLong ? addNamesWith(set, whole) : set;
+      const found =
+        isLong && typed.length === 1 ? lendNames() : withEvery(searchWords(text), namesWithWord);
+      return names.addAlerts(lend(), isLong ? names.addHolding(found, whole) : found);
     },
     // "drager oxylog" names a company and a product. At least one word has to be the product's.
     text(text) {
@@ -70,7 +66,7 @@ function filtersOver({ registrations, companyWords, productWords, addNamesWith, 
       const set = withEvery(searchWords(text), (word) => {
         const found = productWords.addPrefixed(lend(), word);
         unite(inProduct, found);
-        return companyWords.addPrefixed(found, word);
+        return names.addAlerts(found, namesWithWord(word));
       });
       return productWords.addPrefixed(intersect(set, inProduct), squash(text));
     },
@@ -81,17 +77,18 @@ function filtersOver({ registrations, companyWords, productWords, addNamesWith, 
 /** The search over entries that are sorted newest first. It is built without holding up requests. */
 export async function buildAlertIndex(entries) {
   const parts = await buildParts(entries);
-  const { lend, takeBack } = setLender(entries.length);
-  const filters = filtersOver(parts, lend);
+  const [alertSets, nameSets] = [setLender(entries.length), setLender(parts.names.size)];
+  const filters = filtersOver(parts, alertSets.lend, nameSets.lend);
   const firstPlace = (isPast) => firstIndex(entries.length, (place) => isPast(entries[place]));
 
   function passing(query) {
     let set;
-    takeBack();
+    alertSets.takeBack();
+    nameSets.takeBack();
     for (const [name, find] of filters) {
       if (query[name]) set = set ? intersect(set, find(query[name])) : find(query[name]);
     }
-    return set ?? lend().fill(-1);
+    return set ?? alertSets.lend().fill(-1);
   }
 
   return {

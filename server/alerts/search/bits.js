@@ -1,4 +1,4 @@
-// A set of alerts, as one bit for each place in the newest-first order.
+// A set as one bit for each place in an order, such as that of the alerts, newest first.
 export const emptySet = (size) => new Int32Array((size + 31) >>> 5);
 
 /** Lends empty sets to one search at a time, since making one costs more than most searches. */
@@ -11,9 +11,20 @@ export function setLender(size) {
   };
 }
 
+export function addPlace(set, place) {
+  set[place >>> 5] |= 1 << place;
+}
+
 export function addPlaces(set, places, start = 0, end = places.length) {
-  for (let at = start; at < end; at++) set[places[at] >>> 5] |= 1 << places[at];
+  for (let at = start; at < end; at++) addPlace(set, places[at]);
   return set;
+}
+
+const lowestPlace = (word, at) => (at << 5) + 31 - Math.clz32(word & -word);
+
+export function eachPlace(set, visit) {
+  for (let at = 0; at < set.length; at++)
+    for (let word = set[at]; word !== 0; word &= word - 1) visit(lowestPlace(word, at));
 }
 
 export function intersect(set, other) {
@@ -44,7 +55,7 @@ export function pageOf(set, { start, end, pageStart, limit }) {
     if (at === last) word &= -1 >>> -end;
     total += bitCount(word);
     for (; word !== 0 && places.length < limit; word &= word - 1) {
-      const place = (at << 5) + 31 - Math.clz32(word & -word);
+      const place = lowestPlace(word, at);
       if (place >= pageStart) places.push(place);
     }
   }

@@ -1,31 +1,49 @@
 import { squash } from "../../../core/alerts/query.js";
-import { addPlaces } from "./bits.js";
+import { wordsOf } from "../../../core/text.js";
+import { addPlace, addPlaces, eachPlace } from "./bits.js";
+import { termIndexBuilder } from "./termIndex.js";
 
 const GRAM = 3;
-const NONE = [];
+
+const trigramsOf = (text) =>
+  Array.from({ length: text.length - GRAM + 1 }, (_, at) => text.slice(at, at + GRAM));
 
 /**
- * Finds three or more characters anywhere in the distinct company names, which are far fewer than the
- * alerts. Only the names that have the text's rarest trigram are compared with it.
+ * Searches the distinct company names, which are far fewer than the alerts. It fills sets of names,
+ * in the order of `placesByName`, and `addAlerts` turns one into the set of their alerts.
  */
 export function buildNameIndex(placesByName) {
-  const byTrigram = new Map();
-  for (const [name, places] of placesByName) {
-    const company = { name: squash(name), places: Int32Array.from(places) };
-    for (let at = 0; at + GRAM <= company.name.length; at++) {
-      const trigram = company.name.slice(at, at + GRAM);
-      const companies = byTrigram.get(trigram);
-      if (!companies) byTrigram.set(trigram, [company]);
-      else if (companies.at(-1) !== company) companies.push(company);
-    }
-  }
-  return function addNamesWith(set, wanted) {
-    let fewest = byTrigram.get(wanted.slice(0, GRAM)) ?? NONE;
-    for (let at = 1; at + GRAM <= wanted.length; at++) {
-      const companies = byTrigram.get(wanted.slice(at, at + GRAM)) ?? NONE;
-      if (companies.length < fewest.length) fewest = companies;
-    }
-    for (const { name, places } of fewest) if (name.includes(wanted)) addPlaces(set, places);
-    return set;
+  const [wordBuilder, trigramBuilder] = [termIndexBuilder(), termIndexBuilder()];
+  const squashed = [...placesByName.keys()].map(squash);
+  const starts = new Int32Array(placesByName.size + 1);
+  [...placesByName].forEach(([name, { length }], at) => {
+    for (const word of wordsOf(name)) wordBuilder.add(word, at);
+    for (const trigram of trigramsOf(squashed[at])) trigramBuilder.add(trigram, at);
+    starts[at + 1] = starts[at] + length;
+  });
+  const places = Int32Array.from([...placesByName.values()].flat());
+  const byTrigram = trigramBuilder.seal().asMap();
+
+  return {
+    size: placesByName.size,
+    addWithWord: wordBuilder.seal().addPrefixed,
+
+    /** Three or more characters anywhere. Only the names with their rarest trigram are compared. */
+    addHolding(names, wanted) {
+      let fewest;
+      for (let at = 0; at + GRAM <= wanted.length; at++) {
+        const candidates = byTrigram.get(wanted.slice(at, at + GRAM));
+        if (!candidates) return names;
+        if (!fewest || candidates.length < fewest.length) fewest = candidates;
+      }
+      if (wanted.length === GRAM) return addPlaces(names, fewest);
+      for (const name of fewest) if (squashed[name].includes(wanted)) addPlace(names, name);
+      return names;
+    },
+
+    addAlerts(set, names) {
+      eachPlace(names, (name) => addPlaces(set, places, starts[name], starts[name + 1]));
+      return set;
+    },
   };
 }

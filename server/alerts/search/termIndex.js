@@ -47,6 +47,8 @@ function termIndex(terms, starts, places) {
   return {
     addPrefixed: (set, prefix) =>
       addPlaces(set, places, starts[rankOf(prefix)], starts[rankOf(`${prefix}\uffff`)]),
+    asMap: () =>
+      new Map(terms.map((term, rank) => [term, places.subarray(starts[rank], starts[rank + 1])])),
     placesOf(term) {
       const rank = rankOf(term);
       return places.subarray(starts[rank], starts[terms[rank] === term ? rank + 1 : rank]);
