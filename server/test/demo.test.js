@@ -50,6 +50,10 @@ test("the demo ignores the real settings, seeds every module, and leaves nothing
     [],
   );
 
+  const live = (await admin.all("WorkOrder")).filter(({ isLive }) => isLive);
+  const load = (name) => live.filter(({ assigneeName }) => assigneeName === name).length;
+  assert.ok(load("Tiago Nunes") < load("Bruna Sato"), "a new ticket goes to the one-tap account");
+
   assert.equal(existsSync(DATA_DIR), false);
   assert.equal((await demo.stop()).code, 0);
   assert.deepEqual(await readdir(folder), []);

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { safeFileName } from "../../utils/files/fileName.js";
+import { asCodePoint, withinFont } from "../../utils/reports/missingLetters.js";
 import {
   facts,
   paragraph,
@@ -66,4 +67,12 @@ test("line breaks are kept, zero is a value, and nothing is a dash", () => {
 test("a shared file's name stays in its folder and keeps its extension", () => {
   assert.equal(safeFileName("../UTI/Câmara: 1.pdf"), "__UTI_Câmara_ 1.pdf");
   assert.match(safeFileName(`${"é".repeat(300)}.pdf`), /^é{56}\.pdf$/);
+});
+
+test("what a font lacks becomes its plain equivalent or its Unicode number", () => {
+  const isLatin = (letter) => letter < "\u0100";
+  assert.equal(
+    withinFont("Câmara 37\u202f℃ ✔\ufe0f 田 🔋", isLatin, asCodePoint),
+    "Câmara 37 °C [U+2714] [U+7530] [U+1F50B]",
+  );
 });

@@ -17,21 +17,23 @@ const MODULE_MM = 0.75;
 const QUIET_MODULES = 2;
 const TEXT_WIDTH_PT = 88;
 
-/** A QR code of the id alone, as one SVG path of horizontal runs. */
+/** The dark squares as horizontal strokes, which take a fraction of the time of outlines to set. */
+function strokesOf({ size, data }) {
+  const strokes = [];
+  for (let y = 0; y < size; y++) {
+    for (let x = 0; x < size; x++) {
+      const start = x;
+      while (x < size && data[y * size + x]) x++;
+      if (x > start) strokes.push(`M${start} ${y}H${x}`);
+    }
+  }
+  return strokes.join("");
+}
+
+/** A QR code of the id alone. */
 function qrCode(id) {
-  const { size, data } = QRCode.create(id, { errorCorrectionLevel: "M" }).modules;
-  const runs = Array.from({ length: size }, (_, y) =>
-    [
-      ...data
-        .slice(y * size, (y + 1) * size)
-        .join("")
-        .matchAll(/1+/g),
-    ].map(
-      ({ 0: { length }, index }) =>
-        `M${index + QUIET_MODULES} ${y + QUIET_MODULES}h${length}v1h-${length}z`,
-    ),
-  );
-  const span = size + 2 * QUIET_MODULES;
+  const { modules } = QRCode.create([{ data: id, mode: "byte" }], { errorCorrectionLevel: "M" });
+  const span = modules.size + 2 * QUIET_MODULES;
   const side = toPoints(span * MODULE_MM).toFixed(2);
   // The attributes are points for pdfmake; the style is for a phone's print engine.
   return html`<svg
@@ -40,7 +42,12 @@ function qrCode(id) {
     viewBox="0 0 ${span} ${span}"
     style="display: block; width: ${side}pt; height: ${side}pt"
   >
-    <path d="${runs}" />
+    <path
+      d="${strokesOf(modules)}"
+      transform="translate(${QUIET_MODULES} ${QUIET_MODULES + 0.5})"
+      fill="none"
+      stroke="black"
+    />
   </svg>`;
 }
 

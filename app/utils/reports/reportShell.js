@@ -53,10 +53,7 @@ export const smallPrint = (text) =>
   html`<p style="margin: 4pt 0 0 0; font-size: 8pt; color: ${INK.muted}">${text}</p>`;
 
 export const section = (title, ...content) =>
-  html`<h2
-      style="margin: 12pt 0 4pt 0; font-size: 11pt; font-weight: bold; color: ${INK.brand}"
-      data-pdfmake='{"headlineLevel": 2}'
-    >
+  html`<h2 style="margin: 12pt 0 4pt 0; font-size: 11pt; font-weight: bold; color: ${INK.brand}">
       ${title}
     </h2>
     ${content}`;
