@@ -4,7 +4,7 @@ import { useEffect } from "react";
 import { useColorScheme } from "react-native";
 import { PaperProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import Icon from "./components/common/Icon";
+import Icon, { ICON_FONT } from "./components/common/Icon";
 import { DARK_THEME, FONTS, LIGHT_THEME } from "./constants/theme.js";
 import FeedbackProvider from "./contexts/FeedbackProvider";
 import useObserved from "./hooks/useObserved.js";
@@ -14,19 +14,26 @@ import VisitorNavigator from "./navigation/VisitorNavigator";
 import { connection } from "./utils/api/sessionService.js";
 import { launch } from "./utils/launch.js";
 
-const FONT_FILES = {
+const TEXT_FONTS = {
   [FONTS.regular]: require("@expo-google-fonts/poppins/400Regular/Poppins_400Regular.ttf"),
   [FONTS.medium]: require("@expo-google-fonts/poppins/500Medium/Poppins_500Medium.ttf"),
   [FONTS.bold]: require("@expo-google-fonts/poppins/600SemiBold/Poppins_600SemiBold.ttf"),
 };
 const PAPER_SETTINGS = { icon: (props) => <Icon {...props} /> };
 
+/** A browser redraws text when its font arrives, so a page need not wait for the icons. */
+function useAllFonts() {
+  const hasText = useFonts(TEXT_FONTS).some(Boolean);
+  const hasIcons = useFonts(ICON_FONT).some(Boolean);
+  return hasText && (hasIcons || process.env.EXPO_OS === "web");
+}
+
 export default function App() {
   const theme = useColorScheme() === "dark" ? DARK_THEME : LIGHT_THEME;
-  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  const hasFonts = useAllFonts();
   const { isLoaded, session } = useObserved(connection);
   useEffect(launch, []);
-  if (!isLoaded || !(areFontsLoaded || fontError)) return null;
+  if (!isLoaded || !hasFonts) return null;
 
   return (
     <SafeAreaProvider>

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useMemo, useState } from "react";
 import { dayOf } from "../../core/calendar.js";
 import Loading from "../components/common/Loading";
-import { watchStore } from "../hooks/useLive.js";
 import RoleNavigator from "../navigation/RoleNavigator";
 import BlockedScreen from "../screens/visitor/BlockedScreen";
+import { watchStore } from "../utils/live/watchStore.js";
 import { openWorkplace } from "../utils/openWorkplace.js";
 import { WorkplaceContext } from "./WorkplaceContext.js";
 
@@ -12,8 +12,7 @@ const MIDNIGHT_CHECK_MS = 60_000;
 async function readIdentity(store) {
   const user = (await store.get("User", store.user.id)) ?? store.user;
   const organization = await store.get("Organization", user.orgId);
-  // As text, so that reading the same identity again does not redraw every screen.
-  return JSON.stringify({ user, organization, today: dayOf(store.now(), organization?.timeZone) });
+  return { user, organization, today: dayOf(store.now(), organization?.timeZone) };
 }
 
 export default function WorkplaceProvider({ signedIn }) {
@@ -48,10 +47,7 @@ export default function WorkplaceProvider({ signedIn }) {
     };
   }, [workplace]);
 
-  const value = useMemo(
-    () => identity && { ...workplace, ...JSON.parse(identity) },
-    [workplace, identity],
-  );
+  const value = useMemo(() => identity && { ...workplace, ...identity }, [workplace, identity]);
   if (error) return <BlockedScreen reason={error} />;
   if (!value) return <Loading />;
   return (

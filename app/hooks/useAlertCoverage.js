@@ -1,13 +1,13 @@
 import { caveatsOf } from "../../core/alerts/coverage.js";
 import { useWorkplace } from "../contexts/WorkplaceContext.js";
 import { NO_COVERAGE } from "../utils/recalls/audit.js";
+import useHasAllRecords from "./useHasAllRecords.js";
 import { useRecord } from "./useLive.js";
-import useObserved from "./useObserved.js";
 
 /** What the organization's devices were matched against. Undefined until this device knows. */
 export default function useAlertCoverage() {
-  const { user, engine, today } = useWorkplace();
-  const { isComplete } = useObserved(engine.status);
+  const { user, today } = useWorkplace();
+  const isComplete = useHasAllRecords();
   const record = useRecord("AlertCoverage", user.orgId);
   if (!isComplete || record === undefined) return undefined;
   const coverage = record ?? NO_COVERAGE;

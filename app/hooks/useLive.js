@@ -1,48 +1,7 @@
 import { useContext, useEffect, useLayoutEffect, useRef, useState } from "react";
 import { PaneContext } from "../contexts/RouterContext.js";
 import { useWorkplace } from "../contexts/WorkplaceContext.js";
-import { observable } from "../utils/observable.js";
-import { ANYTHING } from "../utils/store/localStore.js";
-
-const ALWAYS_ON_TOP = observable({ isFocused: true });
-
-/**
- * Runs `read` now and after each relevant announcement, one run at a time. While its screen is
- * covered it only notes that it is stale. Returns how to stop.
- */
-export function watchStore(store, topics, read, onResult, focus = ALWAYS_ON_TOP) {
-  let isStopped = false;
-  let isReading = false;
-  let isStale = false;
-
-  async function refresh(hasChanged) {
-    isStale ||= hasChanged;
-    if (isReading) return;
-    isReading = true;
-    while (isStale && !isStopped && focus.read().isFocused) {
-      isStale = false;
-      const result = await read().then(
-        (data) => ({ data }),
-        (error) => ({ error }),
-      );
-      if (!isStopped) onResult(result);
-    }
-    isReading = false;
-  }
-
-  const subscriptions = [
-    store.subscribe((heard) =>
-      refresh(heard.has(ANYTHING) || topics.some((topic) => heard.has(topic))),
-    ),
-    // With no topics to tell it, a query reads again whenever its screen comes back.
-    focus.subscribe(() => refresh(topics.length === 0)),
-  ];
-  refresh(true);
-  return () => {
-    isStopped = true;
-    for (const unsubscribe of subscriptions) unsubscribe();
-  };
-}
+import { watchStore } from "../utils/live/watchStore.js";
 
 /**
  * The one query hook. `read(store)` runs again when `key` changes or any of `entities` does, while

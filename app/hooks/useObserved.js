@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from "react";
 
-export default function useObserved({ subscribe, read }) {
-  return useSyncExternalStore(subscribe, read);
+/** An observable's state or, to be redrawn for nothing else, one `field` of it. */
+export default function useObserved({ subscribe, read }, field) {
+  return useSyncExternalStore(subscribe, field ? () => read()[field] : read);
 }

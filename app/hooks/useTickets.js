@@ -1,7 +1,6 @@
 import { hasRole, MANAGERS } from "../../core/access.js";
 import { useWorkplace } from "../contexts/WorkplaceContext.js";
 import { readFollowedTickets, readTickets, TICKET_TOPICS } from "../utils/tickets/readTickets.js";
-import { TO_TRIAGE } from "../utils/tickets/ticketViews.js";
 import useLive from "./useLive.js";
 
 const TOPICS = ["Ticket", ...TICKET_TOPICS];
@@ -19,7 +18,7 @@ export function useTicketBadge() {
   const isManager = hasRole(useWorkplace().user, MANAGERS);
   const read = async (store) =>
     isManager
-      ? store.count("Ticket", { where: TO_TRIAGE })
+      ? store.count("Ticket", { where: { status: "open" } })
       : (await readFollowedTickets(store)).filter(({ unread }) => unread.length > 0).length;
-  return useLive(TOPICS, read, isManager).data;
+  return useLive(isManager ? ["Ticket"] : TOPICS, read, isManager).data;
 }

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { useContext } from "react";
+import { memo, useContext } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -7,17 +7,48 @@ import Icon from "../components/common/Icon";
 import Text from "../components/common/Text";
 import Touchable from "../components/common/Touchable";
 import { RouterContext } from "../contexts/RouterContext.js";
+import useGo from "../hooks/useGo.js";
 import useIsWide from "../hooks/useIsWide.js";
 import useWording from "../hooks/useWording.js";
+import { screenLayout } from "./covering";
 import MenuBadge from "./MenuBadge";
 import RoutePane from "./RoutePane";
 
 const Tab = createBottomTabNavigator();
 
-function TabBar({ state }) {
+const TabButton = memo(function TabButton({ route, isCurrent }) {
   const { t } = useWording();
   const { colors } = useTheme();
-  const { tabs, go } = useContext(RouterContext);
+  const go = useGo();
+  const color = isCurrent ? colors.primary : colors.muted;
+  const label = t(route.tabLabel ?? route.title);
+  return (
+    <View style={styles.slot}>
+      <Touchable
+        role="tab"
+        aria-label={label}
+        aria-selected={isCurrent}
+        onPress={() => go(route.name)}
+        style={styles.tab}
+      >
+        <Icon name={isCurrent ? route.icon : `${route.icon}-outline`} size={24} color={color} />
+        <Text
+          kind="caption"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          style={[styles.label, { color }]}
+        >
+          {label}
+        </Text>
+      </Touchable>
+      {route.useBadge && <MenuBadge useBadge={route.useBadge} style={styles.badge} />}
+    </View>
+  );
+});
+
+function TabBar({ state }) {
+  const { colors } = useTheme();
+  const { tabs } = useContext(RouterContext);
   const { bottom } = useSafeAreaInsets();
   if (useIsWide()) return null;
 
@@ -29,37 +60,9 @@ function TabBar({ state }) {
         { backgroundColor: colors.card, borderColor: colors.border, paddingBottom: bottom },
       ]}
     >
-      {tabs.map((route, index) => {
-        const isCurrent = index === state.index;
-        const color = isCurrent ? colors.primary : colors.muted;
-        const label = t(route.tabLabel ?? route.title);
-        return (
-          <View key={route.name} style={styles.slot}>
-            <Touchable
-              role="tab"
-              aria-label={label}
-              aria-selected={isCurrent}
-              onPress={() => go(route.name)}
-              style={styles.tab}
-            >
-              <Icon
-                name={isCurrent ? route.icon : `${route.icon}-outline`}
-                size={24}
-                color={color}
-              />
-              <Text
-                kind="caption"
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
-                style={[styles.label, { color }]}
-              >
-                {label}
-              </Text>
-            </Touchable>
-            {route.useBadge && <MenuBadge useBadge={route.useBadge} style={styles.badge} />}
-          </View>
-        );
-      })}
+      {tabs.map((route, index) => (
+        <TabButton key={route.name} route={route} isCurrent={index === state.index} />
+      ))}
     </View>
   );
 }
@@ -70,6 +73,7 @@ export default function BottomTabs() {
     <Tab.Navigator
       backBehavior="history"
       screenOptions={{ headerShown: false }}
+      screenLayout={screenLayout}
       tabBar={(props) => <TabBar {...props} />}
     >
       {tabs.map(({ name }) => (

@@ -11,6 +11,8 @@ import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { RouterContext } from "../contexts/RouterContext.js";
 import useWording from "../hooks/useWording.js";
+import { observable } from "../utils/observable.js";
+import { presentation, screenLayout } from "./covering";
 import RoutePane from "./RoutePane";
 
 const Stack = createNativeStackNavigator();
@@ -63,7 +65,8 @@ export default function RouteNavigator({ routes, tabs, Root, Beside, accessory }
   const { t } = useWording();
   const { dark, colors } = useTheme();
   const [navigator, go] = useNavigator(tabs);
-  const [current, setCurrent] = useState(null);
+  // An observable, since redrawing this component goes through every route.
+  const [shown] = useState(() => observable({ name: null }));
   const stacked = useMemo(() => routes.filter((route) => !tabs.includes(route)), [routes, tabs]);
   const linking = useMemo(() => linkingFor(tabs, stacked), [tabs, stacked]);
   const router = useMemo(() => ({ routes, tabs, accessory, go }), [routes, tabs, accessory, go]);
@@ -80,14 +83,14 @@ export default function RouteNavigator({ routes, tabs, Root, Beside, accessory }
       border: colors.border,
     },
   };
-  const noteRoute = () => setCurrent(navigator.getCurrentRoute()?.name);
+  const noteRoute = () => shown.update({ name: navigator.getCurrentRoute()?.name });
   const titleOf = (_, route) =>
     t((routes.find(({ name }) => name === route?.name) ?? tabs[0]).title);
 
   return (
     <RouterContext.Provider value={router}>
       <View style={styles.frame}>
-        {Beside && <Beside current={current} />}
+        {Beside && <Beside shown={shown} />}
         <View role="main" style={styles.stack}>
           <NavigationContainer
             ref={navigator}
@@ -97,7 +100,10 @@ export default function RouteNavigator({ routes, tabs, Root, Beside, accessory }
             onReady={noteRoute}
             onStateChange={noteRoute}
           >
-            <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Navigator
+              screenOptions={{ headerShown: false, presentation }}
+              screenLayout={screenLayout}
+            >
               <Stack.Screen name={ROOT} component={Root} />
               {stacked.map(({ name }) => (
                 <Stack.Screen key={name} name={name} component={RoutePane} />

@@ -26,14 +26,13 @@ export default function RoutePane({ route }) {
   const { routes, tabs, accessory, go } = useContext(RouterContext);
   const { colors } = useTheme();
   const isWide = useIsWide();
-  const isFocused = useIsFocused();
   const entry = routes.find(({ name }) => name === route.name);
   const list = isWide && routes.find(({ name }) => name === entry.list);
   const isTab = tabs.includes(entry);
   const isTop = isTab || (isWide && entry.menu !== undefined && tabs.length > 1);
 
   return (
-    <View style={[styles.panes, isTab && !isFocused && styles.covered]}>
+    <View style={styles.panes}>
       {list && (
         <View style={[styles.list, { borderColor: colors.border }]}>
           <Pane entry={list} selectedId={route.params?.id} />
@@ -55,8 +54,6 @@ export default function RoutePane({ route }) {
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: "row" },
-  // On the web a covered tab stays in the page, where the keyboard would still reach it.
-  covered: process.env.EXPO_OS === "web" ? { visibility: "hidden" } : {},
   list: { width: "38%", maxWidth: 440, borderRightWidth: 1 },
   detail: { flex: 1 },
 });

@@ -10,16 +10,18 @@ import { RADIUS } from "../constants/theme.js";
 import { RouterContext } from "../contexts/RouterContext.js";
 import { useWorkplace } from "../contexts/WorkplaceContext.js";
 import useIsWide from "../hooks/useIsWide.js";
+import useObserved from "../hooks/useObserved.js";
 import useWording from "../hooks/useWording.js";
 import MenuBadge from "./MenuBadge";
 
-export default function Sidebar({ current }) {
+export default function Sidebar({ shown }) {
   const { t } = useWording();
   const { colors } = useTheme();
   const { user, organization } = useWorkplace();
   const { routes, go } = useContext(RouterContext);
+  const current = useObserved(shown, "name");
   if (!useIsWide()) return null;
-  const shown = routes.find(({ name }) => name === current);
+  const open = routes.find(({ name }) => name === current);
 
   return (
     <View
@@ -43,7 +45,7 @@ export default function Sidebar({ current }) {
         {routes
           .filter(({ menu }) => menu !== undefined)
           .map((route) => {
-            const isCurrent = route.name === (shown?.list ?? current);
+            const isCurrent = route.name === (open?.list ?? current);
             const color = isCurrent ? colors.onPrimary : colors.text;
             return (
               <View key={route.name}>

@@ -1,19 +1,15 @@
-import { StyleSheet, View } from "react-native";
-import { useTheme } from "react-native-paper";
+import { View } from "react-native";
 import { RADIUS } from "../../constants/theme.js";
+import themedStyles from "../../hooks/themedStyles.js";
 import Row from "./Row";
 import Text from "./Text";
 import Touchable from "./Touchable";
 
 export default function Card({ title, accessory, onPress, children, style, ...props }) {
-  const { colors } = useTheme();
+  const styles = useStyles();
   const Frame = onPress ? Touchable : View;
   return (
-    <Frame
-      onPress={onPress}
-      {...props}
-      style={[styles.card, { backgroundColor: colors.card, borderColor: colors.border }, style]}
-    >
+    <Frame onPress={onPress} {...props} style={[styles.card, style]}>
       {title ? (
         <Row spread>
           <Text kind="heading" style={styles.title}>
@@ -27,13 +23,15 @@ export default function Card({ title, accessory, onPress, children, style, ...pr
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   card: {
     gap: 12,
     padding: 16,
     borderRadius: RADIUS.card,
     borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
     boxShadow: "0 1px 4px rgba(0, 0, 0, 0.05)",
   },
   title: { flexShrink: 1 },
-});
+}));

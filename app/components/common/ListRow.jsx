@@ -30,11 +30,7 @@ export default function ListRow({
             {line}
           </Text>
         ))}
-        {children ? (
-          <Row gap={6} style={styles.pills}>
-            {children}
-          </Row>
-        ) : null}
+        {children ? <Row style={styles.pills}>{children}</Row> : null}
       </View>
       {accessory ?? (onPress && <Icon name="chevron-forward" size={18} />)}
     </Card>
@@ -44,5 +40,5 @@ export default function ListRow({
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", padding: 12, borderRadius: 12 },
   body: { flex: 1, gap: 2 },
-  pills: { marginTop: 4 },
+  pills: { gap: 6, marginTop: 4 },
 });

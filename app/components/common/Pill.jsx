@@ -1,6 +1,7 @@
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { RADIUS } from "../../constants/theme.js";
+import themedStyles, { styleEach } from "../../hooks/themedStyles.js";
 import useWording from "../../hooks/useWording.js";
 import Icon from "./Icon";
 import Text from "./Text";
@@ -8,10 +9,11 @@ import Text from "./Text";
 /** Give it `of`, an entry of a label table, or a translated `label` and a `tone`. */
 export default function Pill({ of, label, tone = of?.tone ?? "neutral", icon }) {
   const { t } = useWording();
-  const { text, background } = useTheme().tones[tone];
+  const { tones } = useTheme();
+  const styles = useStyles();
   return (
-    <View style={[styles.pill, { backgroundColor: background }]}>
-      {icon && <Icon name={icon} size={14} color={text} />}
+    <View style={[styles.pill, styles[tone]]}>
+      {icon && <Icon name={icon} size={14} color={tones[tone].text} />}
       <Text kind="caption" tone={tone} style={styles.label}>
         {label ?? t(of?.label)}
       </Text>
@@ -19,7 +21,8 @@ export default function Pill({ of, label, tone = of?.tone ?? "neutral", icon }) 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ tones }) => ({
+  ...styleEach(tones, ({ background }) => ({ backgroundColor: background })),
   pill: {
     flexDirection: "row",
     alignItems: "center",
@@ -30,4 +33,4 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
   },
   label: { flexShrink: 1, fontSize: 13 },
-});
+}));

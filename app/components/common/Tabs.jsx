@@ -1,5 +1,6 @@
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
+import Strip from "./Strip";
 import Text from "./Text";
 import Touchable from "./Touchable";
 
@@ -8,7 +9,7 @@ export default function Tabs({ options, value, onChange }) {
   const { colors } = useTheme();
   return (
     <View style={[styles.rule, { borderColor: colors.border }]}>
-      <ScrollView horizontal role="tablist" showsHorizontalScrollIndicator={false}>
+      <Strip role="tablist">
         {options.map((option) => {
           const isChosen = option.value === value;
           return (
@@ -25,7 +26,7 @@ export default function Tabs({ options, value, onChange }) {
             </Touchable>
           );
         })}
-      </ScrollView>
+      </Strip>
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { Text as PlainText } from "react-native";
-import { useTheme } from "react-native-paper";
+import themedStyles, { styleEach } from "../../hooks/themedStyles.js";
 
 const VARIANTS = {
   display: "displaySmall",
@@ -14,9 +14,18 @@ const VARIANTS = {
 };
 const HEADING_LEVELS = { display: 1, title: 1, heading: 2 };
 
+/** `tone` is one of the theme's tones, or "primary". */
 export default function Text({ kind = "body", muted, tone, style, ...props }) {
-  const { colors, fonts, tones } = useTheme();
-  const color = tones[tone]?.text ?? (muted ? colors.muted : colors.text);
+  const styles = useStyles();
+  const ink = styles[tone] ?? (muted ? styles.muted : styles.plain);
   const heading = HEADING_LEVELS[kind] && { role: "heading", "aria-level": HEADING_LEVELS[kind] };
-  return <PlainText {...heading} {...props} style={[fonts[VARIANTS[kind]], { color }, style]} />;
+  return <PlainText {...heading} {...props} style={[styles[kind], ink, style]} />;
 }
+
+const useStyles = themedStyles(({ colors, fonts, tones }) => ({
+  ...styleEach(VARIANTS, (variant) => ({ ...fonts[variant] })),
+  ...styleEach(tones, ({ text }) => ({ color: text })),
+  primary: { color: colors.primary },
+  muted: { color: colors.muted },
+  plain: { color: colors.text },
+}));

@@ -1,17 +1,16 @@
 import useLive from "../../hooks/useLive.js";
-import Loading from "../common/Loading";
-import Screen from "../common/Screen";
+import LoadingScreen from "../common/LoadingScreen";
 import RecordForm from "../records/RecordForm";
 
-/** A RecordForm for a device. A new one starts at the user's site, when they have only one. */
-export default function DeviceForm({ initial, ...props }) {
+function NewDeviceForm({ initial, ...props }) {
   const { data: sites } = useLive([], (store) => store.list("Site", { limit: 2 }));
-  if (!sites)
-    return (
-      <Screen>
-        <Loading />
-      </Screen>
-    );
-  const place = !props.id && sites.length === 1 && { siteId: sites[0].id };
-  return <RecordForm entity="Equipment" initial={{ ...place, ...initial }} {...props} />;
+  if (!sites) return <LoadingScreen />;
+  const place = sites.length === 1 && { siteId: sites[0].id };
+  return <RecordForm initial={{ ...place, ...initial }} {...props} />;
+}
+
+/** A RecordForm for a device. A new one starts at the user's site, when they have only one. */
+export default function DeviceForm(props) {
+  const Form = props.id ? RecordForm : NewDeviceForm;
+  return <Form entity="Equipment" {...props} />;
 }

@@ -1,9 +1,8 @@
 import { StyleSheet } from "react-native";
-import { useTheme } from "react-native-paper";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useGo from "../../hooks/useGo.js";
+import useHasAllRecords from "../../hooks/useHasAllRecords.js";
 import useLive from "../../hooks/useLive.js";
-import useObserved from "../../hooks/useObserved.js";
 import useWording from "../../hooks/useWording.js";
 import Card from "../common/Card";
 import IconTile from "../common/IconTile";
@@ -16,10 +15,9 @@ import Touchable from "../common/Touchable";
  */
 export default function CountCard({ route, params, label, icon, entity, where, count, Caveat }) {
   const { t } = useWording();
-  const { colors } = useTheme();
   const go = useGo();
   const workplace = useWorkplace();
-  const { isComplete } = useObserved(workplace.engine.status);
+  const isComplete = useHasAllRecords();
   const filter = { where: where?.(workplace) };
   const { data } = useLive(
     [entity].flat(),
@@ -35,13 +33,13 @@ export default function CountCard({ route, params, label, icon, entity, where, c
         onPress={() => go(route, params)}
         style={styles.count}
       >
-        <IconTile name={icon} />
-        <Text kind="small" muted style={styles.label}>
+        <Text kind="small" muted>
           {t(label)}
         </Text>
-        <Text kind="figure" style={{ color: colors.primary }}>
+        <Text kind="figure" tone="primary" style={styles.figure}>
           {figure}
         </Text>
+        <IconTile name={icon} />
       </Touchable>
       {Caveat && <Caveat />}
     </Card>
@@ -50,6 +48,7 @@ export default function CountCard({ route, params, label, icon, entity, where, c
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: 4, padding: 14 },
-  label: { marginTop: 6 },
-  count: { gap: 4, margin: -14, padding: 14 },
+  figure: { marginTop: 8 },
+  // Read as label, then figure. Drawn figure first, so that figures line up when a label wraps.
+  count: { flexDirection: "column-reverse", margin: -14, padding: 14 },
 });

@@ -7,7 +7,7 @@ import useGo from "../../hooks/useGo.js";
 import useSchemaForm from "../../hooks/useSchemaForm.js";
 import useWording from "../../hooks/useWording.js";
 import Button from "../common/Button";
-import Loading from "../common/Loading";
+import LoadingScreen from "../common/LoadingScreen";
 import Notice from "../common/Notice";
 import Screen from "../common/Screen";
 import SubmitButton from "../form/SubmitButton";
@@ -77,32 +77,6 @@ function Editor({
   );
 }
 
-function DraftLoader(props) {
-  const { store } = useWorkplace();
-  const [discards, setDiscards] = useState(0);
-  const draftName =
-    props.draftName ??
-    `${props.entity}/${props.record?.id ?? props.newId ?? JSON.stringify(props.initial ?? {})}`;
-  const draft = useStoredDraft(draftName);
-  if (draft === undefined)
-    return (
-      <Screen title={props.title}>
-        <Loading />
-      </Screen>
-    );
-  const discard = () =>
-    store.drafts.remove(draftName).then(() => setDiscards((count) => count + 1));
-  return (
-    <Editor
-      key={`${draftName}${discards}`}
-      {...props}
-      draftName={draftName}
-      draft={discards > 0 ? null : draft}
-      onDiscard={discard}
-    />
-  );
-}
-
 /**
  * A screen that creates a record, or edits the one with `id`, as one pending change. What is typed
  * is kept as a draft. `children(form, record)` draws the fields. `prepare(payload, values)` may
@@ -110,10 +84,31 @@ function DraftLoader(props) {
  * `newId` gives a created record its id.
  */
 export default function RecordForm({ id, ...props }) {
-  if (!id) return <DraftLoader {...props} />;
-  return (
-    <WithRecord entity={props.entity} id={id}>
-      {(record) => <DraftLoader {...props} record={record} />}
+  const { entity, newId, initial = {}, title } = props;
+  const { store } = useWorkplace();
+  const draftName = props.draftName ?? `${entity}/${id || newId || JSON.stringify(initial)}`;
+  const draft = useStoredDraft(draftName);
+  const [discarded, setDiscarded] = useState(null);
+  const isDiscarded = discarded === draftName;
+
+  const editor = (record) =>
+    draft === undefined ? (
+      <LoadingScreen title={title} />
+    ) : (
+      <Editor
+        key={`${draftName}/${isDiscarded}`}
+        {...props}
+        record={record}
+        draftName={draftName}
+        draft={isDiscarded ? null : draft}
+        onDiscard={() => store.drafts.remove(draftName).then(() => setDiscarded(draftName))}
+      />
+    );
+  return id ? (
+    <WithRecord entity={entity} id={id}>
+      {editor}
     </WithRecord>
+  ) : (
+    editor()
   );
 }

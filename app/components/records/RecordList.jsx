@@ -1,68 +1,19 @@
 import { FlashList } from "@shopify/flash-list";
-import { useContext, useEffect, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { useCallback } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { ENTITIES } from "../../../core/entities/index.js";
-import { PaneContext } from "../../contexts/RouterContext.js";
-import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useListChoices from "../../hooks/useListChoices.js";
 import useLive from "../../hooks/useLive.js";
-import useObserved from "../../hooks/useObserved.js";
 import useWording from "../../hooks/useWording.js";
-import { describeError } from "../../utils/language.js";
-import EmptyState from "../common/EmptyState";
-import Loading from "../common/Loading";
-import Notice from "../common/Notice";
-import Row from "../common/Row";
 import SearchBox from "../common/SearchBox";
-import Select from "../common/Select";
 import Tabs from "../common/Tabs";
+import ListFilters from "./ListFilters";
+import NoRows from "./NoRows";
 
-const PAGE = 30;
-
-/** Each list's search and filters outlive it, so that they are still there beside a detail or after one. */
-function useChoices(name, askedView) {
-  const { listChoices } = useWorkplace();
-  // Each arrival that asks for a view has its own params object, and starts the list afresh.
-  const arrival = useContext(PaneContext).params;
-  const forView = (kept) =>
-    kept && (!askedView || kept.arrival === arrival)
-      ? kept
-      : { arrival, view: askedView, search: "", filters: {} };
-  const [stored, setChoices] = useState(() => listChoices.get(name));
-  const choices = forView(stored);
-  useEffect(() => void (name && listChoices.set(name, choices)));
-  return [choices, (changed) => setChoices({ ...choices, limit: PAGE, ...changed })];
-}
-
-function NoRows({ result, isNarrowed, empty }) {
-  const { t } = useWording();
-  const { isComplete } = useObserved(useWorkplace().engine.status);
-  if (result.error)
-    return (
-      <Notice
-        tone="danger"
-        title={t("This list could not be read")}
-        message={describeError(result.error)}
-      />
-    );
-  if (!result.data) return <Loading />;
-  if (!isComplete)
-    return (
-      <EmptyState
-        icon="cloud-download-outline"
-        title={t("Still downloading")}
-        message={t("This device has not finished its first sync. Stay connected.")}
-      />
-    );
-  return isNarrowed ? (
-    <EmptyState
-      icon="search"
-      title={t("Nothing matches")}
-      message={t("Change the search or the filters.")}
-    />
-  ) : (
-    empty
-  );
-}
+/** In points. FlashList draws 1.4 times this ahead of the scroll, and again at each search. */
+const DRAW_DISTANCE = 200;
+const FROM_THE_TOP = { disabled: true };
+const idOf = (row) => row.id;
 
 /**
  * The one list: search, drop-down filters, tabs and endless scrolling over the local store.
@@ -80,7 +31,7 @@ export default function RecordList({
   views,
   view,
   filters = [],
-  read,
+  read = (store, query) => store.list(entity, query),
   watch = [],
   tools,
   header,
@@ -88,8 +39,8 @@ export default function RecordList({
   renderRow,
 }) {
   const { t } = useWording();
-  const [choices, choose] = useChoices(name, view);
-  const { search, limit = PAGE } = choices;
+  const [choices, choose] = useListChoices(name, view);
+  const { search, limit } = choices;
   const shown = views?.find(({ value }) => value === choices.view) ?? views?.[0];
   const dropDowns = typeof filters === "function" ? filters(choices.filters) : filters;
   const picked = dropDowns
@@ -104,12 +55,16 @@ export default function RecordList({
     search,
     view: shown?.value,
   };
-  const result = useLive(
-    [entity, ...watch],
-    (store) => (read ?? ((_, page) => store.list(entity, page)))(store, { ...query, limit }),
-    [query, limit],
-  );
+  const result = useLive([entity, ...watch], (store) => read(store, { ...query, limit }), [
+    query,
+    limit,
+  ]);
   const rows = result.data ?? [];
+  const isNarrowed = search !== "" || picked.length > 0;
+  const renderItem = useCallback(
+    ({ item }) => <View style={styles.row}>{renderRow(item)}</View>,
+    [renderRow],
+  );
 
   return (
     <>
@@ -128,35 +83,36 @@ export default function RecordList({
           {tools?.(query)}
         </View>
         {dropDowns.length > 0 && (
-          <Row fill={96}>
-            {dropDowns.map(({ field, label, options }) => (
-              <Select
-                key={field}
-                label={label}
-                placeholder={label}
-                options={options}
-                value={choices.filters[field]}
-                onChange={(value) => choose({ filters: { ...choices.filters, [field]: value } })}
-              />
-            ))}
-          </Row>
+          <ListFilters
+            filters={dropDowns}
+            values={choices.filters}
+            onChange={(values) => choose({ filters: values })}
+          />
         )}
         {views && (
           <Tabs options={views} value={shown.value} onChange={(value) => choose({ view: value })} />
         )}
       </View>
-      <FlashList
-        data={rows}
-        keyExtractor={(row) => row.id}
-        renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
-        onEndReached={() => rows.length >= limit && choose({ limit: limit * 2 })}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.rows}
-        ListEmptyComponent={
-          <NoRows result={result} isNarrowed={search !== "" || picked.length > 0} empty={empty} />
-        }
-      />
+      {rows.length > 0 ? (
+        <FlashList
+          data={rows}
+          keyExtractor={idOf}
+          renderItem={renderItem}
+          drawDistance={DRAW_DISTANCE}
+          onEndReached={() => rows.length >= limit && choose({ limit: limit * 2 })}
+          maintainVisibleContentPosition={FROM_THE_TOP}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.rows}
+        />
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.rows}>
+          <NoRows
+            result={result}
+            empty={empty}
+            onWiden={isNarrowed && (() => choose({ search: "", filters: {} }))}
+          />
+        </ScrollView>
+      )}
     </>
   );
 }

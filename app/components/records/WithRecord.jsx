@@ -2,7 +2,7 @@ import { Fragment } from "react";
 import { useRecord } from "../../hooks/useLive.js";
 import useWording from "../../hooks/useWording.js";
 import EmptyState from "../common/EmptyState";
-import Loading from "../common/Loading";
+import LoadingScreen from "../common/LoadingScreen";
 import Screen from "../common/Screen";
 
 /** Loads a screen's record and passes it to `children`, or says that this device does not have it. */
@@ -10,17 +10,14 @@ export default function WithRecord({ entity, id, children }) {
   const { t } = useWording();
   const record = useRecord(entity, id);
   if (record) return <Fragment key={record.id}>{children(record)}</Fragment>;
+  if (record === undefined) return <LoadingScreen />;
   return (
     <Screen>
-      {record === undefined ? (
-        <Loading />
-      ) : (
-        <EmptyState
-          icon="help-circle-outline"
-          title={t("Not on this device")}
-          message={t("It may not have synced yet, or you may have no access to it.")}
-        />
-      )}
+      <EmptyState
+        icon="help-circle-outline"
+        title={t("Not on this device")}
+        message={t("It may not have synced yet, or you may have no access to it.")}
+      />
     </Screen>
   );
 }

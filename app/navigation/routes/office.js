@@ -32,6 +32,7 @@ export default [
     icon: "shield-checkmark",
     menu: 80,
     homeCount: {
+      order: 4,
       label: phrase("Open non-conformities"),
       icon: "shield-checkmark-outline",
       entity: "NonConformity",

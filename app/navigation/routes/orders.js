@@ -25,6 +25,7 @@ export default [
     menu: 20,
     tabFor: STAFF,
     homeCount: {
+      order: 2,
       label: phrase("Work orders due today"),
       icon: "construct-outline",
       entity: "WorkOrder",

@@ -41,6 +41,7 @@ export default [
     title: phrase("Overdue calibrations"),
     roles: STAFF,
     homeCount: {
+      order: 3,
       label: phrase("Overdue calibrations"),
       icon: "speedometer-outline",
       entity: "Plan",

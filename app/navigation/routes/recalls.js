@@ -28,6 +28,7 @@ export default [
     menu: 40,
     useBadge: useAlertsToReview,
     homeCount: {
+      order: 5,
       label: phrase("Alerts to review"),
       icon: "warning-outline",
       entity: "AlertMatch",

@@ -25,6 +25,7 @@ export default [
       params: { next: "TicketNew" },
     },
     homeCount: {
+      order: 1,
       label: phrase("Open tickets"),
       icon: "chatbox-ellipses-outline",
       entity: "Ticket",

@@ -49,9 +49,7 @@ function Detail({ device }) {
   const { user } = useWorkplace();
   const site = useRecord("Site", device.siteId);
   const cards = useRouteSlots("deviceCard");
-  const actions = useRouteSlots("deviceAction")
-    .filter(({ when }) => when?.(device, user) ?? true)
-    .sort((a, b) => (a.order ?? 0) - (b.order ?? 0));
+  const actions = useRouteSlots("deviceAction").filter(({ when }) => when?.(device, user) ?? true);
   const isStaff = hasRole(user, STAFF);
   const mayEdit = hasRole(user, MANAGERS) && worksAt(user, device.siteId);
 

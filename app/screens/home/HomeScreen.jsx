@@ -9,15 +9,15 @@ import FirstSteps from "../../components/home/FirstSteps";
 import TicketCharts from "../../components/home/TicketCharts";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useGo from "../../hooks/useGo.js";
-import useObserved from "../../hooks/useObserved.js";
+import useHasAllRecords from "../../hooks/useHasAllRecords.js";
 import useRouteSlots from "../../hooks/useRouteSlots.js";
 import useWording from "../../hooks/useWording.js";
 
 export default function HomeScreen() {
   const { t } = useWording();
   const go = useGo();
-  const { user, engine } = useWorkplace();
-  const { isComplete } = useObserved(engine.status);
+  const { user } = useWorkplace();
+  const isComplete = useHasAllRecords();
   const isMine = ({ roles = ROLES }) => hasRole(user, roles);
   const actions = useRouteSlots("homeAction").filter(isMine);
   const counts = useRouteSlots("homeCount").filter(isMine);

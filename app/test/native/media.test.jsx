@@ -21,7 +21,6 @@ import "../../utils/language.js";
 const mockInject = jest.fn();
 jest.mock("expo-file-system", () => require("./support/fileSystem.js"));
 jest.mock("expo-sqlite/kv-store", () => ({}));
-jest.mock("@expo/vector-icons/Ionicons", () => "Icon");
 jest.mock("expo-print", () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-camera", () => ({

@@ -29,6 +29,14 @@ export function changeQueue(db, userId) {
       return rows.map(fromRow);
     },
 
+    async ofEntity(entity, states) {
+      const rows = await db.all(
+        `select * from changes where user_id = ? and state ${IN_LIST} and body ->> 'entity' = ? order by position`,
+        [userId, JSON.stringify(states), entity],
+      );
+      return rows.map(fromRow);
+    },
+
     async counts() {
       const rows = await db.all(
         `select state, count(*) as total from changes where user_id = ? and state ${IN_LIST} group by state`,

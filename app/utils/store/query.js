@@ -50,9 +50,12 @@ function conditions(where, params) {
 export function fromWhere(entity, { where = {}, search = "" } = {}) {
   const params = [];
   const tests = [`entity = '${ENTITIES[entity].name}'`, ...conditions(where, params)];
-  for (const word of wordsOf(search).slice(0, 12)) {
-    tests.push("instr(search, ?) > 0");
-    params.push(word);
+  // The longest word rules out most records, so it goes first. Words hold none of glob's signs.
+  for (const word of wordsOf(search)
+    .slice(0, 12)
+    .sort((a, b) => b.length - a.length)) {
+    tests.push("search glob ?");
+    params.push(`*${word}*`);
   }
   return { sql: `from records where ${tests.join(" and ")}`, params };
 }

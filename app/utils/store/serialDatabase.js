@@ -1,17 +1,28 @@
+const ignore = () => {};
+
 /**
- * Runs one piece of work at a time on a connection with `exec`, `run` and `all`. expo-sqlite lets
- * overlapping transactions corrupt each other, and a read beside one would show unsaved rows.
+ * Gives each write or transaction a connection with `exec`, `run` and `all` to itself, in the order
+ * asked. expo-sqlite lets overlapping transactions corrupt each other, and a read beside one would
+ * show unsaved rows. The reads between two writes run side by side.
  */
 export function serialDatabase(connection) {
-  let tail = Promise.resolve();
+  let lastWrite = Promise.resolve();
+  let everything = lastWrite;
+
   function inTurn(work) {
-    const result = tail.then(work);
-    tail = result.catch(() => {});
+    const result = everything.then(work);
+    lastWrite = everything = result.then(ignore, ignore);
+    return result;
+  }
+
+  function betweenWrites(read) {
+    const result = lastWrite.then(read);
+    everything = Promise.allSettled([everything, result]).then(ignore);
     return result;
   }
 
   return {
-    all: (sql, params) => inTurn(() => connection.all(sql, params)),
+    all: (sql, params) => betweenWrites(() => connection.all(sql, params)),
     run: (sql, params) => inTurn(() => connection.run(sql, params)),
     close: () => inTurn(() => connection.close()),
 

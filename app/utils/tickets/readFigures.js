@@ -5,27 +5,32 @@ import {
   WEEKLY_FIGURES,
 } from "../../../core/cycle/figures.js";
 
-/** Home's charts. It reads a week at a time, so that other queries get their turn in between. */
-export async function readFigures(store, { today, timeZone }) {
-  const now = store.now();
-  const live = await store.pick("Ticket", ["createdAt"], { where: { isLive: true } });
-  const backlog = ageBands(now).map(({ createdAt: { lte, gt }, ...band }) => ({
-    ...band,
-    value: live.filter(({ createdAt }) => !(createdAt > lte || createdAt <= gt)).length,
-  }));
+const readBacklog = (store, now) =>
+  Promise.all(
+    ageBands(now).map(async ({ createdAt, ...band }) => ({
+      ...band,
+      value: await store.count("Ticket", { where: { isLive: true, createdAt } }),
+    })),
+  );
 
-  const weeks = [];
-  for (const { firstDay, createdAt } of recentWeeks(today, timeZone)) {
-    weeks.push({
+const readWeeks = (store, { today, timeZone }) =>
+  Promise.all(
+    recentWeeks(today, timeZone).map(async ({ firstDay, createdAt }) => ({
       firstDay,
       tickets: await store.pick("Ticket", FIGURE_FIELDS, { where: { createdAt } }),
-    });
-  }
+    })),
+  );
+
+/** Home's charts. */
+export async function readFigures(store, calendar) {
+  const now = store.now();
+  const [backlog, weeks] = await Promise.all([readBacklog(store, now), readWeeks(store, calendar)]);
+  const backlogTotal = backlog.reduce((sum, { value }) => sum + value, 0);
   const all = weeks.flatMap(({ tickets }) => tickets);
   const weekly = Object.entries(WEEKLY_FIGURES).map(([name, { of }]) => ({
     name,
     total: of(all, now),
     weeks: weeks.map(({ firstDay, tickets }) => ({ firstDay, value: of(tickets, now) })),
   }));
-  return { backlog, backlogTotal: live.length, weekly, isEmpty: live.length + all.length === 0 };
+  return { backlog, backlogTotal, weekly, isEmpty: backlogTotal + all.length === 0 };
 }

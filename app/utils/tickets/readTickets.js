@@ -6,29 +6,33 @@ import { newsSince, readSeen, SEEN, unreadEntries } from "./seen.js";
 /** What `readTickets` depends on, besides tickets. */
 export const TICKET_TOPICS = [QUEUE, SEEN, "clock"];
 
-const ticketChanges = async (store, states) =>
-  (await store.changes.inStates(states)).filter(({ entity }) => entity === "Ticket");
-
 /** This user's refused changes to tickets, or to the one with `id`. */
 export const refusedChanges = async (store, id) =>
-  (await ticketChanges(store, ["rejected"])).filter(({ entityId }) => !id || entityId === id);
+  (await store.changes.ofEntity("Ticket", ["rejected"])).filter(
+    ({ entityId }) => !id || entityId === id,
+  );
 
 /**
  * Tickets as this device shows them: auto-closed when due, with their `unread` entries, and with
- * `unsent` as "ticket" or "change" while the server has not answered for it.
+ * `unsent` as "ticket" or "change" while the server has not answered for it. `minute` makes
+ * them differ as time passes, so that their ages are drawn again.
  */
 export async function readTickets(store, query) {
-  const tickets = await store.list("Ticket", query);
-  const seen = await readSeen(store);
+  const [tickets, seen, changes] = await Promise.all([
+    store.list("Ticket", query),
+    readSeen(store),
+    store.changes.ofEntity("Ticket", UNANSWERED),
+  ]);
   const unsent = new Map();
-  for (const { entityId, op } of await ticketChanges(store, UNANSWERED)) {
+  for (const { entityId, op } of changes) {
     if (!unsent.has(entityId)) unsent.set(entityId, op === "create" ? "ticket" : "change");
   }
   const now = store.now();
+  const minute = now.slice(0, 16);
   return tickets.map((stored) => {
     const ticket = ticketAt(stored, now);
     const unread = unreadEntries(ticket, seen, { userId: store.user.id, now });
-    return { ...ticket, unread, unsent: unsent.get(ticket.id) ?? null };
+    return { ...ticket, unread, unsent: unsent.get(ticket.id) ?? null, minute };
   });
 }
 
