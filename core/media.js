@@ -21,7 +21,10 @@ export function mediaUrlsIn(value, found = new Set(), isFileField = false) {
   } else if (Array.isArray(value)) {
     for (const item of value) mediaUrlsIn(item, found, isFileField);
   } else if (value && typeof value === "object") {
-    for (const key in value) mediaUrlsIn(value[key], found, /Urls?$/.test(key));
+    for (const key in value) {
+      const isFile = key.endsWith("Url") || key.endsWith("Urls");
+      if (isFile || typeof value[key] === "object") mediaUrlsIn(value[key], found, isFile);
+    }
   }
   return found;
 }

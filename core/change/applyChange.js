@@ -7,8 +7,10 @@ import { forbidden, invalid, Rejection } from "./rejection.js";
 import { validate } from "./validate.js";
 import { createWorkspace } from "./workspace.js";
 
+const NO_EFFECT = { writes: [], requiredFiles: [] };
+
 /** Everything that an entity's rule may know and do. */
-async function createRule({ change, actor, at, now, skew = 0, reader }) {
+async function createRule({ change, heldBy, actor, at, now, skew = 0, reader }) {
   const entity = ENTITIES[change.entity];
   const { get, find, put, remove, writes } = createWorkspace(reader);
   const inAudience = audienceTest(actor);
@@ -20,6 +22,7 @@ async function createRule({ change, actor, at, now, skew = 0, reader }) {
 
   return {
     change,
+    heldBy,
     payload,
     actor,
     organization,
@@ -52,6 +55,7 @@ async function createRule({ change, actor, at, now, skew = 0, reader }) {
       orgId: actor.orgId,
       ...validate(schema, payload),
       createdAt: at,
+      fieldTimes: {},
     }),
 
     /** The record with the payload's writable fields merged in: all of them, or only `fields`. */
@@ -65,7 +69,8 @@ async function createRule({ change, actor, at, now, skew = 0, reader }) {
 }
 
 async function runRule(input) {
-  const { entity, op, heldBy } = input.change;
+  const { heldBy } = input;
+  const { entity, op } = input.change;
   if (heldBy) throw invalid("Waiting for an earlier change that was refused", { heldBy });
   const rule = await createRule(input);
   const handler = ENTITIES[entity][op];
@@ -81,7 +86,7 @@ async function runRule(input) {
 
 async function runSalvage(input) {
   const { salvage } = ENTITIES[input.change.entity];
-  if (!salvage) return {};
+  if (!salvage) return NO_EFFECT;
   const rule = await createRule(input);
   await salvage(rule);
   return rule.outcome();
@@ -89,9 +94,9 @@ async function runSalvage(input) {
 
 async function attempt(step) {
   try {
-    return { writes: [], requiredFiles: [], ...(await step()) };
+    return (await step()) ?? NO_EFFECT;
   } catch (error) {
-    if (error instanceof Rejection) return { writes: [], requiredFiles: [], rejection: error };
+    if (error instanceof Rejection) return { rejection: error, ...NO_EFFECT };
     throw error;
   }
 }
@@ -101,6 +106,7 @@ async function attempt(step) {
  *
  * Returns `{writes, requiredFiles, rejection?}` and stores nothing. A rejected change has writes
  * only where its entity salvages something from it, as with work done on a cancelled order.
+ * `heldBy` is the id of an earlier, refused change that this one has to wait for.
  */
 export async function applyChange(input) {
   const envelope = await attempt(() => checkEnvelope(input.change));

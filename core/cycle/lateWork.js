@@ -38,12 +38,12 @@ const lateWorkId = (orderId, userId) => deriveId("late work", orderId, userId);
 const isFinishing = ({ payload }) => FROZEN_STATUSES.includes(payload.status);
 
 function whyLate(rule) {
-  const { actor, record: order, payload, change } = rule;
+  const { actor, record: order, payload, heldBy } = rule;
   const isManager = hasRole(actor, MANAGERS);
   const hadIt = [order.assigneeId, ...order.formerAssigneeIds].includes(actor.id);
   if (!hadIt && !(isManager && isFinishing(rule))) return null;
   if (order.status === "cancelled") return "cancelled";
-  if (order.assigneeId !== actor.id && (!isManager || change.heldBy)) return "reassigned";
+  if (order.assigneeId !== actor.id && (!isManager || heldBy)) return "reassigned";
   const isSignedTwice = payload.signatureUrl && payload.signatureUrl !== order.signatureUrl;
   return isFrozen(order) && order.finishedBy !== actor.id && isSignedTwice ? "finished" : null;
 }

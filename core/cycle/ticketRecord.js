@@ -22,10 +22,10 @@ export const logged = (rule, ticket, kind, details) => ({
 });
 
 /** The ticket with deadlines that count from `queuedAt`: when it was opened, or reopened. */
-export const withDeadlines = (rule, ticket) => ({
-  ...ticket,
-  ...deadlinesOf(rule.organization, ticket.priority, ticket.queuedAt),
-});
+export function withDeadlines(rule, ticket) {
+  const { respondBy, repairBy } = deadlinesOf(rule.organization, ticket.priority, ticket.queuedAt);
+  return { ...ticket, respondBy, repairBy };
+}
 
 /** The ticket with the stored keys that make its lists plain indexed queries. */
 export function withTicketKeys(ticket) {

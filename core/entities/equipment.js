@@ -126,6 +126,7 @@ function requireInventoryOnly(rule) {
 
 /** The latest inventory counts, whichever arrives last, and none is dated in the future. */
 function latestInventory({ payload, record, now }) {
+  if (payload.lastInventoryAt === undefined) return record?.lastInventoryAt ?? null;
   const field = equipmentSchema.fields.lastInventoryAt;
   const sent = validate(field, payload.lastInventoryAt, "lastInventoryAt");
   return [record?.lastInventoryAt, sent > now ? now : sent].filter(Boolean).sort().at(-1) ?? null;
@@ -141,10 +142,8 @@ export default defineEntity({
     ["tagKey", "search", "status", "siteId", "sector"],
     ["sector", "siteId"],
   ],
-  audience: (device) => [
-    ...[device.siteId, ...(device.ticketSiteIds ?? [])].flatMap(everyoneAt),
-    ...(device.orderSiteIds ?? []).map(staffAt),
-  ],
+  audience: ({ siteId, ticketSiteIds = [], orderSiteIds = [] }) =>
+    everyoneAt(siteId).concat(...ticketSiteIds.map(everyoneAt), orderSiteIds.map(staffAt)),
   requesterView: (device) => Object.fromEntries(CARD_FIELDS.map((field) => [field, device[field]])),
   searchText: (device) => [
     device.tag,
@@ -163,12 +162,14 @@ export default defineEntity({
     requireSite(rule.actor, fields.siteId);
     await rule.need("Site", fields.siteId, "siteId");
     const device = {
-      ...fields,
-      lastInventoryAt: latestInventory(rule),
       qrCode: rule.id,
+      tagKey: null,
       causes: [],
       repairIds: [],
       releases: [],
+      alertCheck: null,
+      ...fields,
+      lastInventoryAt: latestInventory(rule),
     };
     rule.put("Equipment", await withUniqueTag(rule, withChosenStatus(device, fields.status, rule)));
   },
@@ -180,12 +181,13 @@ export default defineEntity({
     if (!hasRole(actor, MANAGERS)) requireInventoryOnly(rule);
 
     const merged = { ...rule.merged(), lastInventoryAt: latestInventory(rule) };
-    const { siteId, sector, status, ...fields } = merged;
+    const { siteId, sector, status } = merged;
     if (siteId !== record.siteId) {
       requireSite(actor, siteId);
       await rule.need("Site", siteId, "siteId");
     }
-    let device = await relocated(rule, { ...record, ...fields }, { siteId, sector });
+    const edited = { ...merged, siteId: record.siteId, status: record.status };
+    let device = await relocated(rule, edited, { siteId, sector });
     if (choosesStatus(rule, merged)) device = chooseStatus(rule, device, status);
     rule.put("Equipment", await withUniqueTag(rule, device));
     await settleOpenWork(rule, record, device);

@@ -33,9 +33,11 @@ export const startingPriority = (device, { usable, patientAffected }) =>
   usable === false || patientAffected || device?.criticality === "high" ? "urgent" : "normal";
 
 async function followsRecentRepair(rule, equipmentId) {
-  const since = plusHours(rule.at, -REPEAT_DAYS * 24);
   const tickets = await rule.find("Ticket", "equipmentId", equipmentId);
-  return tickets.some(({ resolvedAt }) => resolvedAt >= since && resolvedAt <= rule.at);
+  return tickets.some(
+    ({ resolvedAt }) =>
+      resolvedAt && resolvedAt <= rule.at && rule.at <= plusHours(resolvedAt, REPEAT_DAYS * 24),
+  );
 }
 
 /**
@@ -96,12 +98,21 @@ export default defineEntity({
     const fields = rule.created();
     const device = await rule.need("Equipment", fields.equipmentId, "equipmentId");
     requireSite(actor, device.siteId);
-    const place = { equipmentId: device.id, siteId: device.siteId, sector: device.sector };
+    const place = { equipmentId: device.id, siteId: device.siteId };
+    // Fields first and spreads last: V8 is many times slower to add a field to a spread copy.
     const blank = {
-      ...fields,
-      ...place,
-      ...deviceLabel(device),
-      ...NO_ORDER,
+      id: fields.id,
+      orgId: fields.orgId,
+      createdAt: at,
+      updatedAt: at,
+      sector: device.sector,
+      description: fields.description,
+      photoUrls: fields.photoUrls,
+      priority: fields.priority,
+      respondBy: null,
+      repairBy: null,
+      deadline: null,
+      triageKey: "",
       number: readableNumber("T", rule.id),
       status: "open",
       isLive: true,
@@ -123,6 +134,10 @@ export default defineEntity({
       resolvedAt: null,
       autoCloseAt: null,
       closedAt: null,
+      fieldTimes: {},
+      ...place,
+      ...deviceLabel(device),
+      ...NO_ORDER,
     };
     const isChosen = rule.payload.priority && !fields.patientAffected;
     const priority = isChosen ? fields.priority : startingPriority(device, fields);

@@ -57,7 +57,7 @@ export async function addUser(
     .executeTakeFirst();
   if (!inserted) throw conflict(phrase("This e-mail address already has an account"));
   records.put("User", user);
-  logEvent({ actorId, entity: "User", entityId: user.id, op: "create", payload: user });
+  logEvent({ entity: "User", entityId: user.id, op: "create", payload: user }, { actorId });
   return user;
 }
 

@@ -1,5 +1,4 @@
 import { isDeepStrictEqual } from "node:util";
-import { sql } from "kysely";
 import {
   createFinder,
   judgesOf,
@@ -9,8 +8,6 @@ import {
 } from "../../core/recalls/matching.js";
 import { matchIdOf, withOrder } from "../../core/recalls/review.js";
 import { identityOf } from "../../core/recalls/unit.js";
-import { selectIn } from "../db/chunks.js";
-import { jsonField } from "../db/records.js";
 
 const finders = new WeakMap();
 
@@ -80,19 +77,10 @@ export async function matchEveryDevice(services, batch, { afresh } = {}) {
   records.put("AlertCoverage", coverage);
 }
 
-async function matchesOfDevices({ trx, orgId, records }, ids) {
-  const query = trx
-    .selectFrom("records")
-    .select("data")
-    .where("org_id", "=", orgId)
-    .where("entity", "=", sql.lit("AlertMatch"));
-  const matches = [];
-  for (const row of await selectIn(query, jsonField("equipmentId"), ids)) {
-    const match = JSON.parse(row.data);
-    records.preload("AlertMatch", match.id, match);
-    matches.push(await records.get("AlertMatch", match.id));
-  }
-  return matches;
+async function matchesOfDevices({ reader, records }, ids) {
+  const stored = await reader.findAny("AlertMatch", "equipmentId", ids);
+  records.preload("AlertMatch", [], stored);
+  return Promise.all(stored.map(({ id }) => records.get("AlertMatch", id)));
 }
 
 async function followOrder({ records }, order) {

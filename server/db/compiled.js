@@ -22,7 +22,12 @@ export async function insertCompiled(
 ) {
   for (const chunk of chunks(rows, 100)) {
     const build = () => db.insertInto(table).values(chunk).onConflict(onConflict);
-    await runCompiled(db, `insert ${table}×${chunk.length}`, build, chunk.flatMap(Object.values));
+    await runCompiled(
+      db,
+      `insert ${table}×${chunk.length}`,
+      build,
+      [].concat(...chunk.map(Object.values)),
+    );
   }
 }
 

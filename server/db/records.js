@@ -49,6 +49,7 @@ export function recordReader(db, orgId) {
   return {
     get: async (entity, id) => (await select(entity, "id", [id]))[0] ?? null,
     getMany: (entity, ids) => select(entity, "id", ids),
+    findAny: select,
 
     /** Says which values of a field are likely to be looked up. Only for a reader inside a transaction. */
     expect: (field, values) => expected.set(field, new Set(values)),

@@ -16,6 +16,7 @@ const WRITER_SETTINGS = [
   "synchronous = FULL",
   // Roomy enough for a batch of 1,000 changes to neither spill nor pay for a checkpoint.
   "cache_size = -32000",
+  "temp_store = memory",
   "wal_autocheckpoint = 8000",
   "journal_size_limit = 67108864",
 ];

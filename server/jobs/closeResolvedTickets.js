@@ -25,13 +25,10 @@ const closeTickets = (services, orgId, ids) =>
       const closed = ticketAt(ticket, now);
       if (closed === ticket) continue;
       records.put("Ticket", closed);
-      logEvent({
-        entity: "Ticket",
-        entityId: ticket.id,
-        op: "update",
-        payload: { status: "closed" },
-        at: closed.closedAt,
-      });
+      logEvent(
+        { entity: "Ticket", entityId: ticket.id, op: "update", payload: { status: "closed" } },
+        { at: closed.closedAt },
+      );
     }
   });
 

@@ -1,7 +1,6 @@
 import { applyChange } from "../../core/change/applyChange.js";
 import { createHoldBack } from "../../core/change/holdBack.js";
-import { ENTITIES } from "../../core/entities/index.js";
-import { ID_PATTERN } from "../../core/ids.js";
+import { devicesNamedBy, preloadTargets } from "../../core/change/preload.js";
 import { selectCompiled } from "../db/compiled.js";
 import { unauthorized } from "../errors.js";
 import { fileRejection } from "../media/access.js";
@@ -20,37 +19,23 @@ async function acceptedEarlier({ trx, orgId }, changes) {
   return new Map(rows.map((row) => [row.change_id, row.seq]));
 }
 
-/** Reads in bulk what nearly every rule asks for: the record that it changes, and the device that it names. */
-async function preloadTargets({ reader, records }, changes) {
-  const isId = (id) => typeof id === "string" && ID_PATTERN.test(id);
-  const devices = changes.map(({ payload }) => payload?.equipmentId).filter(isId);
-  reader.expect("equipmentId", devices);
-  for (const entity of Object.keys(ENTITIES)) {
-    const targets = changes
-      .filter((change) => change.entity === entity)
-      .map(({ entityId }) => entityId);
-    const ids = [...targets.filter(isId), ...(entity === "Equipment" ? devices : [])];
-    for (const id of ids) records.preload(entity, id, null);
-    for (const record of await reader.getMany(entity, ids))
-      records.preload(entity, record.id, record);
-  }
-}
-
 /** Applies a batch in order, in one transaction, and answers each change. */
 export const pushChanges = (services, user, { changes, sentAt, deviceId }) =>
   transact(services, user.orgId, async (batch) => {
-    const { records, now, seq } = batch;
+    const { reader, records, now, seq } = batch;
     const accepted = await acceptedEarlier(batch, changes);
     const clock = await changeClock(batch, { userId: user.id, deviceId, sentAt });
     const holdBack = createHoldBack();
-    await preloadTargets(batch, changes);
+    reader.expect("equipmentId", devicesNamedBy(changes));
+    await preloadTargets(records, reader, changes);
 
     async function judge(change) {
       const actor = await records.get("User", user.id);
       const at = clock.date(change);
       const heldBy = change.heldBy ?? holdBack.holderOf(change);
       const outcome = await applyChange({
-        change: { ...change, heldBy },
+        change,
+        heldBy,
         actor,
         at,
         now,
@@ -60,7 +45,7 @@ export const pushChanges = (services, user, { changes, sentAt, deviceId }) =>
       const fileFault = await fileRejection(batch, actor, outcome);
       if (!fileFault) records.absorb(outcome.writes);
       const rejection = fileFault ?? outcome.rejection;
-      if (!rejection) batch.logEvent({ ...change, actorId: actor.id, deviceId, at });
+      if (!rejection) batch.logEvent(change, { actorId: actor.id, deviceId, at });
       return rejection;
     }
 

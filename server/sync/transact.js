@@ -25,16 +25,10 @@ export async function transactIn(trx, services, orgId, write) {
   const reader = recordReader(trx, orgId);
   const events = [];
 
-  const logEvent = ({
-    id = randomUUID(),
-    actorId = "server",
-    deviceId = null,
-    at = now,
-    ...change
-  }) =>
+  const logEvent = (change, { actorId = "server", deviceId = null, at = now } = {}) =>
     events.push({
       org_id: orgId,
-      change_id: id,
+      change_id: change.id ?? randomUUID(),
       seq,
       actor_id: actorId,
       device_id: deviceId,

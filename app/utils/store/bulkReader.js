@@ -1,5 +1,3 @@
-import { recordKey } from "../../../core/change/workspace.js";
-
 const LOOKUPS_BEFORE_BULK = 100;
 const IDS_PER_QUERY = 2000;
 
@@ -9,7 +7,6 @@ const IDS_PER_QUERY = 2000;
  * thread. So once a field has been asked for often, its values are read once and misses cost nothing.
  */
 export function bulkReader(queries) {
-  const targets = new Map();
   const lookups = new Map();
   const valuesOf = new Map();
 
@@ -25,25 +22,15 @@ export function bulkReader(queries) {
   }
 
   return {
-    /** Reads the records that these changes target, in few queries. */
-    async preload(changes) {
-      for (const entity of new Set(changes.map((change) => change.entity))) {
-        const ids = changes
-          .filter((change) => change.entity === entity)
-          .map(({ entityId }) => entityId);
-        for (const id of ids) targets.set(recordKey(entity, id), null);
-        for (let start = 0; start < ids.length; start += IDS_PER_QUERY) {
-          const where = { id: ids.slice(start, start + IDS_PER_QUERY) };
-          for (const record of await queries.list(entity, { where }))
-            targets.set(recordKey(entity, record.id), record);
-        }
+    get: queries.get,
+    async getMany(entity, ids) {
+      const records = [];
+      for (let start = 0; start < ids.length; start += IDS_PER_QUERY) {
+        const where = { id: ids.slice(start, start + IDS_PER_QUERY) };
+        records.push(...(await queries.list(entity, { where })));
       }
+      return records;
     },
-
-    get: async (entity, id) =>
-      targets.has(recordKey(entity, id))
-        ? targets.get(recordKey(entity, id))
-        : queries.get(entity, id),
     find: async (entity, field, value) =>
       !field || (await mayHave(entity, field, value)) ? queries.find(entity, field, value) : [],
   };

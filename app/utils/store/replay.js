@@ -1,4 +1,5 @@
 import { applyChange } from "../../../core/change/applyChange.js";
+import { preloadTargets } from "../../../core/change/preload.js";
 import { createWorkspace } from "../../../core/change/workspace.js";
 import { bulkReader } from "./bulkReader.js";
 import { changeQueue, REPLAYED } from "./changeQueue.js";
@@ -10,7 +11,7 @@ export function localRun(tx, user) {
   const reader = bulkReader(recordQueries(tx));
   const workspace = createWorkspace(reader);
   return {
-    preload: reader.preload,
+    preload: (changes) => preloadTargets(workspace, reader, changes),
 
     async apply(change) {
       const actor = (await workspace.get("User", user.id)) ?? user;
@@ -26,7 +27,7 @@ export function localRun(tx, user) {
       for (const { entity, id } of outcome.writes)
         if (!(await workspace.get(entity, id))) creates.push(id);
       workspace.absorb(outcome.writes);
-      return { ...outcome, creates };
+      return { creates, ...outcome };
     },
 
     async show() {

@@ -1,8 +1,8 @@
 // `records` holds what screens show: the server's rows with pending changes replayed over them.
 // `confirmed` keeps the server's version of just those rows that a pending change has touched.
-import { recordKey } from "../../../core/change/workspace.js";
 import { searchColumn } from "./query.js";
 
+const recordKey = (entity, id) => `${entity}/${id}`;
 const keysOf = (writes) => JSON.stringify(writes.map(({ entity, id }) => [entity, id]));
 const KEYS = "select value ->> 0, value ->> 1 from json_each(?)";
 
