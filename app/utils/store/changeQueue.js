@@ -5,12 +5,12 @@ export const REPLAYED = ["queued", "sent", "accepted"];
 
 const IN_LIST = "in (select value from json_each(?))";
 
-const fromRow = ({ body, state, attempts, rejection }) => ({
-  ...JSON.parse(body),
-  state,
-  attempts,
-  rejection: rejection && JSON.parse(rejection),
-});
+const fromRow = ({ body, state, attempts, rejection }) =>
+  Object.assign(JSON.parse(body), {
+    state,
+    attempts,
+    rejection: rejection && JSON.parse(rejection),
+  });
 
 /** One user's PendingChange rows. No other user's are read or sent. */
 export function changeQueue(db, userId) {
@@ -23,7 +23,9 @@ export function changeQueue(db, userId) {
   return {
     async inStates(states, limit = -1) {
       const rows = await db.all(
-        `select * from changes where user_id = ? and state ${IN_LIST} order by position limit ?`,
+        `select body, state, attempts, rejection from changes where position in (
+           select position from changes where user_id = ? and state ${IN_LIST} order by position limit ?)
+         order by position`,
         [userId, JSON.stringify(states), limit],
       );
       return rows.map(fromRow);

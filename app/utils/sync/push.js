@@ -37,7 +37,8 @@ async function takeBatch(tx, store, waitingUrls) {
   const changes = [];
   let characters = 0;
   let missingFile;
-  for (const change of await queue.inStates([...UNANSWERED, "rejected"])) {
+  const enough = (await queue.counts()).rejected + LIMITS.changesPerBatch;
+  for (const change of await queue.inStates([...UNANSWERED, "rejected"], enough)) {
     if (change.state === "rejected") {
       holdBack.hold(change);
       continue;
