@@ -75,7 +75,9 @@ async function runRule(input) {
   const rule = await createRule(input);
   const handler = ENTITIES[entity][op];
   if (!handler)
-    throw forbidden(op === "delete" ? "This record cannot be deleted" : "Your role cannot do this");
+    throw op === "delete"
+      ? forbidden("This record cannot be deleted")
+      : forbidden("Your role cannot do this");
   const isVisible = rule.record && rule.canSee(entity, rule.record);
   if (op === "create" && isVisible) throw invalid("This record already exists");
   if (op === "create" ? rule.record : !isVisible)

@@ -1,4 +1,4 @@
-import { selectIn } from "../db/chunks.js";
+import { selectIn } from "../db/manyRows.js";
 
 // Small enough that a page is garbage before the collector moves it to the old heap.
 const PAGE = 200;

@@ -1,7 +1,8 @@
 import { createHash, randomUUID } from "node:crypto";
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { sql } from "kysely";
-import { chunks, insertAll } from "../db/chunks.js";
+import { chunks } from "../../core/chunks.js";
+import { insertAll, ROWS_PER_STATEMENT } from "../db/manyRows.js";
 import { writeSetting } from "../db/settings.js";
 import { currentRows, pagesOf } from "./rows.js";
 
@@ -39,7 +40,7 @@ const replaceRow = (conflict) =>
   });
 
 async function removeRows(db, importId, kind, ids) {
-  for (const chunk of chunks(ids)) {
+  for (const chunk of chunks(ids, ROWS_PER_STATEMENT)) {
     await db
       .deleteFrom("regulator_rows")
       .where("import_id", "=", importId)

@@ -2,7 +2,7 @@ import { existsSync } from "node:fs";
 import { readdir, rm } from "node:fs/promises";
 import { sql } from "kysely";
 import { newEpoch } from "../accounts/secrets.js";
-import { insertAll } from "../db/chunks.js";
+import { insertAll } from "../db/manyRows.js";
 import { createEntityIndexes, migrateIn, refuseIfNewer, versionOf } from "../db/migrate.js";
 import { connect, sqliteFile } from "../db/open.js";
 import { UsageError } from "../errors.js";

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { validate } from "../../core/change/validate.js";
 import { leadSchema } from "../../core/lead.js";
-import { insertAll } from "../db/chunks.js";
+import { insertAll } from "../db/manyRows.js";
 import { object } from "../http/schemas.js";
 
 export default async function leadRoutes(app, { services: { db, clock } }) {

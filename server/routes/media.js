@@ -1,5 +1,5 @@
 import { MEDIA_URL_PATTERN, mediaUrl } from "../../core/media.js";
-import { insertAll } from "../db/chunks.js";
+import { insertAll } from "../db/manyRows.js";
 import { recordReader } from "../db/records.js";
 import { notFound } from "../errors.js";
 import { maySeeFile, uploadsOf } from "../media/access.js";

@@ -1,3 +1,5 @@
+import { chunks } from "../../../core/chunks.js";
+
 const LOOKUPS_BEFORE_BULK = 100;
 const IDS_PER_QUERY = 2000;
 
@@ -25,10 +27,8 @@ export function bulkReader(queries) {
     get: queries.get,
     async getMany(entity, ids) {
       const records = [];
-      for (let start = 0; start < ids.length; start += IDS_PER_QUERY) {
-        const where = { id: ids.slice(start, start + IDS_PER_QUERY) };
-        records.push(...(await queries.list(entity, { where })));
-      }
+      for (const id of chunks(ids, IDS_PER_QUERY))
+        records.push(...(await queries.list(entity, { where: { id } })));
       return records;
     },
     find: async (entity, field, value) =>

@@ -1,29 +1,28 @@
 // `records` holds what screens show: the server's rows with pending changes replayed over them.
 // `confirmed` keeps the server's version of just those rows that a pending change has touched.
+import { chunks } from "../../../core/chunks.js";
 import { searchColumn } from "./query.js";
 
 const recordKey = (entity, id) => `${entity}/${id}`;
 const keysOf = (writes) => JSON.stringify(writes.map(({ entity, id }) => [entity, id]));
 const KEYS = "select value ->> 0, value ->> 1 from json_each(?)";
 
-// One JSON object carries all the rows of an entity. Its keys are `search|id`, which spares SQLite
-// a second parse of each record. Search text never holds a bar.
-const insertInto = (table) => `insert or replace into ${table}
-  select ?, substr(key, instr(key, '|') + 1), substr(key, 1, instr(key, '|') - 1), jsonb(value)
-  from json_each(?)`;
+const ROWS_PER_STATEMENT = 1000;
 
-/** Stores `{entity, id, data}` rows in one of those tables or `incoming`, in one statement to an entity. */
+const insertInto = (table, count) =>
+  `insert or replace into ${table} values ${Array(count).fill("(?, ?, ?, jsonb(?))").join()}`;
+
+/** Stores `{entity, id, data}` rows in one of those tables or `incoming`. A row with no data is removed. */
 export async function writeRows(tx, table, writes) {
-  const members = new Map();
-  for (const { entity, id, data } of writes) {
-    if (!data) continue;
-    if (!members.has(entity)) members.set(entity, []);
-    members
-      .get(entity)
-      .push(`${JSON.stringify(`${searchColumn(entity, data)}|${id}`)}:${JSON.stringify(data)}`);
+  for (const rows of chunks(
+    writes.filter(({ data }) => data),
+    ROWS_PER_STATEMENT,
+  )) {
+    const values = [];
+    for (const { entity, id, data } of rows)
+      values.push(entity, id, searchColumn(entity, data), JSON.stringify(data));
+    await tx.run(insertInto(table, rows.length), values);
   }
-  for (const [entity, rows] of members)
-    await tx.run(insertInto(table), [entity, `{${rows.join()}}`]);
 
   const removed = writes.filter(({ data }) => !data);
   if (removed.length > 0)
