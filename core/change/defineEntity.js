@@ -7,6 +7,7 @@
  * - `indexes`: text fields that rules `find` by, on the server and on phones.
  * - `listIndexes`: lists of fields that screens filter and sort by, on phones only. Ending one
  *   with "search" and the filters' fields lets a long list be searched without reading its records.
+ *   One that begins with "isLive" leaves out the finished records, which are most of them.
  * - `audience(record)`: the groups that see it (see access.js).
  * - `requesterView(record)`: the part of it that a requester receives.
  * - `searchText(record)`: the texts that a list's search box looks in.

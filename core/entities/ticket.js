@@ -76,7 +76,7 @@ export default defineEntity({
   itemLists: { photoUrls: byValue },
   indexes: ["equipmentId", "status"],
   listIndexes: [
-    ["isLive", "triageKey"],
+    ["isLive", "triageKey", "search", "status", "priority", "siteId", "sector"],
     ["isLive", "createdAt"],
     ["createdAt", "search", "priority", "siteId", "sector"],
     ["openedBy", "updatedAt"],

@@ -137,7 +137,7 @@ export default defineEntity({
   itemLists: { photoUrls: byValue },
   indexes: ["equipmentId"],
   listIndexes: [
-    ["isLive", "workKey", "assigneeId", "search"],
+    ["isLive", "workKey", "assigneeId", "search", "type", "status", "siteId"],
     ["createdAt", "search", "type", "status", "assigneeId", "siteId"],
   ],
   audience: (order) => (order.ticketId ? everyoneAt(order.siteId) : [staffAt(order.siteId)]),

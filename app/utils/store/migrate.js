@@ -21,12 +21,15 @@ const MIGRATIONS = [
 
 export const DEVICE_FORMAT = MIGRATIONS.length;
 
+const scopeOf = (entity, [first]) =>
+  `entity = '${entity}'${first === "isLive" ? ` and ${jsonField(first)} = 1` : ""}`;
+
 function declaredIndexes() {
   return Object.values(ENTITIES).flatMap(({ name, indexes, listIndexes }) => {
     const uncovered = indexes.filter((field) => !listIndexes.some(([first]) => first === field));
     return [...uncovered.map((field) => [field]), ...listIndexes].map((fields) => ({
       name: `by_${name}_${fields.join("_")}`,
-      definition: `records (entity, ${fields.map(jsonField).join(", ")}) where entity = '${name}'`,
+      definition: `records (entity, ${fields.map(jsonField).join(", ")}) where ${scopeOf(name, fields)}`,
     }));
   });
 }
