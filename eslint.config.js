@@ -30,6 +30,13 @@ export default [
     files: ["server/**", "scripts/**", "**/*.cjs", ...TESTS],
     languageOptions: { globals: globals.node },
   },
+  {
+    // The browser has globals of these names, which would hide a missing import.
+    files: ["app/**/*.jsx"],
+    rules: {
+      "no-restricted-globals": ["error", "StyleSheet", "Text", "Image", "Keyboard", "Comment"],
+    },
+  },
   { files: ["app/test/native/**"], languageOptions: { globals: globals.jest } },
   mayNotImport(["server/**"], ["**/app/**"], "The server and the app share only core."),
   mayNotImport(

@@ -1,20 +1,30 @@
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
 import { ADMINS, hasRole, worksAt } from "../../core/access.js";
 import { deviceCreations, deviceUpdates, siteChanges } from "../../core/inventory/actions.js";
 import { decideRows } from "../../core/inventory/decide.js";
 import { readSource } from "../../core/inventory/registry.js";
 import { settleValues } from "../../core/inventory/settle.js";
 import { useWorkplace } from "../contexts/WorkplaceContext.js";
+import useLive from "./useLive.js";
+import useObserved from "./useObserved.js";
 
 const NOTHING_READ = { known: [], fresh: [], tagKeys: [], sites: [], devices: [] };
 
-/** An import in progress. Each stage is worked out again only when what it rests on changes. */
-export default function useInventoryImport() {
-  const { store, user } = useWorkplace();
-  const [source, setSource] = useState(NOTHING_READ);
-  const [answers, setAnswers] = useState({});
-  const [decisions, setDecisions] = useState({});
-  const [replaces, setReplaces] = useState(false);
+/**
+ * What importing `sheet` would do, given the choices of `useImportDraft`. Each stage is worked out
+ * again only when what it rests on changes.
+ */
+export default function useInventoryImport(sheet, { choices, choose }) {
+  const { store, user, engine } = useWorkplace();
+  const { answers, decisions, replaces } = choices;
+  // Rows are told from duplicates by what this device knows.
+  const { isComplete } = useObserved(engine.status);
+  const { data, error, isLoading } = useLive(
+    [],
+    () => sheet && isComplete && readSource(store, sheet),
+    [sheet?.name, sheet?.mapping, isComplete],
+  );
+  const source = data || NOTHING_READ;
 
   const values = useMemo(() => settleValues(source.fresh, source, answers), [source, answers]);
   const rows = useMemo(
@@ -34,17 +44,19 @@ export default function useInventoryImport() {
     knownTotal: source.known.length,
     skippedTotal: source.fresh.length - rows.ready.length - rows.undecided.length,
     replaces,
-    setReplaces,
-    answer: (given) => setAnswers((earlier) => ({ ...earlier, ...given })),
+    error,
+    isReady: Boolean(data) && !isLoading,
+    setReplaces: (isOn) => choose({ replaces: isOn }),
+    answer: (given) => choose({ answers: { ...answers, ...given } }),
 
     /** Changes the decisions about some rows: `change` gets a row's decision so far and returns the next. */
     decide: (chosen, change) =>
-      setDecisions((earlier) => ({
-        ...earlier,
-        ...Object.fromEntries(chosen.map(({ id }) => [id, change(earlier[id] ?? {})])),
-      })),
-
-    read: (sheet) => readSource(store, sheet).then(setSource),
+      choose({
+        decisions: {
+          ...decisions,
+          ...Object.fromEntries(chosen.map(({ id }) => [id, change(decisions[id] ?? {})])),
+        },
+      }),
 
     save: () =>
       store.submitAll([

@@ -19,10 +19,24 @@
       #root {
         display: flex;
       }
+      select {
+        appearance: none;
+        padding-right: 26px !important;
+        text-overflow: ellipsis;
+        background-image: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 12 8'%3E%3Cpath d='m1 1.5 5 5 5-5' fill='none' stroke='%237a8599' stroke-width='1.7' stroke-linecap='round'/%3E%3C/svg%3E");
+        background-position: right 10px center;
+        background-size: 12px;
+        background-repeat: no-repeat;
+      }
+      :is(input, select, textarea):focus-visible {
+        outline: 2px solid var(--focus, #2563eb);
+        outline-offset: -1px;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #0b1220;
           color-scheme: dark;
+          --focus: #7fb0ff;
         }
       }
     </style>

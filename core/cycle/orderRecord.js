@@ -5,7 +5,7 @@ import { withCause, withoutRepair, withRepair } from "../equipment/status.js";
 import { choice, day, paragraph, reference, shape } from "../fields.js";
 import { readableNumber } from "../ids.js";
 import { changeDevice, deviceLabel, withoutEarlierCauses } from "./device.js";
-import { checklistSchema, signatureSchema, workSchema } from "./orderContent.js";
+import { checklistSchema, laborMinutesAt, signatureSchema, workSchema } from "./orderContent.js";
 import { LIVE_ORDER_STATUSES, ORDER_TYPES, PRIORITIES, rankIn } from "./states.js";
 import { tellTickets } from "./ticketFollowsOrder.js";
 
@@ -23,7 +23,7 @@ export const orderPlanSchema = shape({
 export const mayBeAssigned = (user, siteId) =>
   user.active && hasRole(user, STAFF) && worksAt(user, siteId);
 
-/** The order in another person's hands. Their predecessor's timer and signature do not go with it. */
+/** The order in another person's hands. It keeps the labor so far, but no timer or signature. */
 export async function assignedTo(rule, order, assigneeId) {
   const user = await rule.get("User", assigneeId);
   if (!user || !mayBeAssigned(user, order.siteId)) {
@@ -31,6 +31,7 @@ export async function assignedTo(rule, order, assigneeId) {
   }
   const handover = order.assigneeId && {
     formerAssigneeIds: [...new Set([...order.formerAssigneeIds, order.assigneeId])],
+    laborMinutes: laborMinutesAt(order, rule.at),
     timerStartedAt: null,
     ...signatureSchema.getDefault(),
   };

@@ -298,6 +298,15 @@ test("a technician's own repair shows on the open ticket, and can take it", asyn
   );
 });
 
+test("reassigning an order stops its timer and keeps the minutes", async () => {
+  const { orderId } = await cycle.started();
+  const timerStartedAt = new Date(server.clock() - 30 * 60_000).toISOString();
+  await technician.update("WorkOrder", orderId, { laborMinutes: 15, timerStartedAt });
+  await coordinator.update("WorkOrder", orderId, { assigneeId: (await addUser("technician")).id });
+  const order = await coordinator.get("WorkOrder", orderId);
+  assert.deepEqual([order.laborMinutes, order.timerStartedAt], [45, null]);
+});
+
 test("work signed on an order that was reassigned is kept, and adopting it resolves the ticket", async () => {
   const { ticketId, orderId, equipmentId } = await cycle.accepted();
   await coordinator.update("WorkOrder", orderId, { assigneeId: (await addUser("technician")).id });

@@ -42,6 +42,11 @@ test("acceptance 10: an unknown registration gives No alerts found, beside the c
   await visitor.fill(BOX, "89999990001");
   await visitor.sees("Registered to EXEMPLO MÉDICA LTDA");
   await visitor.sees("30 alerts");
+  await visitor.tap("Alerts after 2 May 2024 are missing. Sources");
+  await visitor.sees("ANVISA technovigilance alerts: 2024 to 2 May 2024");
+  await visitor.tap("Close");
+  await visitor.tap("Clear the search");
+  await visitor.sees("Latest alerts");
   await visitor.leave();
 });
 

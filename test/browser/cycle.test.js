@@ -157,6 +157,8 @@ test("a requester signs a waiting order on their own device, and it gets its PDF
   const { status, pdfUrl, contentHash } = await filed(hospital, orderId);
   assert.deepEqual([status, pdfUrl], ["done", urlOf(bytes)]);
   assert.match((await readPdf(bytes)).text, new RegExp(`SN-4471.*Fuse replaced.*${contentHash}`));
+  await rita.tap("Back");
+  await rita.control("Close ticket").waitFor();
   await rita.leave();
 });
 

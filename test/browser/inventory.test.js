@@ -102,6 +102,10 @@ test("a spreadsheet is imported after its decisions, exported, and imported agai
   await carla.tap("Next");
   await decide(4, "The plate has no serial");
   await decide(5, "Generate a tag");
+  await carla.tap("Back");
+  await openFromMenu(carla, "Import a spreadsheet");
+  await carla.sees("Your import of parque.csv was kept.");
+  await carla.sees("Left to decide: 1");
   assert.ok(await carla.control("Import").isDisabled());
   await decide(6, "Type it");
   await carla.fill("Registration number", "89999990007");

@@ -95,7 +95,7 @@ test("a non-conformity is counted on Home, and closes offline once its action is
   assert.deepEqual([status, actions[0].ownerId], ["closed", technician.id]);
 });
 
-test("a PDF is uploaded and read, then signed with a location and with one that never comes", async () => {
+test("a PDF is added offline and read, then signed with a location and with one that never comes", async () => {
   const pdf = textPdf("Contract", ["Terms"]);
   async function upload(name, buffer) {
     const chooser = carla.page.waitForEvent("filechooser");
@@ -103,6 +103,7 @@ test("a PDF is uploaded and read, then signed with a location and with one that 
     await (await chooser).setFiles({ name, mimeType: "application/pdf", buffer });
   }
   await carla.open("/documents/new");
+  await carla.setOffline(true);
   await upload("notes.pdf", Buffer.from("plain text"));
   await carla.sees("This file is not a PDF");
   await upload("Contract.pdf", pdf);
@@ -123,6 +124,7 @@ test("a PDF is uploaded and read, then signed with a location and with one that 
   await carla.page.context().grantPermissions(["geolocation"]);
   await carla.page.evaluate("void (navigator.geolocation.getCurrentPosition = () => {})");
   await sign(carla, "Looking for your location. You can sign without it.");
+  await carla.setOffline(false);
 
   const geolocation = { latitude: -22.9, longitude: -47.06 };
   const rita = await browser.signedIn(requester, { permissions: ["geolocation"], geolocation });
@@ -139,7 +141,8 @@ test("a PDF is uploaded and read, then signed with a location and with one that 
   await rita.leave();
 });
 
-test("an implementation lists its equipment, and its progress follows its tasks", async () => {
+test("an implementation lists its equipment, and its progress follows its tasks, offline too", async () => {
+  await carla.setOffline(true);
   await carla.open("/implementations/new");
   await carla.fill("Name", "New ICU");
   await carla.tap("Central", "checkbox");
@@ -154,13 +157,17 @@ test("an implementation lists its equipment, and its progress follows its tasks"
   await carla.sees("33% done");
   await pick(carla, "Edit Mistake", "Delete");
   await carla.sees("50% done");
+  await carla.setOffline(false);
   await carla.synced();
   const [{ progressPct, equipmentIds }] = await coordinator.all("Implementation");
   assert.deepEqual([progressPct, equipmentIds], [50, [equipmentId]]);
 });
 
-test("a trip is linked to a work order and advances the odometer", async () => {
+test("an offline trip is linked to a work order and advances the odometer", async () => {
   const orderId = await coordinator.create("WorkOrder", { equipmentId, type: "preventive" });
+  await carla.open("/work-orders");
+  await carla.sees(/BM-001/);
+  await carla.setOffline(true);
   await carla.open("/fleet/new");
   await carla.fill("Plate", "abc1d23");
   await carla.fill("Odometer (km)", "1000");
@@ -173,6 +180,7 @@ test("a trip is linked to a work order and advances the odometer", async () => {
   await carla.fill("End (km)", "1042");
   await carla.tap("Save");
   await carla.sees("1042 km");
+  await carla.setOffline(false);
   await carla.synced();
   const [{ workOrderId, startKm }] = await coordinator.all("Trip");
   assert.deepEqual([workOrderId, startKm], [orderId, 1000]);

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { until } from "../../app/test/support/until.js";
 import { planIdOf } from "../../core/procedures/plans.js";
 import { createHospital } from "../../server/test/support/hospital.js";
 import { FLOW_TEMPLATE } from "../../server/test/support/procedures.js";
@@ -80,6 +81,29 @@ test("acceptance 7: 10.7 against 10 ± 0.5 fails the step and the run, and survi
   await tiago.synced();
   const run = (await admin.all("ProcedureRun")).find((one) => one.equipmentId === equipmentId);
   assert.deepEqual([run.results[1].pass, run.overallPass], [false, false]);
+});
+
+test("a calibration order proposes the device's procedure, opens its run, and goes on after it", async () => {
+  const equipmentId = await hospital.addDevice({ tag: "BM-020" });
+  const plan = { equipmentId, templateId, nextDue: "2090-01-01" };
+  await admin.apply("Plan", "create", planIdOf(equipmentId, templateId), plan);
+  await open(`/equipment/${equipmentId}`);
+  await tiago.tap("Start work order");
+  await tiago.sees("BM-020 · Infusion pump");
+  await tiago.tap("Calibration", "radio");
+  await tiago.tap("Start work");
+  await tiago.tap("Run the procedure");
+  await tiago.tap("Casing intact: OK", "radio");
+  await tiago.fill("Flow: Measured value", "10");
+  await tiago.tap("Save run");
+  await tiago.tap("Continue work");
+  await tiago.control("Finish").waitFor();
+  await tiago.sees("Pass");
+
+  const ofDevice = async (entity) =>
+    (await admin.all(entity)).find((one) => one.equipmentId === equipmentId);
+  const run = await until(() => ofDevice("ProcedureRun"));
+  assert.equal(run.workOrderId, (await ofDevice("WorkOrder")).id);
 });
 
 test("acceptance 8: 38.4 against 37 ± 1 fails the report, and its PDF says so", async () => {

@@ -36,7 +36,7 @@ async function importAsOperator(records) {
 }
 
 test("with no alerts loaded, neither Home nor a device reassures", async () => {
-  await carla.sees(/^No alert data is loaded/);
+  await carla.sees("No alert data is loaded");
   await openAlertsTab(clear);
   await carla.sees("Could not check for alerts");
   assert.equal(await carla.text("No alerts found.").count(), 0);
@@ -45,7 +45,7 @@ test("with no alerts loaded, neither Home nor a device reassures", async () => {
 test("an alert goes from import, through offline review and finished orders, to the report", async () => {
   await importAsOperator([archiveRecord({ action: "Recolhimento." })]);
   await carla.open("/");
-  await carla.sees(/^The newest technovigilance alert here is \d+ days old/);
+  await carla.sees("Alerts after 2 May 2024 are missing");
   await carla.tap("Alerts to review: 1");
   await carla.setOffline(true);
   await carla.tap(/Bomba de Infusão Aurora/);

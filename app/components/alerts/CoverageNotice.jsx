@@ -1,9 +1,9 @@
-import { formatISO } from "date-fns/formatISO";
 import { StyleSheet, View } from "react-native";
-import { caveatsOf, SOURCE_LABELS } from "../../../core/alerts/coverage.js";
+import { SOURCE_LABELS } from "../../../core/alerts/coverage.js";
 import useWording from "../../hooks/useWording.js";
 import Notice from "../common/Notice";
 import Text from "../common/Text";
+import { caveatsToday, toneOf } from "./coverageSummary.js";
 
 function SourceLine({ source, oldest, newest, importedAt }) {
   const { t, format } = useWording();
@@ -21,12 +21,11 @@ function SourceLine({ source, oldest, newest, importedAt }) {
   );
 }
 
-/** Stands beside any answer about alerts: why it may be incomplete, and what was searched. */
-export default function CoverageNotice({ coverage, caveatsOnly }) {
+/** Why an answer about alerts may be incomplete, and what was searched. */
+export default function CoverageNotice({ coverage }) {
   const { t } = useWording();
-  const caveats = caveatsOf(coverage, formatISO(new Date(), { representation: "date" }));
-  const tone = caveats.some(({ code }) => code === "no_data") ? "danger" : "warning";
-  if (caveatsOnly && caveats.length === 0) return null;
+  const caveats = caveatsToday(coverage);
+  const tone = toneOf(caveats);
   return (
     <View style={styles.coverage}>
       {caveats.length > 0 && (
@@ -38,13 +37,11 @@ export default function CoverageNotice({ coverage, caveatsOnly }) {
           ))}
         </Notice>
       )}
-      {!caveatsOnly && (
-        <View>
-          {coverage.sources.map((facts) => (
-            <SourceLine key={facts.source} {...facts} />
-          ))}
-        </View>
-      )}
+      <View>
+        {coverage.sources.map((facts) => (
+          <SourceLine key={facts.source} {...facts} />
+        ))}
+      </View>
     </View>
   );
 }

@@ -14,6 +14,7 @@ import Row from "../common/Row";
 import Text from "../common/Text";
 import AlertRow from "./AlertRow";
 import AnswerNotice from "./AnswerNotice";
+import CoverageLine from "./CoverageLine";
 import CoverageNotice from "./CoverageNotice";
 import RegisterCard from "./RegisterCard";
 
@@ -104,6 +105,7 @@ function SearchResults({ onClearFilters, ...question }) {
     .flatMap(({ isCached, fetchedAt }) => (isCached ? fetchedAt : []))
     .sort();
   const isFiltered = Boolean(type || period);
+  const Coverage = isEmpty ? CoverageNotice : CoverageLine;
   const extend = async (part) => {
     const answer = await alertLookup.extend(part.query, part.answer);
     update((current) => current.map((other) => (other === part ? { ...part, answer } : other)));
@@ -125,7 +127,7 @@ function SearchResults({ onClearFilters, ...question }) {
           onClearFilters={onClearFilters}
         />
       )}
-      {answers.length > 0 && <CoverageNotice coverage={answers[0].coverage} />}
+      {answers.length > 0 && <Coverage coverage={answers[0].coverage} />}
       {parts
         .filter(({ answer }) => answer?.total > 0)
         .map((part) => (

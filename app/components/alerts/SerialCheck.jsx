@@ -6,6 +6,7 @@ import useWording from "../../hooks/useWording.js";
 import { excerptAround } from "../../utils/alerts/readable.js";
 import Card from "../common/Card";
 import Input from "../common/Input";
+import Labelled from "../common/Labelled";
 import Notice from "../common/Notice";
 import Row from "../common/Row";
 import Select from "../common/Select";
@@ -14,15 +15,6 @@ import { VERDICT, VERDICT_REASON } from "./labels.js";
 import RegulatorText from "./RegulatorText";
 
 const FOLD_AFTER = 300;
-
-function Labelled({ label, children }) {
-  return (
-    <View style={styles.labelled}>
-      <Text kind="label">{label}</Text>
-      {children}
-    </View>
-  );
-}
 
 function Words({ notice, serial }) {
   const { t } = useWording();
@@ -100,6 +92,5 @@ export default function SerialCheck({ alert, notice, unit }) {
 }
 
 const styles = StyleSheet.create({
-  labelled: { gap: 4 },
   words: { gap: 12, paddingLeft: 12, borderLeftWidth: 3 },
 });

@@ -28,7 +28,13 @@ export default function ReasonSheet({ label, message, suggestions = [], onSubmit
               ))}
             </Row>
           )}
-          <TextField form={form} name="reason" label={label ?? t("Reason")} />
+          <TextField
+            form={form}
+            name="reason"
+            label={label ?? t("Reason")}
+            autoFocus={suggestions.length === 0}
+            onSubmitEditing={form.submit}
+          />
         </>
       )}
     </FormSheet>

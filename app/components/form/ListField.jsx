@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import useWording from "../../hooks/useWording.js";
 import Button from "../common/Button";
+import RemoveButton from "../common/RemoveButton";
 import Field from "./Field";
 
 /** A list that grows and shrinks. `renderItem(name, index)` draws an item's fields, named from `name`. */
@@ -20,12 +21,9 @@ export default function ListField({ addLabel, newItem, renderItem, ...field }) {
           {(value ?? []).map((item, index) => (
             <View key={`${value.length}:${index}`} style={styles.item}>
               <View style={styles.fields}>{renderItem(`${field.name}.${index}`, index)}</View>
-              <Button
+              <RemoveButton
                 label={t("Remove item {{number}}", { number: index + 1 })}
-                icon="trash-outline"
-                kind="plain"
-                danger
-                iconOnly
+
                 style={styles.remove}
                 onPress={() => replace(items().filter((_, other) => other !== index))}
               />

@@ -52,18 +52,20 @@ export default function PhotosField({ form, name = "photoUrls", label, hint, onD
             urls={value}
             onRemove={(url) => replace(urls().filter((other) => other !== url))}
           />
-          <Row fill={170} style={styles.sources}>
+          <Row fill={155} align="stretch" style={styles.sources}>
             <Button
               label={t("Take a photo")}
               icon="camera-outline"
               kind="outline"
               onPress={showingErrors(capture)}
+              style={styles.source}
             />
             <Button
               label={t("Choose photos")}
               icon="images-outline"
               kind="outline"
               onPress={showingErrors(addFromLibrary)}
+              style={styles.source}
             />
           </Row>
           {isCapturing && (
@@ -80,4 +82,7 @@ export default function PhotosField({ form, name = "photoUrls", label, hint, onD
   );
 }
 
-const styles = StyleSheet.create({ sources: { marginTop: 4 } });
+const styles = StyleSheet.create({
+  sources: { marginTop: 4 },
+  source: { flexGrow: 1, gap: 6, paddingHorizontal: 4 },
+});

@@ -1,13 +1,14 @@
 import { useEffect, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
-import { RADIUS } from "../../constants/theme.js";
+import { LIGHT_THEME, RADIUS } from "../../constants/theme.js";
 import useWording from "../../hooks/useWording.js";
 import { PEN } from "../../utils/files/ink.js";
 import Button from "../common/Button";
-import Row from "../common/Row";
 import Text from "../common/Text";
 import InkSurface from "./InkSurface";
+
+const ON_PAPER = LIGHT_THEME.colors;
 
 function useIsTyping() {
   const [isTyping, setTyping] = useState(false);
@@ -39,20 +40,25 @@ export default function SignatureBox({ onChange, isMissing }) {
 
   return (
     <View style={[styles.field, isTyping && styles.folded]}>
-      <Row spread>
-        <Text
-          kind="label"
-          tone={isMissing && "danger"}
-          role={isMissing ? "alert" : undefined}
-          style={styles.label}
-        >
-          {isMissing ? t("Draw the signature in the box") : t("Signature")}
+      {isMissing && (
+        <Text kind="label" tone="danger" role="alert">
+          {t("Draw the signature in the box")}
         </Text>
-        <Button label={t("Clear")} kind="plain" onPress={clear} />
-      </Row>
+      )}
       <View style={[styles.paper, { borderColor: isMissing ? colors.error : colors.field }]}>
         <InkSurface key={clearings} label={t("Sign here")} onChange={onChange} />
-        <View style={styles.baseline} />
+        <View style={styles.baseline}>
+          <Text aria-hidden kind="caption" style={styles.prompt}>
+            {t("Sign here")}
+          </Text>
+        </View>
+        <Button
+          label={t("Clear")}
+          kind="plain"
+          color={ON_PAPER.primary}
+          onPress={clear}
+          style={styles.clear}
+        />
       </View>
     </View>
   );
@@ -60,7 +66,8 @@ export default function SignatureBox({ onChange, isMissing }) {
 
 const styles = StyleSheet.create({
   field: { gap: 2, width: "100%", maxWidth: 520, alignSelf: "center" },
-  label: { flex: 1 },
+  clear: { position: "absolute", top: 0, right: 0 },
+  prompt: { color: ON_PAPER.muted },
   folded: { height: 0, overflow: "hidden" },
   paper: {
     height: 160,
@@ -73,9 +80,10 @@ const styles = StyleSheet.create({
     position: "absolute",
     left: 20,
     right: 20,
-    bottom: 32,
-    height: 1,
-    backgroundColor: "#C7CDD6",
+    bottom: 8,
+    paddingTop: 4,
+    borderTopWidth: 1,
+    borderColor: ON_PAPER.field,
     pointerEvents: "none",
   },
 });

@@ -20,7 +20,8 @@ export function MovementSummary({ movement, siteName, title, onPress }) {
       icon={external ? "exit-outline" : "swap-horizontal-outline"}
       title={title}
       lines={[
-        t("From {{from}} to {{to}}", route),
+        t("From {{from}}", route),
+        t("To {{to}}", route),
         movement.reason,
         `${format.day(movement.movedAt)} · ${movement.movedByName}`,
       ]}

@@ -7,10 +7,11 @@ import useGo from "../../hooks/useGo.js";
 import useWording from "../../hooks/useWording.js";
 import Button from "../common/Button";
 import Card from "../common/Card";
-import Chips from "../common/Chips";
 import Notice from "../common/Notice";
 import Pill from "../common/Pill";
+import RemoveButton from "../common/RemoveButton";
 import Row from "../common/Row";
+import Segments from "../common/Segments";
 import Text from "../common/Text";
 import FormSheet from "../form/FormSheet";
 import TextField from "../form/TextField";
@@ -59,26 +60,25 @@ export default function ChecklistMarks({ form, order, showsGaps }) {
     >
       {lines.map((line, index) => (
         <View key={index} style={styles.line}>
-          <Row spread>
-            <Text kind="strong" style={styles.item}>
-              {line.item}
-            </Text>
-            {!plannedItems.has(line.item) && (
-              <Button
-                label={t("Remove item {{number}}", { number: index + 1 })}
-                icon="trash-outline"
-                kind="plain"
-                danger
-                iconOnly
-                onPress={() => onChange(lines.filter((other) => other !== line))}
-              />
-            )}
+          <Row fill={280} gap={6}>
+            <Row spread>
+              <Text kind="strong" style={styles.item}>
+                {line.item}
+              </Text>
+              {!plannedItems.has(line.item) && (
+                <RemoveButton
+                  label={t("Remove item {{number}}", { number: index + 1 })}
+
+                  onPress={() => onChange(lines.filter((other) => other !== line))}
+                />
+              )}
+            </Row>
+            <Segments
+              options={marksFor(line)}
+              value={markOf(line)}
+              onChange={(value) => mark(index, value)}
+            />
           </Row>
-          <Chips
-            options={marksFor(line)}
-            value={markOf(line)}
-            onChange={(value) => mark(index, value)}
-          />
           {showsGaps && !isMarked(line) && (
             <Text kind="small" tone="danger">
               {t("Not marked")}
@@ -103,7 +103,15 @@ export default function ChecklistMarks({ form, order, showsGaps }) {
           onSubmit={(line) => onChange([...lines, line])}
           onClose={() => setAdding(false)}
         >
-          {(sheet) => <TextField form={sheet} name="item" label={t("Item")} autoFocus />}
+          {(sheet) => (
+            <TextField
+              form={sheet}
+              name="item"
+              label={t("Item")}
+              autoFocus
+              onSubmitEditing={sheet.submit}
+            />
+          )}
         </FormSheet>
       )}
     </Card>

@@ -1,3 +1,5 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { isWorkable, maySignOrder } from "../../../core/entities/workOrder.js";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useGo from "../../hooks/useGo.js";
@@ -5,16 +7,31 @@ import useOrderPdf from "../../hooks/useOrderPdf.js";
 import useWording from "../../hooks/useWording.js";
 import { runningTimer } from "../../utils/orders/workDraft.js";
 import Button from "../common/Button";
+import Row from "../common/Row";
+import OrderPlanSheet from "./OrderPlanSheet";
 
 export const hasNextStep = (user, order) =>
   order.status === "done" || maySignOrder(user, order) || isWorkable(user, order);
 
-/** The one thing to do next with an order: work on it, sign it or read its PDF. */
+function AssignButton({ order }) {
+  const { t } = useWording();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Button label={t("Assign")} icon="person-add-outline" onPress={() => setOpen(true)} />
+      {isOpen && <OrderPlanSheet order={order} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+/** The one thing to do next with an order: assign it, work on it, sign it or read its PDF. */
 export default function NextStepButton({ order }) {
   const { t } = useWording();
   const { store, user } = useWorkplace();
   const go = useGo();
+  const navigation = useNavigation();
   const openPdf = useOrderPdf();
+
   const { id, status, holdReason } = order;
 
   if (status === "done")
@@ -33,14 +50,19 @@ export default function NextStepButton({ order }) {
   const isUnderWay = status === "in_progress" && !holdReason;
   async function work() {
     if (!isUnderWay) await store.update("WorkOrder", id, runningTimer(store.now()));
-    go("OrderWork", { id });
+    // Back to the work screen if it is open below, since a second one would overwrite its draft.
+    navigation.navigate("OrderWork", { id }, { pop: true });
   }
+  const isMine = order.assigneeId === user.id;
   return (
-    <Button
-      label={status === "in_progress" ? t("Continue work") : t("Start work")}
-      icon="play"
-      kind={order.assigneeId === user.id ? "main" : "outline"}
-      onPress={work}
-    />
+    <Row fill={120}>
+      <Button
+        label={status === "in_progress" ? t("Continue work") : t("Start work")}
+        icon="play"
+        kind={isMine ? "main" : "outline"}
+        onPress={work}
+      />
+      {!order.assigneeId && <AssignButton order={order} />}
+    </Row>
   );
 }

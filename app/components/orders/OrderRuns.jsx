@@ -3,15 +3,14 @@ import { useRecords } from "../../hooks/useLive.js";
 import useWording from "../../hooks/useWording.js";
 import Button from "../common/Button";
 import Card from "../common/Card";
-import ListRow from "../common/ListRow";
-import Pill from "../common/Pill";
 import Text from "../common/Text";
+import RunRow from "../procedures/RunRow";
 
 const HAS_PROCEDURE = ["calibration", "preventive"];
 
 /** The procedure runs of an order, and with `canRun`, the way to a new one. */
 export default function OrderRuns({ order, canRun }) {
-  const { t, format } = useWording();
+  const { t } = useWording();
   const go = useGo();
   const { id: workOrderId, equipmentId, templateId } = order;
   const runs = useRecords("ProcedureRun", { where: { equipmentId, workOrderId } });
@@ -20,17 +19,7 @@ export default function OrderRuns({ order, canRun }) {
   return (
     <Card title={t("Procedure")}>
       {runs.map((run) => (
-        <ListRow
-          key={run.id}
-          title={run.templateName}
-          lines={[format.dateTime(run.performedAt)]}
-          onPress={() => go("Run", { id: run.id })}
-        >
-          <Pill
-            label={run.overallPass ? t("Passed") : t("Failed")}
-            tone={run.overallPass ? "success" : "danger"}
-          />
-        </ListRow>
+        <RunRow key={run.id} record={run} />
       ))}
       {runs.length === 0 && (
         <Text kind="small" muted>

@@ -7,6 +7,7 @@ import Notice from "../common/Notice";
 import Text from "../common/Text";
 import PhotoStrip from "../media/PhotoStrip";
 import Comment from "../records/Comment";
+import ReopeningNotice from "../tickets/ReopeningNotice";
 
 /** What was asked for: the order's own text, and its ticket's text, photos and comments. */
 export default function RequestCard({ order }) {
@@ -15,7 +16,6 @@ export default function RequestCard({ order }) {
   const ticket = useRecord("Ticket", order.ticketId);
   const texts = [...new Set([ticket?.description, order.description])].filter(Boolean);
   if (texts.length === 0) return null;
-  const reopening = ticket?.timeline.findLast(({ kind }) => kind === "reopened");
 
   return (
     <Card
@@ -37,7 +37,7 @@ export default function RequestCard({ order }) {
           message={t("Only a coordinator can release this device to service.")}
         />
       )}
-      {reopening && <Notice tone="warning" title={t("Still broken")} message={reopening.reason} />}
+      {ticket && <ReopeningNotice ticket={ticket} />}
       {texts.map((text) => (
         <Text key={text} selectable>
           {text}

@@ -23,17 +23,16 @@ function Part({ label, children }) {
 export default function WorkSummary({ work }) {
   const { t, format } = useWording();
   const { diagnosis, outcome, failureCode, checklist, parts, notes, photoUrls } = work;
+  const facts = [
+    outcome && [t("Outcome"), <Pill key="outcome" of={OUTCOME[outcome]} />],
+    failureCode && [t("Failure code"), labelIn(FAILURE_CODE, failureCode, t)],
+    work.laborMinutes !== undefined && [t("Labor"), laborText(work.laborMinutes)],
+  ];
   const quantity = (qty) => (typeof qty === "number" ? format.number(qty) : qty);
   return (
     <>
       {diagnosis ? <Part label={t("Diagnosis")}>{diagnosis}</Part> : null}
-      <Facts
-        items={[
-          outcome && [t("Outcome"), <Pill key="outcome" of={OUTCOME[outcome]} />],
-          failureCode && [t("Failure code"), labelIn(FAILURE_CODE, failureCode, t)],
-          work.laborMinutes !== undefined && [t("Labor"), laborText(work.laborMinutes)],
-        ]}
-      />
+      {facts.some(Boolean) && <Facts items={facts} />}
       {checklist.length > 0 && (
         <Part label={t("Checklist")}>
           {checklist.map((line, index) => (

@@ -6,7 +6,7 @@ import useWording from "../../hooks/useWording.js";
 import CheckboxField from "../form/CheckboxField";
 import DateField from "../form/DateField";
 import FormSheet from "../form/FormSheet";
-import SelectField from "../form/SelectField";
+import ProcedureField from "./ProcedureField";
 
 /** Edits `plan`, or adds one for a procedure that none of `plans` has. */
 export default function PlanSheet({ device, plan, plans, onClose }) {
@@ -44,11 +44,8 @@ export default function PlanSheet({ device, plan, plans, onClose }) {
       {(form) => (
         <>
           {!plan && (
-            <SelectField
+            <ProcedureField
               form={form}
-              name="templateId"
-              label={t("Procedure")}
-              placeholder={t("Choose")}
               options={templates}
               hint={templates.length === 0 && t("An admin adds procedure templates in Settings.")}
             />

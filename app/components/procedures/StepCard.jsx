@@ -2,10 +2,11 @@ import { useWatch } from "react-hook-form";
 import { parseDecimal } from "../../../core/fields.js";
 import { stepVerdict } from "../../../core/procedures/verdict.js";
 import useWording from "../../hooks/useWording.js";
-import { deviationText, targetOf } from "../../utils/procedures/wording.js";
+import { deviationText, targetOf, withUnit } from "../../utils/procedures/wording.js";
 import Card from "../common/Card";
+import Segments from "../common/Segments";
 import Text from "../common/Text";
-import ChipsField from "../form/ChipsField";
+import Field from "../form/Field";
 import TextField from "../form/TextField";
 import PassPill from "./PassPill";
 
@@ -23,22 +24,24 @@ export default function StepCard({ form, step, index }) {
   return (
     <Card title={`${index + 1}. ${step.label}`} accessory={<PassPill pass={pass} />}>
       {step.type === "check" ? (
-        <ChipsField
-          form={form}
-          name={`${name}.ok`}
-          label={t("Result")}
-          options={[choice(true, t("OK"), "success"), choice(false, t("Not OK"), "danger")]}
-        />
+        <Field form={form} name={`${name}.ok`} label={t("Result")}>
+          {(control) => (
+            <Segments
+              {...control}
+              options={[choice(true, t("OK"), "success"), choice(false, t("Not OK"), "danger")]}
+            />
+          )}
+        </Field>
       ) : (
         <>
           <Text>{t("Reference: {{target}}", { target: targetOf(step, format) })}</Text>
           <TextField
             form={form}
             name={`${name}.measured`}
-            label={t("Measured value")}
+            label={withUnit(t("Measured value"), step.unit && `(${step.unit})`)}
             aria-label={`${step.label}: ${t("Measured value")}`}
             type="signed"
-            placeholder={step.unit ?? ""}
+
             hint={
               pass !== null &&
               t("Deviation: {{value}}", {

@@ -1,14 +1,16 @@
 import useAlertCoverage from "../../hooks/useAlertCoverage.js";
 import useWording from "../../hooks/useWording.js";
+import { headlineOf, toneOf } from "../alerts/coverageSummary.js";
 import Text from "../common/Text";
 
 /** Stands under Home's count, so that a zero does not reassure. */
 export default function CoverageCaveat() {
-  const { t } = useWording();
+  const wording = useWording();
   const coverage = useAlertCoverage();
-  return coverage?.caveats.map(({ code, text, params }) => (
-    <Text key={code} kind="caption" tone={coverage.hasData ? "warning" : "danger"}>
-      {t(text, params)}
+  if (!coverage?.caveats.length) return null;
+  return (
+    <Text kind="caption" tone={toneOf(coverage.caveats)}>
+      {headlineOf(coverage, coverage.caveats, wording)}
     </Text>
-  ));
+  );
 }

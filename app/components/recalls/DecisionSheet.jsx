@@ -1,5 +1,6 @@
 import { useWatch } from "react-hook-form";
 import { decisionSchema, seenOf } from "../../../core/entities/alertMatch.js";
+import { useFeedback } from "../../contexts/FeedbackContext.js";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useSchemaForm from "../../hooks/useSchemaForm.js";
 import useWording from "../../hooks/useWording.js";
@@ -18,6 +19,7 @@ import { DECISION } from "./labels.js";
 export default function DecisionSheet({ units, initial, onDone, onClose }) {
   const { t, optionsOf } = useWording();
   const { store, today } = useWorkplace();
+  const { notify } = useFeedback();
   const siteIds = [...new Set(units.map(({ siteId }) => siteId))];
   const listed = units.filter(({ verdict }) => verdict === "affected").length;
 
@@ -32,8 +34,10 @@ export default function DecisionSheet({ units, initial, onDone, onClose }) {
         payload: { ...values, ...seenOf({ ...ticked.get(id), orders }) },
       })),
     );
+    notify(t("Decision recorded"));
     onDone();
   }
+
   const form = useSchemaForm(decisionSchema, {
     initial: { dueDate: today, ...initial },
     onSubmit: record,

@@ -5,10 +5,10 @@ import { findLayout } from "../../../core/thermal/logger/layout.js";
 import { toSeries } from "../../../core/thermal/readings.js";
 import { useFeedback } from "../../contexts/FeedbackContext.js";
 import useWording from "../../hooks/useWording.js";
-import Button from "../common/Button";
 import Card from "../common/Card";
 import DropArea from "../common/DropArea";
 import ListRow from "../common/ListRow";
+import RemoveButton from "../common/RemoveButton";
 import ImportSheet from "./ImportSheet";
 import TypedReadings from "./TypedReadings";
 
@@ -50,12 +50,9 @@ export default function ReadingsCard({ form, onSeries }) {
           icon="document-text-outline"
           title={sourceName}
           accessory={
-            <Button
+            <RemoveButton
               label={t("Remove the file")}
-              icon="trash-outline"
-              kind="plain"
-              danger
-              iconOnly
+
               onPress={remove}
             />
           }

@@ -58,31 +58,33 @@ export default function ThermalCurve({ report }) {
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
       >
         {width > 0 && (
-          <LineChart
-            key={width}
-            dataSet={lines.map((line, index) => toDataSet(line, index, plotWidth))}
-            width={plotWidth}
-            height={HEIGHT}
-            maxValue={SCALE}
-            noOfSections={ticks.length - 1}
-            yAxisLabelTexts={ticks.map(format.number)}
-            yAxisLabelWidth={AXIS_WIDTH}
-            yAxisTextStyle={{ ...fonts.labelSmall, color: colors.muted }}
-            yAxisThickness={0}
-            xAxisColor={colors.field}
-            xAxisLabelsHeight={0}
-            rulesType="solid"
-            rulesColor={colors.border}
-            initialSpacing={0}
-            endSpacing={0}
-            showReferenceLine1
-            referenceLine1Position={limits[0] * SCALE}
-            referenceLine1Config={limitLine}
-            showReferenceLine2
-            referenceLine2Position={limits[1] * SCALE}
-            referenceLine2Config={limitLine}
-            disableScroll
-          />
+          <View inert>
+            <LineChart
+              key={width}
+              dataSet={lines.map((line, index) => toDataSet(line, index, plotWidth))}
+              width={plotWidth}
+              height={HEIGHT}
+              maxValue={SCALE}
+              noOfSections={ticks.length - 1}
+              yAxisLabelTexts={ticks.map(format.number)}
+              yAxisLabelWidth={AXIS_WIDTH}
+              yAxisTextStyle={{ ...fonts.labelSmall, color: colors.muted }}
+              yAxisThickness={0}
+              xAxisColor={colors.field}
+              xAxisLabelsHeight={0}
+              rulesType="solid"
+              rulesColor={colors.border}
+              initialSpacing={0}
+              endSpacing={0}
+              showReferenceLine1
+              referenceLine1Position={limits[0] * SCALE}
+              referenceLine1Config={limitLine}
+              showReferenceLine2
+              referenceLine2Position={limits[1] * SCALE}
+              referenceLine2Config={limitLine}
+              disableScroll
+            />
+          </View>
         )}
       </View>
       <Row spread>

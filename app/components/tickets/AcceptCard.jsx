@@ -1,27 +1,17 @@
 import { useState } from "react";
-import { View } from "react-native";
 import { orderPlanSchema } from "../../../core/cycle/orderRecord.js";
 import useWording from "../../hooks/useWording.js";
 import Card from "../common/Card";
 import Chips from "../common/Chips";
 import DateInput from "../common/DateInput";
+import Labelled from "../common/Labelled";
 import PickerButton from "../common/PickerButton";
 import Row from "../common/Row";
-import Text from "../common/Text";
 import FormSheet from "../form/FormSheet";
 import ChecklistField from "../orders/ChecklistField";
 import AssigneeChips from "./AssigneeChips";
 
 const checklistForm = orderPlanSchema.pick(["checklist"]);
-
-function Labelled({ label, children }) {
-  return (
-    <View style={{ gap: 4 }}>
-      <Text kind="label">{label}</Text>
-      {children}
-    </View>
-  );
-}
 
 function ChecklistSheet({ checklist, ...sheet }) {
   const { t } = useWording();

@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { mayConfirm } from "../../../core/cycle/ticketMoves.js";
 import { ticketSchema } from "../../../core/entities/ticket.js";
-import { PRIORITY } from "../../constants/labels.js";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useGo from "../../hooks/useGo.js";
 import useTask from "../../hooks/useTask.js";
@@ -12,8 +11,8 @@ import ReasonSheet from "../common/ReasonSheet";
 import Row from "../common/Row";
 import Sheet from "../common/Sheet";
 import Text from "../common/Text";
-import ChipsField from "../form/ChipsField";
 import FormSheet from "../form/FormSheet";
+import PriorityField from "../orders/PriorityField";
 import { useLiveTickets } from "./DeviceTickets";
 
 const FULL_HEIGHT = { flexGrow: 1 };
@@ -101,7 +100,7 @@ function DuplicateSheet({ others, onChoose, onClose }) {
 
 /** What a coordinator can do with a live ticket besides accepting it. */
 export default function TicketActions({ ticket }) {
-  const { t, optionsOf } = useWording();
+  const { t } = useWording();
   const { store } = useWorkplace();
   const move = useMove(ticket);
   const others = useLiveTickets(ticket.equipmentId).filter(({ id }) => id !== ticket.id);
@@ -132,14 +131,7 @@ export default function TicketActions({ ticket }) {
           onSubmit={(values) => store.update("Ticket", ticket.id, values)}
           onClose={onClose}
         >
-          {(form) => (
-            <ChipsField
-              form={form}
-              name="priority"
-              label={t("Priority")}
-              options={optionsOf(PRIORITY)}
-            />
-          )}
+          {(form) => <PriorityField form={form} />}
         </FormSheet>
       )}
       {sheet === "duplicate" && (

@@ -5,34 +5,26 @@ import { useFollowedTickets, useTickets } from "../../hooks/useTickets.js";
 import useWording from "../../hooks/useWording.js";
 import { TO_TRIAGE } from "../../utils/tickets/ticketViews.js";
 import Button from "../common/Button";
-import Row from "../common/Row";
-import Text from "../common/Text";
+import FirstRows, { FIRST_ROWS } from "../common/FirstRows";
 import RefusedNotice from "./RefusedNotice";
 import TicketRow from "./TicketRow";
 
-const SHOWN = 3;
-
 function FirstTickets({ title, tickets, view }) {
-  const { t } = useWording();
   const go = useGo();
-  if (!tickets?.length) return null;
   return (
-    <>
-      <Row spread>
-        <Text kind="heading">{title}</Text>
-        <Button label={t("See all")} kind="plain" onPress={() => go("Tickets", { view })} />
-      </Row>
-      {tickets.slice(0, SHOWN).map((ticket) => (
-        <TicketRow key={ticket.id} record={ticket} />
-      ))}
-    </>
+    <FirstRows
+      title={title}
+      records={tickets}
+      renderRow={(ticket) => <TicketRow key={ticket.id} record={ticket} />}
+      onSeeAll={() => go("Tickets", { view })}
+    />
   );
 }
 
 function Triage() {
   const { t } = useWording();
   const go = useGo();
-  const queue = useTickets({ where: TO_TRIAGE, orderBy: ["triageKey"], limit: SHOWN });
+  const queue = useTickets({ where: TO_TRIAGE, orderBy: ["triageKey"], limit: FIRST_ROWS });
   const incidents = useTickets({ where: { isLive: true, patientAffected: true } }) ?? [];
   return (
     <>

@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { line, shape } from "../../../core/fields.js";
 import { phrase } from "../../../core/text.js";
 import { ROLE_LABELS } from "../../constants/labels.js";
@@ -65,13 +66,14 @@ function DemoChoices({ accounts, searches }) {
       <Text kind="small" muted>
         {t("Sign in as")}
       </Text>
-      <Row fill={130}>
+      <Row>
         {accounts.map(({ role, email, password }) => (
           <Button
             key={role}
             label={t(ROLE_LABELS[role].label)}
             kind="outline"
             onPress={() => signIn({ email, password })}
+            style={styles.role}
           />
         ))}
       </Row>
@@ -86,6 +88,7 @@ function DemoChoices({ accounts, searches }) {
             icon="search"
             kind="plain"
             onPress={() => go("AlertSearch", { q })}
+            style={styles.search}
           />
         ))}
       </Row>
@@ -94,7 +97,7 @@ function DemoChoices({ accounts, searches }) {
 }
 
 /** What Welcome says about the server: which one a phone uses, and whether it is new or a demo. */
-export default function ServerCard() {
+export default function ServerCard({ style }) {
   const { t } = useWording();
   const { serverUrl } = useObserved(connection);
   const [server, setServer] = useState({});
@@ -106,8 +109,9 @@ export default function ServerCard() {
       );
   }, [serverUrl]);
 
+  if (!CAN_CHOOSE_SERVER && !server.needsSetup && !server.demo) return null;
   return (
-    <>
+    <View style={style}>
       {CAN_CHOOSE_SERVER && <ServerChoice serverUrl={serverUrl} />}
       {server.needsSetup && (
         <Notice
@@ -117,6 +121,11 @@ export default function ServerCard() {
         />
       )}
       {server.demo && <DemoChoices {...server.demo} />}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  role: { flexGrow: 1, flexBasis: "40%", paddingHorizontal: 4 },
+  search: { paddingHorizontal: 4 },
+});

@@ -1,6 +1,7 @@
 import { MANAGERS, STAFF, worksAt } from "../../../core/access.js";
 import { phrase } from "../../../core/text.js";
 import LateWorkNotice from "../../components/orders/LateWorkNotice";
+import MyWorkCard from "../../components/orders/MyWorkCard";
 import OrderRow from "../../components/orders/OrderRow";
 import OverdueCount from "../../components/orders/OverdueCount";
 import PdfPreviewScreen from "../../screens/media/PdfPreviewScreen";
@@ -33,6 +34,7 @@ export default [
       params: { view: "today" },
       Caveat: OverdueCount,
     },
+    homeCard: { Component: MyWorkCard, roles: ["technician"] },
   },
   {
     name: "WorkOrderNew",

@@ -7,6 +7,7 @@ import Facts from "../../components/common/Facts";
 import LanguageChoice from "../../components/common/LanguageChoice";
 import Screen from "../../components/common/Screen";
 import FormSheet from "../../components/form/FormSheet";
+import NewPasswordField from "../../components/form/NewPasswordField";
 import TextField from "../../components/form/TextField";
 import { ROLE_LABELS } from "../../constants/labels.js";
 import { useFeedback } from "../../contexts/FeedbackContext.js";
@@ -74,14 +75,7 @@ export default function AccountScreen() {
                 autoComplete="current-password"
                 label={t("Current password")}
               />
-              <TextField
-                form={form}
-                name="password"
-                type="password"
-                autoComplete="new-password"
-                label={t("New password")}
-                hint={t("At least 8 characters")}
-              />
+              <NewPasswordField form={form} label={t("New password")} />
             </>
           )}
         </FormSheet>

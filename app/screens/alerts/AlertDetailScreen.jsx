@@ -42,15 +42,12 @@ function Heading({ alert, notice, mark }) {
       <Facts
         items={[
           ...companies,
-          notice?.riskClass && [t("Risk class"), notice.riskClass.replace(/\.$/, "")],
-        ]}
-      />
-      <Facts
-        items={[
+
           [
             t("Registration number"),
             alert.registrationNumbers.join(", ") || t("None could be read"),
           ],
+          notice?.riskClass && [t("Risk class"), notice.riskClass.replace(/\.$/, "")],
         ]}
       />
     </Card>

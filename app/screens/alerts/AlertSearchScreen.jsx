@@ -12,6 +12,7 @@ import Screen from "../../components/common/Screen";
 import SearchBox from "../../components/common/SearchBox";
 import Select from "../../components/common/Select";
 import Text from "../../components/common/Text";
+import useIsWide from "../../hooks/useIsWide.js";
 import useWording from "../../hooks/useWording.js";
 import { PERIODS } from "../../utils/alerts/alertLookup.js";
 
@@ -44,6 +45,7 @@ function useTyped(q) {
 
 export default function AlertSearchScreen({ q }) {
   const { t, optionsOf } = useWording();
+  const isWide = useIsWide();
   const asked = String(q ?? "");
   const [typed, setTyped, searchNow] = useTyped(asked);
   const [filters, setFilters] = useState({});
@@ -59,6 +61,7 @@ export default function AlertSearchScreen({ q }) {
         onChange={setTyped}
         onSubmitEditing={searchNow}
         maxLength={LONGEST_TEXT}
+        autoFocus={isWide && !asked}
       />
       {kind === "empty" && (
         <Text kind="small" muted>

@@ -1,9 +1,10 @@
-import { useState } from "react";
 import { invalid } from "../../../core/change/rejection.js";
 import { inventorySheets } from "../../../core/inventory/columns.js";
 import { readSheets } from "../../../core/tables/readSheets.js";
 import Button from "../../components/common/Button";
 import DropArea from "../../components/common/DropArea";
+import Loading from "../../components/common/Loading";
+import Notice from "../../components/common/Notice";
 import Row from "../../components/common/Row";
 import Screen from "../../components/common/Screen";
 import Stepper from "../../components/common/Stepper";
@@ -14,29 +15,32 @@ import ValuesStep from "../../components/inventory/ValuesStep";
 import { useFeedback } from "../../contexts/FeedbackContext.js";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useGo from "../../hooks/useGo.js";
+import useImportDraft from "../../hooks/useImportDraft.js";
 import useInventoryImport from "../../hooks/useInventoryImport.js";
 import useWording from "../../hooks/useWording.js";
+import { describeError } from "../../utils/language.js";
 
 const [FILE, COLUMNS, VALUES, REVIEW] = [0, 1, 2, 3];
 
-export default function InventoryImportScreen() {
+const sheetChoice = ({ name, mapping }) => ({ sheetName: name, mapping });
+
+function Import({ draft }) {
   const { t } = useWording();
   const go = useGo();
-  const { notify } = useFeedback();
+  const { confirm, notify } = useFeedback();
   const { engine } = useWorkplace();
-  const plan = useInventoryImport();
-  const [step, setStep] = useState(FILE);
-  const [file, setFile] = useState(null);
-  const [sheet, setSheet] = useState(null);
+  const { file, choices, choose } = draft;
+  const chosen = file?.sheets.find(({ name }) => name === choices.sheetName);
+  const sheet = chosen && { ...chosen, mapping: choices.mapping };
+  const step = sheet ? choices.step : FILE;
+  const setStep = (next) => choose({ step: next });
+  const plan = useInventoryImport(step >= VALUES ? sheet : null, draft);
 
   async function open({ name, bytes }) {
-    // Rows are told from duplicates by what this device knows.
     if (!engine.status.read().isComplete)
       throw invalid("This device has not finished its first sync. Stay connected.");
     const sheets = inventorySheets(await readSheets(bytes));
-    setFile({ name, sheets });
-    setSheet(sheets[0]);
-    setStep(COLUMNS);
+    await draft.open({ name, sheets }, { ...sheetChoice(sheets[0]), step: COLUMNS });
   }
 
   async function save() {
@@ -47,7 +51,17 @@ export default function InventoryImportScreen() {
         updated: plan.updates.length,
       }),
     );
+    await draft.forget();
     go("EquipmentList");
+  }
+
+  async function startAgain() {
+    const question = {
+      title: t("Discard this import and its decisions?"),
+      action: t("Discard"),
+      danger: true,
+    };
+    if (await confirm(question)) await draft.forget();
   }
 
   const unanswered = plan.questions.filter(({ answer }) => answer === undefined).length;
@@ -56,7 +70,7 @@ export default function InventoryImportScreen() {
       [COLUMNS]: {
         label: t("Next"),
         disabled: Object.values(sheet?.mapping ?? {}).every((column) => column === undefined),
-        onPress: () => plan.read(sheet).then(() => setStep(VALUES)),
+        onPress: () => setStep(VALUES),
       },
       [VALUES]: { label: t("Next"), waiting: unanswered, onPress: () => setStep(REVIEW) },
       [REVIEW]: { label: t("Import"), waiting: plan.undecided.length, onPress: save },
@@ -75,13 +89,18 @@ export default function InventoryImportScreen() {
             )}
             <Row fill={120}>
               <Button label={t("Previous")} kind="outline" onPress={() => setStep(step - 1)} />
-              <Button disabled={waiting > 0} {...forward} />
+              <Button disabled={waiting > 0 || !plan.isReady} {...forward} />
             </Row>
           </>
         )
       }
     >
       <Stepper steps={[t("File"), t("Columns"), t("Values"), t("Review")]} current={step} />
+      {draft.isRestored && step > FILE && (
+        <Notice message={t("Your import of {{name}} was kept.", { name: file.name })}>
+          <Button label={t("Start again")} kind="outline" onPress={startAgain} />
+        </Notice>
+      )}
       {step === FILE && (
         <>
           <DropArea
@@ -96,9 +115,25 @@ export default function InventoryImportScreen() {
           </Text>
         </>
       )}
-      {step === COLUMNS && <ColumnsStep {...file} sheet={sheet} onChange={setSheet} />}
-      {step === VALUES && <ValuesStep plan={plan} />}
-      {step === REVIEW && <ReviewStep plan={plan} />}
+      {step === COLUMNS && (
+        <ColumnsStep {...file} sheet={sheet} onChange={(changed) => choose(sheetChoice(changed))} />
+      )}
+      {step >= VALUES &&
+        !plan.isReady &&
+        (plan.error ? <Notice tone="danger" message={describeError(plan.error)} /> : <Loading />)}
+      {step === VALUES && plan.isReady && <ValuesStep plan={plan} />}
+      {step === REVIEW && plan.isReady && <ReviewStep plan={plan} />}
+    </Screen>
+  );
+}
+
+export default function InventoryImportScreen() {
+  const draft = useImportDraft();
+  return draft ? (
+    <Import draft={draft} />
+  ) : (
+    <Screen>
+      <Loading />
     </Screen>
   );
 }

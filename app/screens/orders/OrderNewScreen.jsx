@@ -5,17 +5,17 @@ import Card from "../../components/common/Card";
 import Chips from "../../components/common/Chips";
 import Notice from "../../components/common/Notice";
 import EquipmentField from "../../components/equipment/EquipmentField";
-import ChipsField from "../../components/form/ChipsField";
 import DateField from "../../components/form/DateField";
 import Field from "../../components/form/Field";
-import SelectField from "../../components/form/SelectField";
 import TextField from "../../components/form/TextField";
 import AssigneeField from "../../components/orders/AssigneeField";
 import ChecklistField from "../../components/orders/ChecklistField";
 import DeviceWarnings from "../../components/orders/DeviceWarnings";
 import OrderRow from "../../components/orders/OrderRow";
+import PriorityField from "../../components/orders/PriorityField";
+import ProcedureField from "../../components/procedures/ProcedureField";
 import RecordForm from "../../components/records/RecordForm";
-import { ORDER_TYPE, PRIORITY } from "../../constants/labels.js";
+import { ORDER_TYPE } from "../../constants/labels.js";
 import { usualChecklist } from "../../constants/orderLabels.js";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useGo from "../../hooks/useGo.js";
@@ -44,44 +44,37 @@ function OrderFields({ form, isOwn }) {
   const [equipmentId, type] = useWatch({ control: form.control, name: ["equipmentId", "type"] });
   const device = useRecord("Equipment", equipmentId);
   const templates = useOptions("ProcedureTemplate", { kind: type });
+  const plans = useRecords("Plan", {
+    where: { equipmentId: equipmentId ?? "" },
+    orderBy: ["nextDue"],
+  });
 
   function chooseType(next) {
     const isUntouched = isSame(form.getValues("checklist"), usualChecklist(type, t));
     if (isUntouched) form.setValue("checklist", usualChecklist(next, t));
-    form.setValue("templateId", null);
+    form.setValue("templateId", plans.find(({ kind }) => kind === next)?.templateId ?? null);
     form.setValue("type", next, { shouldDirty: true });
   }
 
   return (
     <>
+      <Card>
+        <EquipmentField form={form} />
+      </Card>
       {device && <DeviceWarnings equipmentId={device.id} />}
       {device && <OpenWork equipmentId={device.id} />}
       <Card>
-        <EquipmentField form={form} />
         <Field form={form} name="type" label={t("Type")}>
           {() => <Chips options={optionsOf(ORDER_TYPE)} value={type} onChange={chooseType} />}
         </Field>
-        {templates.length > 0 && (
-          <SelectField
-            form={form}
-            name="templateId"
-            label={t("Procedure")}
-            placeholder={t("Choose")}
-            options={templates}
-          />
-        )}
+        {templates.length > 0 && <ProcedureField form={form} options={templates} />}
         <TextField form={form} name="description" type="paragraph" label={t("Description")} />
       </Card>
       {!isOwn && (
         <Card>
           <AssigneeField form={form} siteId={device?.siteId} />
           <DateField form={form} name="dueDate" label={t("Due date")} />
-          <ChipsField
-            form={form}
-            name="priority"
-            label={t("Priority")}
-            options={optionsOf(PRIORITY)}
-          />
+          <PriorityField form={form} />
         </Card>
       )}
       <Card>

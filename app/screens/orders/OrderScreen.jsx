@@ -121,6 +121,12 @@ export function OrderDetail({ order }) {
       footer={hasNextStep(user, order) && <NextStepButton order={order} />}
     >
       <Standing order={order} />
+      {isStaff && order.isLive && !mayEditOrder(user, order) && (
+        <Notice
+          tone="neutral"
+          message={t("This order is not yours. A coordinator can assign it to you.")}
+        />
+      )}
       {isStaff && <LateWorkNotice workOrderId={order.id} />}
       {isStaff && !canWork && <UnsentWork order={order} />}
       {isStaff && (

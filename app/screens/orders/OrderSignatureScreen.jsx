@@ -34,7 +34,7 @@ const SIGNER_SCHEMA = signatureSchema.pick(["signerName"]).shape({
 /** `shown` is read once, so that what is signed is exactly what is on the screen. */
 function Signing({ shown, proposedName }) {
   const { t } = useWording();
-  const { store, files } = useWorkplace();
+  const { store, files, user } = useWorkplace();
   const go = useGo();
   const openPdf = useOrderPdf();
   const { fail } = useFeedback();
@@ -47,7 +47,9 @@ function Signing({ shown, proposedName }) {
     const work = isWaiting ? { contentHash: shown.contentHash } : wholeWork(shown);
     const draft = isWaiting ? undefined : workDraftName(id);
     await store.update("WorkOrder", id, { ...work, ...fields }, { draft });
-    go.afresh("WorkOrder", { id });
+    // A requester's next step is to close the ticket.
+    if (user.role === "requester") go.afresh("Ticket", { id: shown.ticketId });
+    else go.afresh("WorkOrder", { id });
   }
 
   const form = useSchemaForm(SIGNER_SCHEMA, {
@@ -87,6 +89,14 @@ function Signing({ shown, proposedName }) {
           autoCapitalize="words"
           selectTextOnFocus
         />
+        {!isWaiting && (
+          <Button
+            label={t("Nobody can sign now")}
+            icon="time-outline"
+            kind="plain"
+            onPress={() => send({ status: "awaiting_signature" })}
+          />
+        )}
       </Card>
       <Card title={deviceOf(shown)}>
         {hasFailures && <Notice tone="warning" message={t("The checklist has failed items.")} />}
@@ -95,13 +105,6 @@ function Signing({ shown, proposedName }) {
           {[shown.number, shown.assigneeName, shown.description].filter(Boolean).join(" · ")}
         </Text>
       </Card>
-      {!isWaiting && (
-        <Button
-          label={t("Nobody can sign now")}
-          kind="outline"
-          onPress={() => send({ status: "awaiting_signature" })}
-        />
-      )}
     </Screen>
   );
 }

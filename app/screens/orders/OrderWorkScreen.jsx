@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useFormState, useWatch } from "react-hook-form";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { missingFor } from "../../../core/cycle/orderContent.js";
 import { isWorkable } from "../../../core/entities/workOrder.js";
 import Button from "../../components/common/Button";
@@ -70,22 +70,8 @@ function Execution({ order, draft }) {
     return form.submit();
   }
 
-  const otherStep =
-    step === STEP.work ? (
-      <Button
-        label={t("Parts and photos")}
-        kind="outline"
-        style={styles.tall}
-        onPress={() => setStep(STEP.extras)}
-      />
-    ) : (
-      <Button
-        label={t("Checklist")}
-        kind="outline"
-        style={styles.tall}
-        onPress={() => setStep(STEP.work)}
-      />
-    );
+  const [otherStep, otherLabel] =
+    step === STEP.work ? [STEP.extras, t("Parts and photos")] : [STEP.work, t("Checklist")];
 
   return (
     <Screen
@@ -95,7 +81,12 @@ function Execution({ order, draft }) {
         <>
           {hasTried && <StillMissing form={form} />}
           <Row fill={130} align="stretch">
-            {otherStep}
+            <Button
+              label={otherLabel}
+              kind="outline"
+              style={styles.tall}
+              onPress={() => setStep(otherStep)}
+            />
             <Button label={t("Finish")} icon="checkmark" style={styles.tall} onPress={finish} />
           </Row>
         </>
@@ -106,7 +97,14 @@ function Execution({ order, draft }) {
         isDone={() => false}
         onSelect={(chosen) => (chosen === STEP.signature ? finish() : setStep(chosen))}
       />
-      <Text kind="strong">{deviceOf(order)}</Text>
+      <View>
+        <Text kind="strong">{deviceOf(order)}</Text>
+        {order.description ? (
+          <Text kind="small" muted numberOfLines={2}>
+            {order.description}
+          </Text>
+        ) : null}
+      </View>
       <LaborTimer order={order} />
       {step === STEP.work ? (
         <>

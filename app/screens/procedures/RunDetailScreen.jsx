@@ -1,15 +1,18 @@
 import { equipmentTitle } from "../../../core/entities/equipment.js";
+import { isWorkable } from "../../../core/entities/workOrder.js";
 import Button from "../../components/common/Button";
 import Card from "../../components/common/Card";
 import Facts from "../../components/common/Facts";
 import ListRow from "../../components/common/ListRow";
 import Screen from "../../components/common/Screen";
 import Text from "../../components/common/Text";
+import NextStepButton from "../../components/orders/NextStepButton";
 import DeviceLink from "../../components/procedures/DeviceLink";
 import FailureOffers from "../../components/procedures/FailureOffers";
 import PassPill from "../../components/procedures/PassPill";
 import ResultNotice from "../../components/procedures/ResultNotice";
 import WithRecord from "../../components/records/WithRecord";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useGo from "../../hooks/useGo.js";
 import { useRecord } from "../../hooks/useLive.js";
 import useWording from "../../hooks/useWording.js";
@@ -41,12 +44,16 @@ function RunDetail({ run }) {
   const wording = useWording();
   const { t, format } = wording;
   const go = useGo();
+  const { user } = useWorkplace();
   const device = useRecord("Equipment", run.equipmentId);
   const order = useRecord("WorkOrder", run.workOrderId);
   const isHeld = device?.causes?.some(({ kind, ref }) => kind === "run" && ref === run.templateId);
 
   return (
-    <Screen title={run.templateName}>
+    <Screen
+      title={run.templateName}
+      footer={order && isWorkable(user, order) && <NextStepButton order={order} />}
+    >
       <ResultNotice
         pass={run.overallPass}
         message={isHeld && t("The device is out of service until this procedure passes.")}

@@ -19,6 +19,7 @@ import WithRecord from "../../components/records/WithRecord";
 import { NON_CONFORMITY_STATUS } from "../../constants/officeLabels.js";
 import { useFeedback } from "../../contexts/FeedbackContext.js";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useGo from "../../hooks/useGo.js";
 import { useOptions, useRecord } from "../../hooks/useLive.js";
 import useWording from "../../hooks/useWording.js";
 import { describeError } from "../../utils/language.js";
@@ -53,6 +54,7 @@ function NextStage({ record }) {
 
 function Detail({ record }) {
   const { t, format } = useWording();
+  const go = useGo();
   const site = useRecord("Site", record.siteId);
   const owners = useOptions("User", peopleAt(record.siteId, STAFF));
   const isEditable = hasRole(useWorkplace().user, MANAGERS) && record.status !== "closed";
@@ -72,7 +74,19 @@ function Detail({ record }) {
           ]}
         />
       </Card>
-      <Card title={t("Root cause")}>
+      <Card
+        title={t("Root cause")}
+        accessory={
+          isEditable &&
+          !record.rootCause && (
+            <Button
+              label={t("Write it")}
+              kind="plain"
+              onPress={() => go("NonConformityEdit", { id: record.id })}
+            />
+          )
+        }
+      >
         <Text selectable muted={!record.rootCause}>
           {record.rootCause || t("Not found yet.")}
         </Text>

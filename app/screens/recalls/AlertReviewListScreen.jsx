@@ -1,6 +1,6 @@
 import { alertName } from "../../../core/recalls/review.js";
 import AlertRow from "../../components/alerts/AlertRow";
-import CoverageNotice from "../../components/alerts/CoverageNotice";
+import CoverageLine from "../../components/alerts/CoverageLine";
 import Button from "../../components/common/Button";
 import EmptyState from "../../components/common/EmptyState";
 import Pill from "../../components/common/Pill";
@@ -34,7 +34,7 @@ export default function AlertReviewListScreen({ view, selectedId }) {
 
   const header = (
     <>
-      {coverage && <CoverageNotice coverage={coverage} caveatsOnly />}
+      {coverage && <CoverageLine coverage={coverage} />}
       {unchecked > 0 && (
         <Button
           label={t("Could not be checked: {{total}}", { total: unchecked })}
@@ -50,9 +50,7 @@ export default function AlertReviewListScreen({ view, selectedId }) {
       icon="shield-outline"
       title={coverage?.hasData ? t("No alerts in this list") : t("Could not check for alerts")}
       message={t("An alert appears here when it matches one of your devices.")}
-    >
-      {coverage?.caveats.length === 0 && <CoverageNotice coverage={coverage} />}
-    </EmptyState>
+    />
   );
 
   return (

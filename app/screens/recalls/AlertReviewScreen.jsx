@@ -7,6 +7,7 @@ import Row from "../../components/common/Row";
 import Screen from "../../components/common/Screen";
 import SearchBox from "../../components/common/SearchBox";
 import Tabs from "../../components/common/Tabs";
+import Text from "../../components/common/Text";
 import DecisionSheet from "../../components/recalls/DecisionSheet";
 import ReviewSummary from "../../components/recalls/ReviewSummary";
 import UnitGroups from "../../components/recalls/UnitGroups";
@@ -64,7 +65,7 @@ function Review({ alert, equipmentId }) {
       siteId: siteIds.length === 1 ? siteIds[0] : undefined,
     });
 
-  const footer = chosen.size > 0 && (
+  const decisions = (
     <Row fill={130}>
       <Button label={t("Clear selection")} kind="plain" onPress={() => setChosen(new Map())} />
       <Button
@@ -74,8 +75,14 @@ function Review({ alert, equipmentId }) {
     </Row>
   );
 
+  const invitation = mayDecide && units.review > 0 && (
+    <Text kind="small" muted>
+      {t("Tick units to record a decision.")}
+    </Text>
+  );
+
   return (
-    <Screen title={name} footer={footer}>
+    <Screen title={name} footer={chosen.size > 0 ? decisions : invitation}>
       <ReviewSummary alert={alert} units={units} />
       <Tabs
         value={tab}

@@ -8,6 +8,7 @@ import Text from "../../components/common/Text";
 import PhotoStrip from "../../components/media/PhotoStrip";
 import AcceptCard from "../../components/tickets/AcceptCard";
 import RefusedNotice from "../../components/tickets/RefusedNotice";
+import ReopeningNotice from "../../components/tickets/ReopeningNotice";
 import TicketActions, { mainAction } from "../../components/tickets/TicketActions";
 import TicketLinks from "../../components/tickets/TicketLinks";
 import TicketNotices from "../../components/tickets/TicketNotices";
@@ -37,6 +38,7 @@ function Detail({ ticket }) {
         <Row gap={6}>
           <TicketPills ticket={ticket} />
         </Row>
+        <ReopeningNotice ticket={ticket} />
         <Text selectable>{ticket.description}</Text>
         <PhotoStrip urls={ticket.photoUrls} />
         <Text kind="small" muted>

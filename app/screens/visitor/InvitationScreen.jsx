@@ -1,6 +1,6 @@
 import { newPasswordSchema } from "../../../core/accounts.js";
 import FormScreen from "../../components/form/FormScreen";
-import TextField from "../../components/form/TextField";
+import NewPasswordField from "../../components/form/NewPasswordField";
 import useWording from "../../hooks/useWording.js";
 import { acceptInvitation } from "../../utils/api/sessionService.js";
 
@@ -12,17 +12,7 @@ export default function InvitationScreen({ token }) {
       action={t("Save and sign in")}
       onSubmit={({ password }) => acceptInvitation({ inviteToken: token, password })}
     >
-      {(form) => (
-        <TextField
-          form={form}
-          name="password"
-          type="password"
-          autoComplete="new-password"
-          label={t("Password")}
-          hint={t("At least 8 characters")}
-          onSubmitEditing={form.submit}
-        />
-      )}
+      {(form) => <NewPasswordField form={form} />}
     </FormScreen>
   );
 }

@@ -3,6 +3,7 @@ import { leadSchema } from "../../../core/lead.js";
 import Button from "../../components/common/Button";
 import EmptyState from "../../components/common/EmptyState";
 import Screen from "../../components/common/Screen";
+import Text from "../../components/common/Text";
 import FormScreen from "../../components/form/FormScreen";
 import TextField from "../../components/form/TextField";
 import useGo from "../../hooks/useGo.js";
@@ -40,6 +41,9 @@ export default function LeadScreen({ kind }) {
     <FormScreen schema={leadSchema} initial={{ kind }} action={t("Send request")} onSubmit={submit}>
       {(form) => (
         <>
+          <Text kind="small" muted>
+            {t("Only your name and e-mail are required.")}
+          </Text>
           <TextField form={form} name="name" label={t("Your name")} autoComplete="name" />
           <TextField form={form} name="organization" label={t("Organization")} />
           <TextField form={form} name="email" type="email" label={t("E-mail")} />

@@ -1,8 +1,9 @@
 import { useEffect, useState } from "react";
 import { setupSchema } from "../../../core/accounts.js";
 import FormScreen from "../../components/form/FormScreen";
-import SelectField from "../../components/form/SelectField";
+import NewPasswordField from "../../components/form/NewPasswordField";
 import TextField from "../../components/form/TextField";
+import TimeZoneField from "../../components/form/TimeZoneField";
 import useWording from "../../hooks/useWording.js";
 import { api, setUpOrganization } from "../../utils/api/sessionService.js";
 
@@ -30,23 +31,10 @@ export default function SetupScreen({ token }) {
       {(form) => (
         <>
           <TextField form={form} name="organization" label={t("Organization")} />
-          <SelectField
-            form={form}
-            name="timeZone"
-            label={t("Time zone")}
-            hint={t("Due dates follow this zone's calendar.")}
-            options={zones.map((zone) => ({ value: zone, label: zone.replaceAll("_", " ") }))}
-          />
+          <TimeZoneField form={form} zones={zones} />
           <TextField form={form} name="name" label={t("Your name")} autoComplete="name" />
           <TextField form={form} name="email" type="email" label={t("E-mail")} />
-          <TextField
-            form={form}
-            name="password"
-            type="password"
-            autoComplete="new-password"
-            label={t("Password")}
-            hint={t("At least 8 characters")}
-          />
+          <NewPasswordField form={form} />
         </>
       )}
     </FormScreen>

@@ -13,6 +13,7 @@ import Text from "../../components/common/Text";
 import ServerCard from "../../components/visitor/ServerCard";
 import { HERO_GRADIENT, LIGHT_THEME } from "../../constants/theme.js";
 import useGo from "../../hooks/useGo.js";
+import useIsWide from "../../hooks/useIsWide.js";
 import useObserved from "../../hooks/useObserved.js";
 import useWording from "../../hooks/useWording.js";
 import { connection } from "../../utils/api/sessionService.js";
@@ -22,6 +23,7 @@ const WHITE = LIGHT_THEME.colors.card;
 export default function WelcomeScreen() {
   const { t } = useWording();
   const go = useGo();
+  const isWide = useIsWide();
   const { top, bottom } = useSafeAreaInsets();
   const { wasRefused } = useObserved(connection);
 
@@ -44,49 +46,51 @@ export default function WelcomeScreen() {
           <Button label={t("Sign in")} kind="outline" color={WHITE} onPress={() => go("SignIn")} />
         </View>
 
-        <View style={styles.hero}>
-          {wasRefused && (
-            <Notice
-              tone="warning"
-              message={t(
-                "Your session ended. Sign in again: any unsent work is still on this device.",
-              )}
-            />
-          )}
-          <Row>
-            <Pill tone="info" icon="shield-checkmark" label={t("ANVISA alerts and recalls")} />
-          </Row>
-          <Text kind="display" style={styles.white}>
-            {t("Know when your equipment is recalled")}
-          </Text>
-          <Text style={styles.white}>
-            {t(
-              "Look a device up by registration number or manufacturer. Then track its repairs and calibrations, even with no signal.",
+        <View style={[styles.middle, isWide && styles.sideBySide]}>
+          <View style={styles.column}>
+            {wasRefused && (
+              <Notice
+                tone="warning"
+                message={t(
+                  "Your session ended. Sign in again: any unsent work is still on this device.",
+                )}
+              />
             )}
-          </Text>
-          <Button
-            label={t("Check alerts")}
-            icon="search"
-            kind="plain"
-            color={HERO_GRADIENT[0]}
-            style={styles.mainAction}
-            onPress={() => go("AlertSearch")}
-          />
-          <Row fill={150}>
+            <Row>
+              <Pill tone="info" icon="shield-checkmark" label={t("ANVISA alerts and recalls")} />
+            </Row>
+            <Text kind="display" style={[styles.white, isWide && styles.large]}>
+              {t("Know when your equipment is recalled")}
+            </Text>
+            <Text style={styles.white}>
+              {t(
+                "Look a device up by registration number or manufacturer. Then track its repairs and calibrations, even with no signal.",
+              )}
+            </Text>
             <Button
-              label={t("Request quote")}
-              kind="outline"
-              color={WHITE}
-              onPress={() => go("Quote")}
+              label={t("Check alerts")}
+              icon="search"
+              kind="plain"
+              color={HERO_GRADIENT[0]}
+              style={styles.mainAction}
+              onPress={() => go("AlertSearch")}
             />
-            <Button
-              label={t("Request demo")}
-              kind="outline"
-              color={WHITE}
-              onPress={() => go("Demo")}
-            />
-          </Row>
-          <ServerCard />
+            <Row fill={150}>
+              <Button
+                label={t("Request quote")}
+                kind="outline"
+                color={WHITE}
+                onPress={() => go("Quote")}
+              />
+              <Button
+                label={t("Request demo")}
+                kind="outline"
+                color={WHITE}
+                onPress={() => go("Demo")}
+              />
+            </Row>
+          </View>
+          <ServerCard style={styles.column} />
         </View>
 
         <View style={styles.foot}>
@@ -100,6 +104,7 @@ export default function WelcomeScreen() {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   white: { color: WHITE },
+  large: { fontSize: 42, lineHeight: 54 },
   page: {
     flexGrow: 1,
     gap: 24,
@@ -109,14 +114,9 @@ const styles = StyleSheet.create({
     alignSelf: "center",
   },
   brand: { flexDirection: "row", alignItems: "center", gap: 10 },
-  hero: {
-    flexGrow: 1,
-    justifyContent: "center",
-    gap: 16,
-    width: "100%",
-    maxWidth: 560,
-    alignSelf: "center",
-  },
+  middle: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 16 },
+  sideBySide: { flexDirection: "row", gap: 64 },
+  column: { gap: 16, width: "100%", maxWidth: 560, flexShrink: 1 },
   mainAction: { backgroundColor: WHITE, minHeight: 54, marginTop: 8 },
   foot: { alignItems: "center" },
 });

@@ -1,0 +1,26 @@
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useGo from "../../hooks/useGo.js";
+import { useRecords } from "../../hooks/useLive.js";
+import useWording from "../../hooks/useWording.js";
+import FirstRows, { FIRST_ROWS } from "../common/FirstRows";
+import OrderRow from "./OrderRow";
+
+/** On a technician's Home, the orders that are due first. */
+export default function MyWorkCard() {
+  const { t } = useWording();
+  const go = useGo();
+  const { user } = useWorkplace();
+  const orders = useRecords("WorkOrder", {
+    where: { isLive: true, assigneeId: user.id },
+    orderBy: ["workKey"],
+    limit: FIRST_ROWS,
+  });
+  return (
+    <FirstRows
+      title={t("My work")}
+      records={orders}
+      renderRow={(order) => <OrderRow key={order.id} record={order} showsDevice />}
+      onSeeAll={() => go("WorkOrders", { view: "mine" })}
+    />
+  );
+}

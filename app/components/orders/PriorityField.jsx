@@ -1,0 +1,10 @@
+import { PRIORITY } from "../../constants/labels.js";
+import useWording from "../../hooks/useWording.js";
+import ChipsField from "../form/ChipsField";
+
+export default function PriorityField({ form }) {
+  const { t, optionsOf } = useWording();
+  return (
+    <ChipsField form={form} name="priority" label={t("Priority")} options={optionsOf(PRIORITY)} />
+  );
+}
