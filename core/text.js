@@ -5,12 +5,16 @@ export const phrase = (text) => text;
 export const fillPhrase = (text, params = {}) =>
   text.replace(/\{\{(\w+)\}\}/g, (_, name) => String(params[name] ?? ""));
 
+const BEYOND_ASCII = /[^\0-\x7f]/;
+
 /** Lower case without accents, so that "Dräger" and "DRAGER" compare equal. */
-export const fold = (text) =>
-  String(text ?? "")
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase();
+export function fold(value) {
+  const text = String(value ?? "");
+  const bare = BEYOND_ASCII.test(text)
+    ? text.normalize("NFD").replace(/[\u0300-\u036f]/g, "")
+    : text;
+  return bare.toLowerCase();
+}
 
 export const WORD_CHARACTERS = "a-z0-9\\u00df-\\u1fff\\u3040-\\ud7ff";
 const WORD = new RegExp(`[${WORD_CHARACTERS}]+`, "g");

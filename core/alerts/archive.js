@@ -42,10 +42,10 @@ export function readAlertText(record, number) {
     additional: plainText(record.informacoes_complementares),
   };
   const product = readDescription(plainText(record.descricao_produto));
-  return {
-    ...texts,
-    ...product,
-    ...readCompanies({ ...texts, companies: plainText(record.fabricante) }),
+  const { title, action } = texts;
+  const companies = readCompanies({ title, action, companies: plainText(record.fabricante) });
+  // Spreading this many fields takes a tenth of an import's time.
+  return Object.assign({}, texts, product, companies, {
     registrationNumbers: registrationsOf(product.registrationNumbers, texts),
     type: typeOfAction(texts.action),
     revoked: isRevoked({
@@ -53,7 +53,7 @@ export function readAlertText(record, number) {
       headings: [texts.title, plainText(record.tipo_alerta)],
       texts: [...Object.values(texts), product.description, plainText(record.motivacao)],
     }),
-  };
+  });
 }
 
 /** One record of the community archive of ANVISA's alerts. */

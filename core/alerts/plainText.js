@@ -5,15 +5,16 @@ const CELL_TAG = /<\/t[dh]>/gi;
 const INLINE_TAG =
   /<\/?(?:a|b|i|u|em|strong|span|font|sup|sub|tbody|thead|td|th)(?:\s[^<>]{0,500})?>/gi;
 const INVISIBLE = /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\u00ad\u200b-\u200f\ufeff]/g;
+// Most text is only Latin letters and punctuation, with no "<", "&" or doubled space.
+const MAY_NEED_CLEANING = /[^ -%'-;=-~¡-¬®-ÿ–—‘’“”]| {2}/;
 
 /** Text as the regulator's pages show it: no markup, entities, invisible marks or spare spaces. */
 export function plainText(value) {
   if (Array.isArray(value)) return value.map(plainText).filter(Boolean).join("\n");
   if (typeof value !== "string" && typeof value !== "number") return "";
-  const untagged = String(value)
-    .replace(LINE_TAG, "\n")
-    .replace(CELL_TAG, "; ")
-    .replace(INLINE_TAG, "");
+  const text = String(value);
+  if (!MAY_NEED_CLEANING.test(text)) return text.trim();
+  const untagged = text.replace(LINE_TAG, "\n").replace(CELL_TAG, "; ").replace(INLINE_TAG, "");
   return decodeHTMLStrict(untagged)
     .replace(INVISIBLE, "")
     .replace(/\s{2,}|[^\S ]/g, (space) => (/[\r\n]/.test(space) ? "\n" : " "))

@@ -1,36 +1,37 @@
-import { createHash, randomUUID } from "node:crypto";
+import { hash, randomUUID } from "node:crypto";
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { sql } from "kysely";
 import { chunks } from "../../core/chunks.js";
-import { insertAll, ROWS_PER_STATEMENT } from "../db/manyRows.js";
+import { insertCompiled } from "../db/compiled.js";
+import { ROWS_PER_STATEMENT } from "../db/manyRows.js";
 import { writeSetting } from "../db/settings.js";
 import { currentRows, pagesOf } from "./rows.js";
 
 const KINDS = ["alert", "register"];
-const ROWS_PER_WRITE = 250;
+// Each write is flushed to disk, and holds the database and this process for some tens of milliseconds.
+const CHARACTERS_PER_WRITE = 500_000;
 const ABANDONED_AFTER_MS = 24 * 3600 * 1000;
 
-const digestOf = (value) =>
-  createHash("sha256").update(JSON.stringify(value)).digest("base64url").slice(0, 22);
+const digestOf = (json) => hash("sha256", json, "base64url").slice(0, 22);
 
 /** A new address for the same words is not a revision that anyone needs to review. */
 function revisionOf({ alert, notice, revoked }) {
   const attachments = notice?.attachments.map(({ name }) => name);
-  return digestOf([{ ...alert, sourceUrl: "" }, { ...notice, attachments }, revoked]);
+  return digestOf(
+    JSON.stringify([{ ...alert, sourceUrl: "" }, { ...notice, attachments }, revoked]),
+  );
 }
 
 function alertRow({ notice, ...entry }) {
   const data = JSON.stringify({ ...entry, revision: revisionOf({ ...entry, notice }) });
-  const digest = digestOf([data, notice?.attachments]);
+  const digest = digestOf(JSON.stringify([data, notice?.attachments]));
   return { id: entry.alert.id, digest, data, notice: notice ? JSON.stringify(notice) : null };
 }
 
-const registerRow = (product) => ({
-  id: product.registration,
-  digest: digestOf(product),
-  data: JSON.stringify(product),
-  notice: null,
-});
+function registerRow(product) {
+  const data = JSON.stringify(product);
+  return { id: product.registration, digest: digestOf(data), data, notice: null };
+}
 
 const replaceRow = (conflict) =>
   conflict.columns(["kind", "id", "import_id"]).doUpdateSet({
@@ -101,28 +102,34 @@ export async function beginImport({ db, clock }) {
   const now = () => new Date(clock()).toISOString();
   await db.insertInto("regulator_imports").values({ id: importId, started_at: now() }).execute();
   const waiting = { alert: new Map(), register: new Map() };
+  const characters = { alert: 0, register: 0 };
   const outcomes = { alert: new Map(), register: new Map() };
 
   async function write(kind) {
     const rows = [...waiting[kind].values()];
     const current = await currentRows(db, kind, [...waiting[kind].keys()], ["digest"]);
     waiting[kind].clear();
+    characters[kind] = 0;
     const [changed, undone] = [[], []];
     for (const row of rows) {
       const stored = current.get(row.id)?.digest;
       const outcome = stored === row.digest ? "unchanged" : stored ? "revised" : "added";
-      if (outcome !== "unchanged") changed.push({ ...row, kind, import_id: importId });
+      if (outcome !== "unchanged") changed.push({ kind, import_id: importId, ...row });
       else if (outcomes[kind].get(row.id) === "revised") undone.push(row.id);
       outcomes[kind].set(row.id, outcome);
     }
-    await insertAll(db, "regulator_rows", changed, replaceRow);
+    if (changed.length > 0)
+      await db
+        .transaction()
+        .execute((trx) => insertCompiled(trx, "regulator_rows", changed, replaceRow));
     await removeRows(db, importId, kind, undone);
     await nextTurn();
   }
 
   async function stage(kind, row) {
-    if (waiting[kind].size >= ROWS_PER_WRITE && !waiting[kind].has(row.id)) await write(kind);
+    if (characters[kind] >= CHARACTERS_PER_WRITE && !waiting[kind].has(row.id)) await write(kind);
     waiting[kind].set(row.id, row);
+    characters[kind] += row.data.length + (row.notice?.length ?? 0);
   }
 
   return {

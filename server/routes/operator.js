@@ -27,6 +27,8 @@ function alertDataRoutes(app, services) {
           services,
           uploadedInputs(request.files({ limits: UPLOAD_LIMITS })),
         );
+      } catch (error) {
+        throw error === request.raw.errored ? badRequest("The upload was cut off") : error;
       } finally {
         // A browser reads a refusal only after it has sent the rest of the upload.
         request.raw.unpipe().resume();

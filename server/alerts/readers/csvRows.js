@@ -88,7 +88,7 @@ async function readHeader(lines, layouts) {
 }
 
 // A data tool that saves the file again writes whole numbers with ".0".
-const asWritten = (cell) => cell.replace(/^(\d+)[.,]00?$/, "$1");
+const asWritten = (cell) => (cell.endsWith("0") ? cell.replace(/^(\d+)[.,]00?$/, "$1") : cell);
 
 async function* rowsOf(lines, header) {
   const split = rowSplitter(header);
@@ -115,10 +115,9 @@ async function* rowsOf(lines, header) {
     partial = [];
     if (line.isUnended && cells.at(-1).length < lastCell?.length) throw truncated(line.number);
     lastCell = cells.at(-1);
-    yield {
-      where: line.number,
-      row: Object.fromEntries(header.columns.map((name, at) => [name, asWritten(cells[at])])),
-    };
+    const row = {};
+    header.columns.forEach((name, at) => (row[name] = asWritten(cells[at])));
+    yield { where: line.number, row };
   }
   if (partial.length > 0) throw truncated(partial[0].number);
   if (lastCell === null) throw invalid("The file has a header but no complete row");
