@@ -5,12 +5,12 @@ export const mediaUrl = (sha256) => `/media/${sha256}`;
 export const mediaHash = (url) => url.slice("/media/".length);
 
 const SIGNATURES = [
-  { type: "image/jpeg", extension: "jpg", start: [0xff, 0xd8, 0xff] },
-  { type: "image/png", extension: "png", start: [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a] },
-  { type: "application/pdf", extension: "pdf", start: [0x25, 0x50, 0x44, 0x46, 0x2d] },
+  { type: "image/jpeg", start: [0xff, 0xd8, 0xff] },
+  { type: "image/png", start: [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a] },
+  { type: "application/pdf", start: [0x25, 0x50, 0x44, 0x46, 0x2d] },
 ];
 
-/** `{type, extension}` of a JPEG, PNG or PDF by its leading bytes; undefined for anything else. */
+/** `{type}` of a JPEG, PNG or PDF by its leading bytes; undefined for anything else. */
 export const mediaKind = (bytes) =>
   SIGNATURES.find(({ start }) => start.every((byte, index) => bytes[index] === byte));
 

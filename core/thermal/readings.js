@@ -6,7 +6,7 @@ import { parseDecimal } from "../fields.js";
 import { LIMITS } from "../limits.js";
 import { wallClockOf } from "./wallClock.js";
 
-export const MAX_READINGS = 100_000;
+const MAX_READINGS = 100_000;
 export const MAX_SENSORS = 100;
 
 const YEAR_2200 = Date.UTC(2200, 0);

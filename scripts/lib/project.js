@@ -7,7 +7,7 @@ export const inProject = (...parts) =>
   path.join(fileURLToPath(new URL("../..", import.meta.url)), ...parts);
 
 /** Runs a program to its end, and ends this process too if it fails. */
-export function run(command, args, options) {
+function run(command, args, options) {
   const { status, error } = spawnSync(command, args, {
     cwd: inProject(),
     stdio: "inherit",

@@ -144,6 +144,7 @@ test("a truncated or wrong file is refused with its cause, and nothing of the im
     ['[{"name": "Ana"}]', /No record.*not an alert/],
     ["<!doctype html><title>Are you human?</title>", /web page/],
     ["PK\x03\x04", /compressed/],
+    [Buffer.from(`\ufeff${json}`, "utf16le"), /UTF-16/],
     [" \n", /empty/],
     [`["${"x".repeat(2_200_000)}"]`, /larger than 2 MB/],
   ])

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { once } from "node:events";
 import { createServer, request } from "node:http";
 import { after, test } from "node:test";
-import { setTimeout as pause } from "node:timers/promises";
+import { until } from "../../app/test/support/until.js";
 import { updateOpenData } from "../alerts/openData.js";
 import { archiveRecord } from "./support/alerts.js";
 import { call } from "./support/client.js";
@@ -72,12 +72,6 @@ test("an upload that breaks off keeps nothing", async () => {
         .where("version", "is", null)
         .execute()
     ).length;
-  const until = async (count) => {
-    for (let tries = 0; (await imports()) !== count; tries++) {
-      assert.ok(tries < 500, `still not ${count} imports under way`);
-      await pause(20);
-    }
-  };
   const sending = request(`${server.url}/operator/imports`, {
     method: "POST",
     headers: {
@@ -88,9 +82,9 @@ test("an upload that breaks off keeps nothing", async () => {
   sending.write(
     `--b\r\nContent-Disposition: form-data; name="file"; filename="r.csv"\r\n\r\n${registerCsv(Array(50).fill({}))}`,
   );
-  await until(1);
+  await until(async () => (await imports()) === 1);
   sending.destroy();
-  await until(0);
+  await until(async () => (await imports()) === 0);
   assert.equal(alerts.isRegistered("89999990001"), null);
 });
 

@@ -3,7 +3,7 @@ import { invalid } from "../../../core/change/rejection.js";
 import { toPoints } from "./pageSize.js";
 import { html, printable } from "./reportShell.js";
 
-export const MAX_LABELS = 2000;
+const MAX_LABELS = 2000;
 
 /** The pages that labels are printed on: a label printer's roll, or A4 with three to a row. */
 export const LABEL_PAGES = {

@@ -38,7 +38,7 @@ export const html = (parts, ...values) =>
   new Markup(parts.map((part, index) => part + render(values[index])).join(""));
 
 /** Typed text with its line breaks; a dash when there is none. */
-export function typed(value) {
+function typed(value) {
   if (value == null || value === "") return "—";
   if (typeof value !== "string") return value;
   return value.split(/\r\n|\r|\n/).map((line, index) => [index > 0 && html`<br />`, line]);
@@ -115,7 +115,7 @@ export function table(headings, rows) {
   ]);
 }
 
-export const dataUri = (bytes) => `data:${mediaKind(bytes).type};base64,${fromByteArray(bytes)}`;
+const dataUri = (bytes) => `data:${mediaKind(bytes).type};base64,${fromByteArray(bytes)}`;
 
 /** The bytes of a JPEG or PNG, no larger than `width` × `height` points. */
 export const picture = (bytes, width, height) =>

@@ -50,7 +50,7 @@ export function splitStamp(cell = "") {
   };
 }
 
-export const DATE_ORDERS = ["dmy", "mdy", "ymd"];
+const DATE_ORDERS = ["dmy", "mdy", "ymd"];
 
 /** The stamp's wall-clock time as if it were UTC, or NaN. `order` settles a date that is all numbers. */
 export function wallTimeOf({ date, clock }, order) {

@@ -5,6 +5,7 @@ import { readCsvLayouts } from "./csvLayouts.js";
 import { readJsonLayouts } from "./jsonLayouts.js";
 
 const PIECE_BYTES = 64 * 1024;
+const UTF_16_MARK = /fffe|feff/;
 
 /** A stream of bytes as pieces of text, each cut after an ASCII byte so that no character is split. */
 async function* textOf(bytes, { signal, onBytes }) {
@@ -13,6 +14,8 @@ async function* textOf(bytes, { signal, onBytes }) {
     held = Buffer.concat([held, chunk]);
     onBytes(chunk.length);
     while (held.length > PIECE_BYTES) {
+      if (UTF_16_MARK.test(held.toString("hex", 0, 2)))
+        throw invalid("The file is saved as UTF-16. Save it as UTF-8 and try again.");
       const end =
         held.subarray(0, PIECE_BYTES).findLastIndex((byte) => byte < 0x80) + 1 || PIECE_BYTES;
       yield decodeText(held.subarray(0, end));
