@@ -5,8 +5,8 @@ import { decideRows } from "../../core/inventory/decide.js";
 import { readSource } from "../../core/inventory/registry.js";
 import { settleValues } from "../../core/inventory/settle.js";
 import { useWorkplace } from "../contexts/WorkplaceContext.js";
+import useHasAllRecords from "./useHasAllRecords.js";
 import useLive from "./useLive.js";
-import useObserved from "./useObserved.js";
 
 const NOTHING_READ = { known: [], fresh: [], tagKeys: [], sites: [], devices: [] };
 
@@ -15,10 +15,10 @@ const NOTHING_READ = { known: [], fresh: [], tagKeys: [], sites: [], devices: []
  * again only when what it rests on changes.
  */
 export default function useInventoryImport(sheet, { choices, choose }) {
-  const { store, user, engine } = useWorkplace();
+  const { store, user } = useWorkplace();
   const { answers, decisions, replaces } = choices;
   // Rows are told from duplicates by what this device knows.
-  const { isComplete } = useObserved(engine.status);
+  const isComplete = useHasAllRecords();
   const { data, error, isLoading } = useLive(
     [],
     () => sheet && isComplete && readSource(store, sheet),

@@ -28,7 +28,7 @@ export default function Sidebar({ shown }) {
       role="navigation"
       style={[styles.sidebar, { backgroundColor: colors.card, borderColor: colors.border }]}
     >
-      <View style={styles.identity}>
+      <Touchable onPress={() => go.afresh("Account")} style={styles.identity}>
         <IconTile name="pulse" />
         <View style={styles.label}>
           <Text kind="strong" numberOfLines={2}>
@@ -40,7 +40,7 @@ export default function Sidebar({ shown }) {
             numberOfLines={2}
           >{`${user.name} · ${t(ROLE_LABELS[user.role].label)}`}</Text>
         </View>
-      </View>
+      </Touchable>
       <ScrollView contentContainerStyle={styles.items}>
         {routes
           .filter(({ menu }) => menu !== undefined)

@@ -7,9 +7,22 @@ import { setStage } from "../support/stage.js";
 
 const { browser } = await setStage({ prepare: seedDemo });
 
-async function seriousViolations({ page }) {
+const SMALL_AND_DARK = { viewport: { width: 320, height: 600 }, colorScheme: "dark" };
+const LOOKS = 5;
+
+const visit = (options) => browser.visit("/", { serviceWorkers: "block", ...options });
+
+async function signedInAs(role, options) {
+  const person = await visit(options);
+  await person.tap(role);
+  await person.synced();
+  return person;
+}
+
+async function faultsOn(page) {
   await page
     .getByRole("progressbar", { name: /^(Loading|Carregando)$/ })
+    .filter({ visible: true })
     .first()
     .waitFor({ state: "hidden" });
   if (!(await page.evaluate(() => "axe" in window))) await page.evaluate(axe.source);
@@ -19,25 +32,80 @@ async function seriousViolations({ page }) {
     .map(({ id, nodes }) => `${page.url()} ${id}: ${nodes[0].html}`);
 }
 
-test("axe finds nothing serious on Welcome or any screen of an admin's menu", async () => {
-  const admin = await browser.visit("/", { viewport: DESK, serviceWorkers: "block" });
-  await admin.control("Admin").waitFor();
-  const found = await seriousViolations(admin);
-  await admin.tap("Admin");
-  await admin.synced();
-  await admin.page.locator("[inert] [tabindex]").first().waitFor({ state: "attached" });
+/** Checks the screen once it shows `text`. What is still being drawn is looked at again; a real fault stays. */
+async function check(person, text) {
+  if (text) await person.sees(text);
+  let faults = await faultsOn(person.page);
+  for (let look = 1; look < LOOKS && faults.length > 0; look += 1)
+    faults = await faultsOn(person.page);
+  assert.deepEqual(faults, []);
+}
+
+/** Each step is the name of a button, and a text that shows that it has done its work. */
+async function walk(person, steps) {
+  for (const [button, text] of steps) {
+    await person.tap(button);
+    await check(person, text);
+  }
+}
+
+test("axe finds nothing serious on any screen of an admin's menu", async () => {
+  const admin = await signedInAs("Admin", { viewport: DESK });
   const links = await admin.page.getByRole("navigation").getByRole("link").all();
   assert.ok(links.length > 10);
   for (const link of links) {
     await link.click();
-    found.push(...(await seriousViolations(admin)));
+    await admin.control(await link.getAttribute("aria-label"), "heading").waitFor();
+    await check(admin);
   }
-  assert.deepEqual(found, []);
   await admin.leave();
 });
 
+test("axe finds nothing serious on a visitor's screens, in Portuguese", async () => {
+  const visitor = await visit({ locale: "pt-BR" });
+  await check(visitor, "Administrador");
+  await visitor.tap("Pedir demonstração");
+  await walk(visitor, [["Enviar pedido", "Obrigatório"]]);
+  await visitor.tap("Voltar");
+  await walk(visitor, [
+    ["Consultar alertas", "Alertas mais recentes"],
+    [/Defibrillator/, "Problema"],
+  ]);
+  await visitor.leave();
+});
+
+test("axe finds nothing serious while a ticket is opened or an order done, on a small dark phone", async () => {
+  const rita = await signedInAs("Requester", SMALL_AND_DARK);
+  await rita.tap("Tickets", "tab");
+  await walk(rita, [
+    ["New ticket", "What is wrong?"],
+    ["Send", "Choose the equipment"],
+    ["Equipment", /^DEF-002/],
+  ]);
+  await rita.tap(/^DEF-002/);
+  await rita.tap("Does not turn on", "checkbox");
+  await walk(rita, [["Send", "Timeline"]]);
+  await rita.leave();
+
+  const tiago = await signedInAs("Technician", SMALL_AND_DARK);
+  await walk(tiago, [
+    [/On hold/, "Request"],
+    ["Continue work", "Findings"],
+    ["Finish", "Not finished yet"],
+  ]);
+  for (const mark of await tiago.page.getByRole("radio", { name: /: Passed$/ }).all())
+    await mark.click();
+  await tiago.tap("Battery", "radio");
+  await check(tiago, "3 / 3");
+  await walk(tiago, [
+    ["Parts and photos", "Add a part"],
+    ["Finish", "Signer's name"],
+  ]);
+  await tiago.leave();
+});
+
 test("a ticket can be reached and accepted with the keyboard alone", async () => {
-  const carla = await browser.visit("/", { viewport: DESK, serviceWorkers: "block" });
+  const carla = await visit({ viewport: DESK });
   async function activate(control) {
     await control.waitFor();
     for (

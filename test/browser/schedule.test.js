@@ -53,8 +53,10 @@ test("a device goes to a vendor, returns and moves site, and its history shows i
   await alice.fill("Reason", "Loan");
   await alice.tap("Save");
   await alice.tap("History", "tab");
-  await alice.sees("From Central, ICU to Acme Service");
-  await alice.sees("From Central, ICU to Annex, Emergency");
+  await alice.sees("From Central, ICU");
+  await alice.sees("To Acme Service");
+  await alice.sees("From Central, ICU");
+  await alice.sees("To Annex, Emergency");
   await alice.synced();
   const { siteId, away } = await admin.get("Equipment", equipmentId);
   assert.deepEqual([siteId, away], [siteB, null]);

@@ -3,6 +3,7 @@ import { line, shape } from "../../../core/fields.js";
 import { COLUMNS } from "../../../core/inventory/columns.js";
 import { FAULTS } from "../../../core/inventory/rows.js";
 import useWording from "../../hooks/useWording.js";
+import { dotted } from "../../utils/dotted.js";
 import Button from "../common/Button";
 import Card from "../common/Card";
 import Pill from "../common/Pill";
@@ -56,9 +57,7 @@ export default function DoubtfulRow({ row, decide }) {
       accessory={faulty.length === 0 && <Pill {...outcome} />}
     >
       <Text kind="small" numberOfLines={3}>
-        {SHOWN_FIELDS.map((field) => cells[field])
-          .filter(Boolean)
-          .join(" · ")}
+        {dotted(...SHOWN_FIELDS.map((field) => cells[field]))}
       </Text>
       {faulty.map((field) => (
         <Text key={field} kind="label" tone="danger">

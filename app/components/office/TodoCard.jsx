@@ -7,6 +7,7 @@ import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useNames from "../../hooks/useNames.js";
 import useTask from "../../hooks/useTask.js";
 import useWording from "../../hooks/useWording.js";
+import { dotted } from "../../utils/dotted.js";
 import { newId } from "../../utils/newId.js";
 import Button from "../common/Button";
 import Card from "../common/Card";
@@ -22,7 +23,7 @@ function TodoRow({ item, text, owner, isEditable, onTick, onEdit }) {
   const [tick] = useTask(onTick);
   const { today } = useWorkplace();
   const isLate = isOverdue(item, today);
-  const detail = [owner, format.day(item.dueDate), isLate && t("Overdue")].filter(Boolean);
+  const detail = dotted(owner, format.day(item.dueDate), isLate && t("Overdue"));
   return (
     <View style={styles.row}>
       <View style={styles.body}>
@@ -31,9 +32,9 @@ function TodoRow({ item, text, owner, isEditable, onTick, onEdit }) {
         ) : (
           <Text>{text}</Text>
         )}
-        {detail.length > 0 && (
+        {detail !== "" && (
           <Text kind="small" muted tone={isLate && "danger"} style={isEditable && styles.detail}>
-            {detail.join(" · ")}
+            {detail}
           </Text>
         )}
       </View>

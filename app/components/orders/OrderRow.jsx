@@ -2,6 +2,7 @@ import { ORDER_TYPE } from "../../constants/labels.js";
 import { ORDER_ICONS } from "../../constants/orderLabels.js";
 import useGo from "../../hooks/useGo.js";
 import useWording from "../../hooks/useWording.js";
+import { dotted } from "../../utils/dotted.js";
 import { deviceOf, labelIn } from "../../utils/orders/orderWording.js";
 import ListRow from "../common/ListRow";
 import OrderPills from "./OrderPills";
@@ -20,8 +21,8 @@ export default function OrderRow({ record: order, showsDevice, selected }) {
       title={showsDevice ? deviceOf(order) : name}
       lines={[
         order.finishedAt ? order.diagnosis : order.description,
-        showsDevice && [name, order.sector].filter(Boolean).join(" · "),
-        [when, order.assigneeName].filter(Boolean).join(" · "),
+        showsDevice && dotted(name, order.sector),
+        dotted(when, order.assigneeName),
       ]}
       selected={selected}
       onPress={() => go("WorkOrder", { id: order.id })}

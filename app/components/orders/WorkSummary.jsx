@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { FAILURE_CODE, OUTCOME } from "../../constants/orderLabels.js";
 import useWording from "../../hooks/useWording.js";
+import { dotted } from "../../utils/dotted.js";
 import { labelIn, laborText, markLabel } from "../../utils/orders/orderWording.js";
 import Facts from "../common/Facts";
 import Pill from "../common/Pill";
@@ -62,9 +63,7 @@ export default function WorkSummary({ work }) {
             resizeMode="contain"
             style={styles.signature}
           />
-          <Text>
-            {[work.signerName, format.dateTime(work.completedAt)].filter(Boolean).join(" · ")}
-          </Text>
+          <Text>{dotted(work.signerName, format.dateTime(work.completedAt))}</Text>
         </Part>
       )}
     </>

@@ -2,6 +2,7 @@ import { equipmentTitle } from "../../../core/entities/equipment.js";
 import { EQUIPMENT_STATUS } from "../../constants/labels.js";
 import useGo from "../../hooks/useGo.js";
 import useWording from "../../hooks/useWording.js";
+import { dotted } from "../../utils/dotted.js";
 import ListRow from "../common/ListRow";
 import Pill from "../common/Pill";
 
@@ -13,7 +14,7 @@ export default function DeviceLink({ device }) {
     <ListRow
       icon="hardware-chip-outline"
       title={equipmentTitle(device)}
-      lines={[[`${t("Serial")} ${device.serial}`, device.sector].filter(Boolean).join(" · ")]}
+      lines={[dotted(`${t("Serial")} ${device.serial}`, device.sector)]}
       onPress={() => go("Equipment", { id: device.id })}
     >
       <Pill of={EQUIPMENT_STATUS[device.status]} />

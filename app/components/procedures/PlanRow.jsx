@@ -3,6 +3,7 @@ import { isFailing } from "../../../core/procedures/plans.js";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useGo from "../../hooks/useGo.js";
 import useWording from "../../hooks/useWording.js";
+import { dotted } from "../../utils/dotted.js";
 import { PROCEDURE_KIND } from "../../utils/procedures/wording.js";
 import ListRow from "../common/ListRow";
 import Pill from "../common/Pill";
@@ -47,7 +48,7 @@ export default function PlanRow({ plan }) {
   return (
     <ListRow
       title={equipmentTitle(device)}
-      lines={[template?.name, [due, device?.sector].filter(Boolean).join(" · ")]}
+      lines={[template?.name, dotted(due, device?.sector)]}
       onPress={() => go("RunNew", { equipmentId, templateId })}
     >
       <PlanPills plan={plan} />

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import useGo from "../../hooks/useGo.js";
 import useWording from "../../hooks/useWording.js";
+import { deviceOf } from "../../utils/orders/orderWording.js";
 import { describeDecision } from "../../utils/recalls/decisionWording.js";
 import Button from "../common/Button";
 import Card from "../common/Card";
@@ -14,7 +15,7 @@ import { MATCH_REASON, noteOf, stateLabel } from "./labels.js";
 export default function UnitCard({ match, isChosen, onChoose }) {
   const { t, format } = useWording();
   const go = useGo();
-  const title = [match.deviceTag, match.deviceName].filter(Boolean).join(" · ");
+  const title = deviceOf(match);
   const order = match.orders.at(-1);
   const note = noteOf(match);
   return (

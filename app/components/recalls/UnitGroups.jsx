@@ -1,6 +1,7 @@
 import { Fragment, useState } from "react";
 import useLive, { useOptions } from "../../hooks/useLive.js";
 import useWording from "../../hooks/useWording.js";
+import { dotted } from "../../utils/dotted.js";
 import { VERDICT } from "../alerts/labels.js";
 import Button from "../common/Button";
 import Checkbox from "../common/Checkbox";
@@ -56,7 +57,7 @@ export default function UnitGroups({ where, search, chosen, onChoose }) {
   function sectorHeading(match) {
     const units = all.filter((unit) => sameSector(unit, match));
     const site = sites.length > 1 && sites.find(({ value }) => value === match.siteId)?.label;
-    const place = [site, match.sector || t("No sector")].filter(Boolean).join(" · ");
+    const place = dotted(site, match.sector || t("No sector"));
     const label = `${place} (${units.length})`;
     return (
       (units.length > 1 && groupBox(label, units)) || (

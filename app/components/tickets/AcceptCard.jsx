@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { orderPlanSchema } from "../../../core/cycle/orderRecord.js";
 import useWording from "../../hooks/useWording.js";
+import { dotted } from "../../utils/dotted.js";
 import Card from "../common/Card";
 import Chips from "../common/Chips";
 import DateInput from "../common/DateInput";
@@ -34,7 +35,7 @@ export default function AcceptCard({ ticket, acceptance: { plan, people, change 
   const [isEditing, setEditing] = useState(false);
   const existing = ticket.otherOrders.map(({ id, number, assigneeName }) => ({
     value: id,
-    label: t("Use {{order}}", { order: [number, assigneeName].filter(Boolean).join(" · ") }),
+    label: t("Use {{order}}", { order: dotted(number, assigneeName) }),
   }));
 
   return (

@@ -5,9 +5,10 @@ import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useGo from "../../hooks/useGo.js";
 import { useRecord, useRecords } from "../../hooks/useLive.js";
 import useWording from "../../hooks/useWording.js";
+import { dotted } from "../../utils/dotted.js";
+import { deviceOf } from "../../utils/orders/orderWording.js";
 import ListRow from "../common/ListRow";
 import Pill from "../common/Pill";
-import { ticketTitle } from "./TicketRow";
 
 /** The ticket's device with its status, and the work orders that this user can open, latest first. */
 export default function TicketLinks({ ticket, device }) {
@@ -24,9 +25,9 @@ export default function TicketLinks({ ticket, device }) {
     <>
       <ListRow
         icon="hardware-chip-outline"
-        title={device ? equipmentTitle(device) : ticketTitle(ticket)}
+        title={device ? equipmentTitle(device) : deviceOf(ticket)}
         lines={[
-          [site?.name, ticket.sector].filter(Boolean).join(" · "),
+          dotted(site?.name, ticket.sector),
           device && device.siteId !== ticket.siteId && t("It has since moved to another site."),
           mayRelease && t("Open it to release it to service."),
         ]}

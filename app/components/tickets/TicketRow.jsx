@@ -2,13 +2,11 @@ import { ticketAt } from "../../../core/cycle/ticketRecord.js";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useGo from "../../hooks/useGo.js";
 import useWording from "../../hooks/useWording.js";
+import { dotted } from "../../utils/dotted.js";
+import { deviceOf } from "../../utils/orders/orderWording.js";
 import ListRow from "../common/ListRow";
 import Pill from "../common/Pill";
 import TicketPills from "./TicketPills";
-
-const joined = (...parts) => parts.filter(Boolean).join(" · ");
-
-export const ticketTitle = ({ deviceTag, deviceName }) => joined(deviceTag, deviceName);
 
 /** With `onDevice`, the row is on its device's own screen and does not name it again. */
 export default function TicketRow({ record, selected, onDevice }) {
@@ -18,10 +16,10 @@ export default function TicketRow({ record, selected, onDevice }) {
   return (
     <ListRow
       icon={onDevice && "chatbox-ellipses-outline"}
-      title={onDevice ? `${t("Ticket")} ${ticket.number}` : ticketTitle(ticket)}
+      title={onDevice ? `${t("Ticket")} ${ticket.number}` : deviceOf(ticket)}
       lines={[
         ticket.description,
-        joined(ticket.sector, format.ago(ticket.createdAt), ticket.assigneeName),
+        dotted(ticket.sector, format.ago(ticket.createdAt), ticket.assigneeName),
       ]}
       selected={selected}
       onPress={() => go("Ticket", { id: ticket.id })}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import useWording from "../../hooks/useWording.js";
+import { dotted } from "../../utils/dotted.js";
 import Icon from "../common/Icon";
 import Text from "../common/Text";
 import PhotoStrip from "../media/PhotoStrip";
@@ -32,7 +33,7 @@ export default function TimelineEntry({
         {text ? <Text selectable>{text}</Text> : null}
         <PhotoStrip urls={photoUrls} />
         <Text kind="small" muted>
-          {[byName, format.dateTime(at)].filter(Boolean).join(" · ")}
+          {dotted(byName, format.dateTime(at))}
         </Text>
       </View>
       {isNew && (

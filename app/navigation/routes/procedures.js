@@ -115,7 +115,7 @@ export default [
     screen: TemplateListScreen,
     title: phrase("Procedure templates"),
     roles: ADMINS,
-    settingsItem: { label: phrase("Procedure templates"), icon: "speedometer-outline" },
+    settingsItem: { label: phrase("Procedure templates"), icon: "speedometer-outline", order: 4 },
   },
   {
     name: "TemplateNew",

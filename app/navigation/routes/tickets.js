@@ -60,6 +60,6 @@ export default [
     screen: TargetsScreen,
     title: phrase("Ticket targets"),
     roles: ADMINS,
-    settingsItem: { label: phrase("Ticket targets"), icon: "timer-outline" },
+    settingsItem: { label: phrase("Ticket targets"), icon: "timer-outline", order: 5 },
   },
 ];

@@ -7,6 +7,7 @@ import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useGo from "../../hooks/useGo.js";
 import useNames from "../../hooks/useNames.js";
 import useWording from "../../hooks/useWording.js";
+import { dotted } from "../../utils/dotted.js";
 
 export default function DocumentListScreen({ view, selectedId }) {
   const { t, format } = useWording();
@@ -31,7 +32,7 @@ export default function DocumentListScreen({ view, selectedId }) {
       renderRow={({ id, title, siteId, createdAt, status, waitingIds }) => (
         <ListRow
           title={title}
-          lines={[[siteName(siteId), format.day(createdAt)].filter(Boolean).join(" · ")]}
+          lines={[dotted(siteName(siteId), format.day(createdAt))]}
           selected={id === selectedId}
           onPress={() => go("Document", { id })}
         >

@@ -4,6 +4,7 @@ import { readSheets } from "../../../core/tables/readSheets.js";
 import Button from "../../components/common/Button";
 import DropArea from "../../components/common/DropArea";
 import Loading from "../../components/common/Loading";
+import LoadingScreen from "../../components/common/LoadingScreen";
 import Notice from "../../components/common/Notice";
 import Row from "../../components/common/Row";
 import Screen from "../../components/common/Screen";
@@ -129,11 +130,5 @@ function Import({ draft }) {
 
 export default function InventoryImportScreen() {
   const draft = useImportDraft();
-  return draft ? (
-    <Import draft={draft} />
-  ) : (
-    <Screen>
-      <Loading />
-    </Screen>
-  );
+  return draft ? <Import draft={draft} /> : <LoadingScreen />;
 }

@@ -15,6 +15,7 @@ import useGo from "../../hooks/useGo.js";
 import { useCount } from "../../hooks/useLive.js";
 import useNames from "../../hooks/useNames.js";
 import useWording from "../../hooks/useWording.js";
+import { dotted } from "../../utils/dotted.js";
 
 export default function VehicleScreen({ id }) {
   const { t, format } = useWording();
@@ -29,9 +30,7 @@ export default function VehicleScreen({ id }) {
       title={`${format.day(trip.date)} · ${trip.endKm - trip.startKm} km`}
       lines={[
         `${trip.startKm}–${trip.endKm} km · ${userName(trip.driverId)}`,
-        [trip.workOrderId && readableNumber("OS", trip.workOrderId), trip.purpose]
-          .filter(Boolean)
-          .join(" · "),
+        dotted(trip.workOrderId && readableNumber("OS", trip.workOrderId), trip.purpose),
       ]}
       onPress={mayEditTrip(user, trip) ? () => go("TripEdit", { id: trip.id }) : undefined}
     />

@@ -1,7 +1,7 @@
 import { useWatch } from "react-hook-form";
 import { invalid } from "../../../core/change/rejection.js";
 import Card from "../../components/common/Card";
-import Loading from "../../components/common/Loading";
+import LoadingScreen from "../../components/common/LoadingScreen";
 import EquipmentField from "../../components/equipment/EquipmentField";
 import PlaceFields from "../../components/equipment/PlaceFields";
 import ChipsField from "../../components/form/ChipsField";
@@ -57,7 +57,7 @@ export default function MovementNewScreen({ equipmentId = null }) {
     return { ...payload, fromSiteId: siteId, fromSector: sector };
   }
 
-  if (start.isLoading) return <Loading />;
+  if (start.isLoading) return <LoadingScreen />;
   return (
     <RecordForm
       entity="Movement"

@@ -8,7 +8,7 @@ import {
 } from "../../../core/alerts/pasted.js";
 import Button from "../../components/common/Button";
 import Card from "../../components/common/Card";
-import Loading from "../../components/common/Loading";
+import LoadingScreen from "../../components/common/LoadingScreen";
 import Notice from "../../components/common/Notice";
 import Screen from "../../components/common/Screen";
 import SubmitButton from "../../components/form/SubmitButton";
@@ -101,12 +101,7 @@ export default function PasteAlertScreen() {
     setChanged(next);
   }
 
-  if (draft === undefined)
-    return (
-      <Screen>
-        <Loading />
-      </Screen>
-    );
+  if (draft === undefined) return <LoadingScreen />;
   return draft?.fields ? (
     <ConfirmStep fields={draft.fields} onDiscard={() => keep({})} />
   ) : (

@@ -29,6 +29,7 @@ import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useGo from "../../hooks/useGo.js";
 import { useRecord } from "../../hooks/useLive.js";
 import useWording from "../../hooks/useWording.js";
+import { dotted } from "../../utils/dotted.js";
 import { deviceOf, labelIn } from "../../utils/orders/orderWording.js";
 
 function Standing({ order }) {
@@ -84,7 +85,7 @@ function Overview({ order }) {
       <ListRow
         icon="hardware-chip-outline"
         title={deviceOf(order)}
-        lines={[[site?.name, place.sector].filter(Boolean).join(" · ")]}
+        lines={[dotted(site?.name, place.sector)]}
         onPress={() => go("Equipment", { id: order.equipmentId })}
       >
         {device && <Pill of={EQUIPMENT_STATUS[device.status]} />}

@@ -5,7 +5,7 @@ import { isWorkable, maySignOrder } from "../../../core/entities/workOrder.js";
 import { phrase } from "../../../core/text.js";
 import Button from "../../components/common/Button";
 import Card from "../../components/common/Card";
-import Loading from "../../components/common/Loading";
+import LoadingScreen from "../../components/common/LoadingScreen";
 import Notice from "../../components/common/Notice";
 import Screen from "../../components/common/Screen";
 import Text from "../../components/common/Text";
@@ -22,6 +22,7 @@ import useLive from "../../hooks/useLive.js";
 import useOrderPdf from "../../hooks/useOrderPdf.js";
 import useSchemaForm from "../../hooks/useSchemaForm.js";
 import useWording from "../../hooks/useWording.js";
+import { dotted } from "../../utils/dotted.js";
 import { describeError } from "../../utils/language.js";
 import { deviceOf } from "../../utils/orders/orderWording.js";
 import { orderToSign, wholeWork, workDraftName } from "../../utils/orders/workDraft.js";
@@ -102,7 +103,7 @@ function Signing({ shown, proposedName }) {
         {hasFailures && <Notice tone="warning" message={t("The checklist has failed items.")} />}
         <WorkSummary work={shown} />
         <Text kind="small" muted>
-          {[shown.number, shown.assigneeName, shown.description].filter(Boolean).join(" · ")}
+          {dotted(shown.number, shown.assigneeName, shown.description)}
         </Text>
       </Card>
     </Screen>
@@ -125,19 +126,16 @@ function SigningLoader({ order }) {
   const missing = data ? missingFor(data.shown, "awaiting_signature") : [];
   if (data && missing.length === 0) return <Signing key={data.shown.contentHash} {...data} />;
   const faults = error ? [describeError(error)] : missing.map(({ text }) => t(text));
+  if (faults.length === 0) return <LoadingScreen />;
   return (
     <Screen>
-      {faults.length === 0 ? (
-        <Loading />
-      ) : (
-        <Notice tone="danger" title={t("Not finished yet")} message={faults.join("\n")}>
-          <Button
-            label={t("Continue work")}
-            kind="outline"
-            onPress={() => go.replace("OrderWork", { id: order.id })}
-          />
-        </Notice>
-      )}
+      <Notice tone="danger" title={t("Not finished yet")} message={faults.join("\n")}>
+        <Button
+          label={t("Continue work")}
+          kind="outline"
+          onPress={() => go.replace("OrderWork", { id: order.id })}
+        />
+      </Notice>
     </Screen>
   );
 }

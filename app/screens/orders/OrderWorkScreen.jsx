@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { missingFor } from "../../../core/cycle/orderContent.js";
 import { isWorkable } from "../../../core/entities/workOrder.js";
 import Button from "../../components/common/Button";
-import Loading from "../../components/common/Loading";
+import LoadingScreen from "../../components/common/LoadingScreen";
 import Notice from "../../components/common/Notice";
 import Row from "../../components/common/Row";
 import Screen from "../../components/common/Screen";
@@ -139,12 +139,8 @@ function Execution({ order, draft }) {
 
 function DraftLoader({ order }) {
   const draft = useStoredDraft(workDraftName(order.id));
-  if (draft !== undefined) return <Execution order={order} draft={draft} />;
-  return (
-    <Screen title={order.number}>
-      <Loading />
-    </Screen>
-  );
+  if (draft === undefined) return <LoadingScreen title={order.number} />;
+  return <Execution order={order} draft={draft} />;
 }
 
 export default function OrderWorkScreen({ id }) {

@@ -10,6 +10,7 @@ import RecordList from "../../components/records/RecordList";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useGo from "../../hooks/useGo.js";
 import useWording from "../../hooks/useWording.js";
+import { dotted } from "../../utils/dotted.js";
 import { ownSites, uncheckedAt } from "../../utils/recalls/queries.js";
 
 async function withPossibleMatches(store, query) {
@@ -44,9 +45,7 @@ export default function UncheckedDevicesScreen() {
           <ListRow
             title={equipmentTitle(device)}
             lines={[
-              [device.manufacturer, device.model, device.regRegistration]
-                .filter(Boolean)
-                .join(" · "),
+              dotted(device.manufacturer, device.model, device.regRegistration),
               device.possible.length > 0 &&
                 t("Possible matches: {{names}}", { names: device.possible.join(", ") }),
             ]}

@@ -2,6 +2,7 @@ import ListRow from "../../components/common/ListRow";
 import ListScreen from "../../components/records/ListScreen";
 import useGo from "../../hooks/useGo.js";
 import useWording from "../../hooks/useWording.js";
+import { dotted } from "../../utils/dotted.js";
 
 export default function SiteListScreen({ selectedId }) {
   const { t } = useWording();
@@ -19,7 +20,7 @@ export default function SiteListScreen({ selectedId }) {
       renderRow={({ id, name, city, sectors, onCallPhone }) => (
         <ListRow
           title={name}
-          lines={[[city, onCallPhone].filter(Boolean).join(" · "), sectors.join(", ")]}
+          lines={[dotted(city, onCallPhone), sectors.join(", ")]}
           selected={id === selectedId}
           onPress={() => go("Site", { id })}
         />

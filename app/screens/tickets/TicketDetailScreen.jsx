@@ -1,7 +1,7 @@
 import { hasRole, MANAGERS } from "../../../core/access.js";
 import Card from "../../components/common/Card";
 import EmptyState from "../../components/common/EmptyState";
-import Loading from "../../components/common/Loading";
+import LoadingScreen from "../../components/common/LoadingScreen";
 import Row from "../../components/common/Row";
 import Screen from "../../components/common/Screen";
 import Text from "../../components/common/Text";
@@ -14,13 +14,13 @@ import TicketLinks from "../../components/tickets/TicketLinks";
 import TicketNotices from "../../components/tickets/TicketNotices";
 import TicketPills from "../../components/tickets/TicketPills";
 import TicketProgress from "../../components/tickets/TicketProgress";
-import { ticketTitle } from "../../components/tickets/TicketRow";
 import Timeline from "../../components/tickets/Timeline";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useAcceptance from "../../hooks/useAcceptance.js";
 import { useRecord } from "../../hooks/useLive.js";
 import { useTickets } from "../../hooks/useTickets.js";
 import useWording from "../../hooks/useWording.js";
+import { deviceOf } from "../../utils/orders/orderWording.js";
 
 function Detail({ ticket }) {
   const { t, format } = useWording();
@@ -34,7 +34,7 @@ function Detail({ ticket }) {
   return (
     <Screen title={ticket.number} footer={mainAction({ ticket, user, acceptance, t })}>
       <TicketNotices ticket={ticket} device={device} />
-      <Card title={ticketTitle(ticket)} style={{ gap: 8 }}>
+      <Card title={deviceOf(ticket)} style={{ gap: 8 }}>
         <Row gap={6}>
           <TicketPills ticket={ticket} />
         </Row>
@@ -57,19 +57,16 @@ function Detail({ ticket }) {
 export default function TicketDetailScreen({ id }) {
   const { t } = useWording();
   const found = useTickets({ where: { id } });
-  if (found?.[0]) return <Detail ticket={found[0]} />;
+  if (!found) return <LoadingScreen />;
+  if (found[0]) return <Detail ticket={found[0]} />;
   return (
     <Screen>
       <RefusedNotice id={id}>
-        {found ? (
-          <EmptyState
-            icon="help-circle-outline"
-            title={t("Not on this device")}
-            message={t("It may not have synced yet, or you may have no access to it.")}
-          />
-        ) : (
-          <Loading />
-        )}
+        <EmptyState
+          icon="help-circle-outline"
+          title={t("Not on this device")}
+          message={t("It may not have synced yet, or you may have no access to it.")}
+        />
       </RefusedNotice>
     </Screen>
   );

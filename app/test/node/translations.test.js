@@ -36,3 +36,10 @@ test("a translation keeps its phrase's slots", () => {
   for (const [english, translated] of Object.entries(portuguese))
     assert.deepEqual(slots(translated), slots(english), english);
 });
+
+test("no translation is left over from a phrase that is gone", () => {
+  assert.deepEqual(
+    Object.keys(portuguese).filter((text) => !phrases.has(text)),
+    [],
+  );
+});

@@ -1,8 +1,8 @@
 import { markOf } from "../../../core/cycle/orderContent.js";
 import { MARK } from "../../constants/orderLabels.js";
+import { dotted } from "../dotted.js";
 
-export const deviceOf = ({ deviceTag, deviceName }) =>
-  [deviceTag, deviceName].filter(Boolean).join(" · ");
+export const deviceOf = ({ deviceTag, deviceName }) => dotted(deviceTag, deviceName);
 
 export const laborText = (minutes) =>
   minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;

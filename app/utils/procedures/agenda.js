@@ -12,7 +12,10 @@ export function dueBetween(user, from, before) {
 /** Day → how many procedures and assigned orders are due on it. */
 export async function dayTotals(store, { plans, orders }) {
   const totals = await store.countBy("Plan", "dueOn", { where: plans });
-  const ofOrders = await store.countBy("WorkOrder", "dueDate", { where: orders });
-  for (const [day, total] of Object.entries(ofOrders)) totals[day] = (totals[day] ?? 0) + total;
+  const ofOrders = await store.countBy("WorkOrder", "workKey", { where: orders });
+  for (const [workKey, total] of Object.entries(ofOrders)) {
+    const day = workKey.slice(0, 10);
+    totals[day] = (totals[day] ?? 0) + total;
+  }
   return totals;
 }
