@@ -8,14 +8,18 @@ import { readAssignees } from "./useAssignees.js";
 import useLive from "./useLive.js";
 import useWording from "./useWording.js";
 
+const NO_CHANGES = {};
+
 async function readTeam(store, { siteId, equipmentId }) {
-  const people = await readAssignees(store, siteId);
-  const repairs = await store.list("WorkOrder", {
-    where: { equipmentId, type: "corrective", status: "done" },
-    orderBy: ["-completedAt"],
-    limit: 1,
-  });
-  return { people, assigneeId: proposedAssignee(people, repairs[0]?.assigneeId) };
+  const [people, [lastRepair]] = await Promise.all([
+    readAssignees(store, siteId),
+    store.list("WorkOrder", {
+      where: { equipmentId, type: "corrective", status: "done" },
+      orderBy: ["-completedAt"],
+      limit: 1,
+    }),
+  ]);
+  return { people, assigneeId: proposedAssignee(people, lastRepair?.assigneeId) };
 }
 
 /**
@@ -25,11 +29,10 @@ async function readTeam(store, { siteId, equipmentId }) {
 export default function useAcceptance(ticket, isWanted) {
   const { t } = useWording();
   const { store, organization } = useWorkplace();
-  const [changes, setChanges] = useState({});
+  const [changes, setChanges] = useState(NO_CHANGES);
   const { data: team } = useLive(
     ["User", "WorkOrder"],
-    () => isWanted && readTeam(store, ticket),
-    isWanted,
+    isWanted && (() => readTeam(store, ticket)),
   );
   if (!isWanted || !team) return null;
 
@@ -53,7 +56,7 @@ export default function useAcceptance(ticket, isWanted) {
         orderCount: ticket.orderIds.length,
         ...(useOrderId ? { useOrderId } : newOrder),
       });
-      setChanges({});
+      setChanges(NO_CHANGES);
     },
   };
 }

@@ -4,8 +4,10 @@ import useLive from "./useLive.js";
 const isTechnician = (user) => Number(user.role === "technician");
 
 export async function readAssignees(store, siteId) {
-  const users = await store.list("User", { orderBy: ["name"] });
-  const loads = await store.countBy("WorkOrder", "assigneeId", { where: { isLive: true } });
+  const [users, loads] = await Promise.all([
+    store.list("User", { orderBy: ["name"] }),
+    store.countBy("WorkOrder", "assigneeId", { where: { isLive: true } }),
+  ]);
   return users
     .filter((user) => mayBeAssigned(user, siteId))
     .map(({ id, name, role }) => ({ id, name, role, load: loads[id] ?? 0 }))

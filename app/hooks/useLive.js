@@ -6,19 +6,28 @@ import { watchStore } from "../utils/live/watchStore.js";
 /**
  * The one query hook. `read(store)` runs again when `key` changes or any of `entities` does, while
  * the screen is on top. Returns `{data, error, isLoading}`; while loading, `data` is the last key's.
+ * With `read` false, it waits.
  */
 export default function useLive(entities, read, key) {
   const { store } = useWorkplace();
   const { focus } = useContext(PaneContext);
-  const identity = JSON.stringify([entities, key]);
+  const identity = JSON.stringify([read && entities, key]);
   const [result, setResult] = useState({});
   const latestRead = useRef(read);
+  const hasRead = useRef(false);
   useLayoutEffect(() => void (latestRead.current = read));
 
   useEffect(() => {
     const [topics] = JSON.parse(identity);
-    const run = async () => latestRead.current(store);
-    return watchStore(store, topics, run, (next) => setResult({ ...next, identity }), focus);
+    if (!topics) return undefined;
+    const run = async () => latestRead.current && latestRead.current(store);
+    // A tab that is drawn ahead of its first visit is covered, and should still have its rows.
+    const isEager = !hasRead.current;
+    hasRead.current = true;
+    return watchStore(store, topics, run, (next) => setResult({ ...next, identity }), {
+      focus,
+      isEager,
+    });
   }, [store, identity, focus]);
   return { data: result.data, error: result.error, isLoading: result.identity !== identity };
 }

@@ -2,8 +2,18 @@ import { fold } from "../../core/text.js";
 import { fromWhere, jsonField } from "../utils/store/query.js";
 import useLive from "./useLive.js";
 
-const PLACES = `select ${jsonField("siteId")} as siteId, ${jsonField("sector")} as sector
-  ${fromWhere("Equipment").sql} group by 2, 1`;
+const [SECTOR, SITE] = ["sector", "siteId"].map(jsonField);
+const least = (field, test) => `(select min(${field}) ${fromWhere("Equipment").sql} and ${test})`;
+
+// Hops through the index of sector and site from one value to the next, where `group by` would read all of it.
+const PLACES = `with recursive
+  sectors (sector) as (
+    select '' union all
+    select ${least(SECTOR, `${SECTOR} > sector`)} from sectors where sector is not null),
+  places (sector, siteId) as (
+    select sector, '' from sectors union all
+    select sector, ${least(SITE, `${SECTOR} = sector and ${SITE} > siteId`)} from places where siteId is not null)
+  select * from places where siteId > ''`;
 
 /**
  * Returns `sectorsAt(siteId, listed)`: the sectors that devices are in, at that site or at all, with

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { memo, useContext } from "react";
+import { memo, useContext, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -8,6 +8,7 @@ import Text from "../components/common/Text";
 import Touchable from "../components/common/Touchable";
 import { RouterContext } from "../contexts/RouterContext.js";
 import useGo from "../hooks/useGo.js";
+import useHasAllRecords from "../hooks/useHasAllRecords.js";
 import useIsWide from "../hooks/useIsWide.js";
 import useWording from "../hooks/useWording.js";
 import { screenLayout } from "./covering";
@@ -15,6 +16,7 @@ import MenuBadge from "./MenuBadge";
 import RoutePane from "./RoutePane";
 
 const Tab = createBottomTabNavigator();
+const PAUSE_MS = 150;
 
 const TabButton = memo(function TabButton({ route, isCurrent }) {
   const { t } = useWording();
@@ -67,8 +69,21 @@ function TabBar({ state }) {
   );
 }
 
+/** How many tabs are drawn ahead of their first visit. It grows by one at a time, with a pause for input. */
+function useDrawnAhead(total) {
+  const isComplete = useHasAllRecords();
+  const [count, setCount] = useState(0);
+  useEffect(() => {
+    if (!isComplete || count >= total) return undefined;
+    const timer = setTimeout(setCount, PAUSE_MS, count + 1);
+    return () => clearTimeout(timer);
+  }, [isComplete, count, total]);
+  return count;
+}
+
 export default function BottomTabs() {
   const { tabs } = useContext(RouterContext);
+  const drawnAhead = useDrawnAhead(tabs.length);
   return (
     <Tab.Navigator
       backBehavior="history"
@@ -76,8 +91,13 @@ export default function BottomTabs() {
       screenLayout={screenLayout}
       tabBar={(props) => <TabBar {...props} />}
     >
-      {tabs.map(({ name }) => (
-        <Tab.Screen key={name} name={name} component={RoutePane} />
+      {tabs.map(({ name }, index) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={RoutePane}
+          options={{ lazy: index >= drawnAhead }}
+        />
       ))}
     </Tab.Navigator>
   );

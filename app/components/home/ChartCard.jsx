@@ -1,7 +1,8 @@
-import { useState } from "react";
+import isEqual from "fast-deep-equal/es6/index.js";
+import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { BarChart } from "react-native-gifted-charts";
-import { useTheme } from "react-native-paper";
+import useGo from "../../hooks/useGo.js";
 import Card from "../common/Card";
 import Icon from "../common/Icon";
 import Text from "../common/Text";
@@ -10,19 +11,23 @@ import Touchable from "../common/Touchable";
 const HEIGHT = 72;
 const BAR_WIDTH = 22;
 
-/** A figure and its `bars`, each `{label, value, text}`. `onOpen(index?)` opens the tickets behind either. */
-export default function ChartCard({ title, figure, caption, color, bars, onOpen }) {
-  const { colors } = useTheme();
+/** A figure and its `bars`, each `{label, value, text}`. Either opens its tickets, in the list's view `name`. */
+function ChartCard({ name, title, figure, caption, color, bars }) {
+  const go = useGo();
   const [width, setWidth] = useState(0);
   const spacing = width / bars.length - BAR_WIDTH;
   const highest = Math.max(...bars.map(({ value }) => value ?? 0)) || 1;
 
   return (
     <Card style={styles.card}>
-      <Touchable aria-label={`${title}: ${figure}`} onPress={() => onOpen()} style={styles.header}>
+      <Touchable
+        aria-label={`${title}: ${figure}`}
+        onPress={() => go("Tickets", { view: name })}
+        style={styles.header}
+      >
         <View style={styles.fill}>
           <Text kind="strong">{title}</Text>
-          <Text kind="figure" style={{ color: colors.primary }}>
+          <Text kind="figure" tone="primary">
             {figure}
           </Text>
           <Text kind="small" muted>
@@ -66,7 +71,7 @@ export default function ChartCard({ title, figure, caption, color, bars, onOpen 
             <Touchable
               key={label}
               aria-label={`${title}, ${label}: ${text}`}
-              onPress={() => onOpen(index)}
+              onPress={() => go("Tickets", { view: `${name}-${index}` })}
               style={styles.column}
             >
               <Text kind="caption" numberOfLines={1}>
@@ -82,6 +87,8 @@ export default function ChartCard({ title, figure, caption, color, bars, onOpen 
     </Card>
   );
 }
+
+export default memo(ChartCard, isEqual);
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, justifyContent: "space-between", gap: 4, padding: 12 },

@@ -36,12 +36,10 @@ const STEPS = [
 ];
 
 async function stepsLeft(store) {
-  const left = [];
-  for (const step of STEPS) {
-    const limit = step.atLeast ?? 1;
-    if ((await store.list(step.entity, { limit })).length < limit) left.push(step);
-  }
-  return left;
+  const found = await Promise.all(
+    STEPS.map(({ entity, atLeast = 1 }) => store.list(entity, { limit: atLeast })),
+  );
+  return STEPS.filter(({ atLeast = 1 }, index) => found[index].length < atLeast);
 }
 
 /** What a new organization still lacks, for those who can add it. */

@@ -2,7 +2,6 @@ import { WEEKS } from "../../../core/cycle/figures.js";
 import { phrase } from "../../../core/text.js";
 import { CHART_COLORS } from "../../constants/theme.js";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
-import useGo from "../../hooks/useGo.js";
 import useLive from "../../hooks/useLive.js";
 import useWording from "../../hooks/useWording.js";
 import { readFigures } from "../../utils/tickets/readFigures.js";
@@ -29,7 +28,6 @@ const dayAndMonth = (day) => `${day.slice(8)}/${day.slice(5, 7)}`;
 
 export default function TicketCharts() {
   const { t, format } = useWording();
-  const go = useGo();
   const { today, organization } = useWorkplace();
   const calendar = { today, timeZone: organization?.timeZone };
   const { data } = useLive(["Ticket", "clock"], (store) => readFigures(store, calendar), calendar);
@@ -63,13 +61,12 @@ export default function TicketCharts() {
 
   return (
     <Row fill={340} gap={12} align="stretch">
-      {charts.map(({ name, ...chart }, index) => (
+      {charts.map((chart, index) => (
         <ChartCard
-          key={name}
+          key={chart.name}
           {...chart}
-          title={t(FIGURE_TITLES[name])}
+          title={t(FIGURE_TITLES[chart.name])}
           color={CHART_COLORS[index % CHART_COLORS.length]}
-          onOpen={(bar) => go("Tickets", { view: bar === undefined ? name : `${name}-${bar}` })}
         />
       ))}
     </Row>

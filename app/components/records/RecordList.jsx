@@ -7,6 +7,7 @@ import useLive from "../../hooks/useLive.js";
 import useWording from "../../hooks/useWording.js";
 import SearchBox from "../common/SearchBox";
 import Tabs from "../common/Tabs";
+import ListCell from "./ListCell";
 import ListFilters from "./ListFilters";
 import NoRows from "./NoRows";
 
@@ -98,6 +99,7 @@ export default function RecordList({
           data={rows}
           keyExtractor={idOf}
           renderItem={renderItem}
+          CellRendererComponent={ListCell}
           drawDistance={DRAW_DISTANCE}
           onEndReached={() => rows.length >= limit && choose({ limit: limit * 2 })}
           maintainVisibleContentPosition={FROM_THE_TOP}

@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { hasRole, MANAGERS, STAFF, worksAt } from "../../../core/access.js";
 import { phrase } from "../../../core/text.js";
-import Button from "../../components/common/Button";
 import Card from "../../components/common/Card";
 import Facts from "../../components/common/Facts";
 import Pill from "../../components/common/Pill";
@@ -13,6 +12,7 @@ import DeviceDetails from "../../components/equipment/DeviceDetails";
 import DeviceHistory from "../../components/equipment/DeviceHistory";
 import StatusButton from "../../components/equipment/StatusButton";
 import StatusNotice from "../../components/equipment/StatusNotice";
+import EditButton from "../../components/records/EditButton";
 import WithRecord from "../../components/records/WithRecord";
 import { CRITICALITY, EQUIPMENT_STATUS } from "../../constants/labels.js";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
@@ -43,11 +43,26 @@ function DeviceTabs({ device }) {
   );
 }
 
+/** A requester has no Details tab, so they get two of its facts here. */
+function Whereabouts({ device, isStaff }) {
+  const { t } = useWording();
+  const site = useRecord("Site", device.siteId);
+  return (
+    <Facts
+      items={[
+        [t("Site"), site?.name],
+        [t("Sector"), device.sector],
+        !isStaff && [t("Model"), device.model],
+        !isStaff && [t("Criticality"), t(CRITICALITY[device.criticality].label)],
+      ]}
+    />
+  );
+}
+
 function Detail({ device }) {
   const { t } = useWording();
   const go = useGo();
   const { user } = useWorkplace();
-  const site = useRecord("Site", device.siteId);
   const cards = useRouteSlots("deviceCard");
   const actions = useRouteSlots("deviceAction").filter(({ when }) => when?.(device, user) ?? true);
   const isStaff = hasRole(user, STAFF);
@@ -56,30 +71,13 @@ function Detail({ device }) {
   return (
     <Screen
       title={device.tag}
-      actions={
-        mayEdit && (
-          <Button
-            label={t("Edit")}
-            icon="create-outline"
-            kind="plain"
-            iconOnly
-            onPress={() => go("EquipmentEdit", { id: device.id })}
-          />
-        )
-      }
+      actions={mayEdit && <EditButton route="EquipmentEdit" id={device.id} />}
     >
       <Card
         title={device.name || device.model || device.tag}
         accessory={<Pill of={EQUIPMENT_STATUS[device.status]} />}
       >
-        <Facts
-          items={[
-            [t("Site"), site?.name],
-            [t("Sector"), device.sector],
-            !isStaff && [t("Model"), device.model],
-            !isStaff && [t("Criticality"), t(CRITICALITY[device.criticality].label)],
-          ]}
-        />
+        <Whereabouts device={device} isStaff={isStaff} />
         <StatusNotice device={device} />
         {mayEdit && device.status === "out_of_service" && (
           <StatusButton device={device} isRelease />

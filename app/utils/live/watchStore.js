@@ -8,9 +8,9 @@ const ALWAYS_ON_TOP = observable({ isFocused: true });
 /**
  * Runs `read` now and after each relevant announcement, one run at a time, and reports each
  * `{data}` or `{error}` that differs from the last. While its screen is covered it only notes that
- * it is stale. Returns how to stop.
+ * it is stale, though an eager one makes its first read. Returns how to stop.
  */
-export function watchStore(store, topics, read, onResult, focus = ALWAYS_ON_TOP) {
+export function watchStore(store, topics, read, onResult, { focus = ALWAYS_ON_TOP, isEager } = {}) {
   let isStopped = false;
   let isReading = false;
   let isStale = false;
@@ -26,7 +26,7 @@ export function watchStore(store, topics, read, onResult, focus = ALWAYS_ON_TOP)
     isStale ||= hasChanged;
     if (isReading) return;
     isReading = true;
-    while (isStale && !isStopped && focus.read().isFocused) {
+    while (isStale && !isStopped && (focus.read().isFocused || (isEager && !last))) {
       isStale = false;
       const result = await together(attempt());
       const isNews = !last || result.data !== last.data || result.error !== last.error;

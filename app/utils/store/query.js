@@ -60,6 +60,8 @@ export function fromWhere(entity, { where = {}, search = "" } = {}) {
   return { sql: `from records where ${tests.join(" and ")}`, params };
 }
 
+const isEmptyList = (wanted) => Array.isArray(wanted) && wanted.length === 0;
+
 const ordering = (field) =>
   field.startsWith("-") ? `${jsonField(field.slice(1))} desc` : jsonField(field);
 
@@ -67,6 +69,7 @@ const ordering = (field) =>
 export function recordQueries(db) {
   /** `orderBy` lists fields; a leading "-" means descending. */
   async function list(entity, { orderBy = [], limit = -1, ...filter } = {}) {
+    if (Object.values(filter.where ?? {}).some(isEmptyList)) return [];
     const { sql, params } = fromWhere(entity, filter);
     const order = orderBy.length > 0 ? `order by ${orderBy.map(ordering).join(", ")}` : "";
     const rows = await db.all(`select json(data) as data ${sql} ${order} limit ?`, [
@@ -89,8 +92,10 @@ export function recordQueries(db) {
     /** `{value: count}` for each value of a field. */
     async countBy(entity, field, filter) {
       const { sql, params } = fromWhere(entity, filter);
+      // The limit keeps the subquery apart. Merged, it would read each record though an index has the field.
+      const values = `select ${jsonField(field)} as value ${sql} order by 1 limit -1`;
       const rows = await db.all(
-        `select ${jsonField(field)} as value, count(*) as total ${sql} group by 1`,
+        `select value, count(*) as total from (${values}) group by 1`,
         params,
       );
       return Object.fromEntries(rows.map((row) => [row.value, row.total]));
