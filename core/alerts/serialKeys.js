@@ -1,20 +1,30 @@
 import { fold } from "../text.js";
 
+export const withoutLeadingZeros = (text) => (text[0] === "0" ? text.replace(/^0+/, "") : text);
+
 /** The letters and digits of a code, in lower case. */
 export const compact = (text) =>
-  (/[^ -~]/.test(text) ? fold(text) : text.toLowerCase()).replace(/[^a-z0-9]+/g, "");
+  /^[A-Za-z0-9]*$/.test(text) ? text.toLowerCase() : fold(text).replace(/[^a-z0-9]+/g, "");
 
 /** Serials are the same whatever their case, spaces, punctuation or leading zeros. */
-export const serialKey = (text) => compact(text).replace(/^0+/, "");
+export const serialKey = (text) => withoutLeadingZeros(compact(text));
 
 /** Equal for serials that differ as a misread label does: O for 0, I or L for 1, a dropped zero. */
 export const likenessKey = (key) =>
-  key.replace(/[oil]/g, (letter) => (letter === "o" ? "0" : "1")).replace(/(?<!\d)0+/g, "");
+  /[oil0]/.test(key)
+    ? key.replace(/[oil]/g, (letter) => (letter === "o" ? "0" : "1")).replace(/(?<!\d)0+/g, "")
+    : key;
 
 /** A key as `prefix`, its last run of digits and `suffix`, or null if it has no digits. */
 export function partsOf(key) {
   const suffix = key.length > 60 ? null : key.match(/(\d+)([a-z]*)$/);
   return suffix && { prefix: key.slice(0, suffix.index), digits: suffix[1], suffix: suffix[2] };
+}
+
+/** The number that remains when a key's letters are left off, if it is long enough to tell. */
+export function numberIn(key) {
+  const number = withoutLeadingZeros(partsOf(key)?.digits ?? "");
+  return number.length >= 4 ? number : "-";
 }
 
 const OWN_LABEL =
@@ -34,8 +44,11 @@ export function readSerial(typed) {
   const key = serialKey(text);
   if (!key || PLACEHOLDER.test(key)) return null;
   const bare = serialKey(text.replace(OWN_LABEL, ""));
+  const keys = bare && bare !== key ? [key, bare] : [key];
   return {
-    keys: bare && bare !== key ? [key, bare] : [key],
+    keys,
+    likenesses: keys.map(likenessKey),
+    numbers: keys.map(numberIn),
     pieces: text.split(/[^A-Za-z0-9]+/).map(serialKey),
     isUsable: /\d/.test(key) && !DAMAGED.test(text),
   };

@@ -1,4 +1,4 @@
-import { compact, likenessKey, partsOf, serialKey } from "./serialKeys.js";
+import { compact, likenessKey, numberIn, serialKey } from "./serialKeys.js";
 import { completeTail, rangeBetween, rangeFinder, readHyphenated } from "./serialRanges.js";
 import * as WORDS from "./serialWords.js";
 
@@ -81,6 +81,8 @@ function readCode(code, found) {
 }
 
 function readSegment(segment, found) {
+  const [first, second] = segment.words;
+  if (!second && /^\w+$/.test(first) && isCode(first)) return readCode(first, found);
   const words = joinCodes(segment.words);
   const plain = words.map((word) => (word === "~" ? word : compact(word)));
   for (let at = 0; at < words.length; at++) {
@@ -117,12 +119,13 @@ const isPlainLabel = ({ words, isLabel }) =>
   !words.some((word) => word.split("/").some((piece) => WORDS.QUALIFIES.test(compact(piece))));
 
 function meansAll(segments) {
-  const words = segments.flatMap(({ words }) =>
-    words.flatMap((word) => word.split("/").map(compact)),
-  );
+  const plainWords = ({ words }) => words.join("/").split("/").map(compact);
   const fits = (word) =>
     !word || WORDS.MEANS_ALL.test(word) || WORDS.FILLER.test(word) || WORDS.BESIDE_ALL.test(word);
-  return words.some((word) => WORDS.MEANS_ALL.test(word)) && words.every(fits);
+  return (
+    segments.every((segment) => plainWords(segment).every(fits)) &&
+    segments.flatMap(plainWords).some((word) => WORDS.MEANS_ALL.test(word))
+  );
 }
 
 const nothingFound = () => ({
@@ -141,7 +144,7 @@ function readSegments(segments) {
   let isModelName = false;
   for (const segment of segments) {
     collectItems(segment, found);
-    const isLabel = isPlainLabel({ ...segment, isLabel: segment.isLabel || isModelName });
+    const isLabel = isPlainLabel({ words: segment.words, isLabel: segment.isLabel || isModelName });
     readSegment(segment, isLabel ? inLabels : found);
     isModelName = segment.isLabel && WORDS.NAMES_A_MODEL.test(compact(segment.words.at(-1)));
   }
@@ -154,6 +157,12 @@ function readSegments(segments) {
   for (const { range, from } of found.hyphenated)
     (starts.get(from) > 1 ? found.maybeRanges : found.ranges).push(range);
   return found;
+}
+
+function likenessesOf(keys) {
+  const likenesses = new Set();
+  for (const key of keys) likenesses.add(likenessKey(key)).add(likenessKey(numberIn(key)));
+  return likenesses;
 }
 
 /**
@@ -182,21 +191,14 @@ export function readSerialList(text) {
     lists: ({ keys }) => keys.some((key) => items.has(key) || inRange(key)),
     excepts: ({ keys }) => keys.some((key) => excepted?.has(key)),
     /** Whether a slip in typing or reading the label would hide a listed serial. */
-    resembles({ keys, pieces }) {
-      alike ??= new Set(
-        [...items, ...lookalikes].flatMap((key) => [likenessKey(key), likenessKey(numberIn(key))]),
-      );
+    resembles({ keys, likenesses, numbers, pieces }) {
+      alike ??= likenessesOf([...items, ...lookalikes]);
       return (
-        keys.some(
-          (key) => alike.has(likenessKey(key)) || nearRange(key) || items.has(numberIn(key)),
-        ) || pieces.some((piece) => piece.length >= 4 && items.has(piece))
+        likenesses.some((likeness) => alike.has(likeness)) ||
+        keys.some((key) => nearRange(key)) ||
+        numbers.some((number) => items.has(number)) ||
+        pieces.some((piece) => piece.length >= 4 && items.has(piece))
       );
     },
   };
-}
-
-/** The number that remains when a serial's letters are left off, if it is long enough to tell. */
-function numberIn(key) {
-  const number = serialKey(partsOf(key)?.digits ?? "");
-  return number.length >= 4 ? number : "-";
 }

@@ -63,6 +63,20 @@ const once = (make) => {
   return () => (value ??= make());
 };
 
+/** A unit is judged by several alerts in a row, so the last one read is kept. */
+let lastUnit = null;
+
+function readUnit({ registration, serial: typed }) {
+  if (!lastUnit || lastUnit.registration !== registration || lastUnit.typed !== typed)
+    lastUnit = {
+      registration,
+      typed,
+      key: registrationKey(registration),
+      serial: readSerial(typed),
+    };
+  return lastUnit;
+}
+
 /**
  * Reads an alert once and returns a function from `{registration, serial}` to `{verdict, reason}`.
  * It errs toward "check": "not_listed" needs a usable serial and a list understood in full.
@@ -89,15 +103,14 @@ export function prepareJudgement({ alert, notice }) {
   });
   const answer = (verdict, reason) => ({ verdict, reason });
 
-  return ({ registration, serial: typed }) => {
-    const key = registrationKey(registration);
+  return (unit) => {
+    const { key, serial } = readUnit(unit);
     if (key && registrations.size > 0 && !registrations.has(key))
       return answer("check", "other_registration");
     const own = listOf.get(key) ?? (key && registrations.size > 0 ? [] : everyList);
     const isKnown = hasList && (listOf.has(key) || (own.length > 0 && coversAll));
     if (isKnown && own.every((list) => list.isAll)) return answer("affected", "all");
 
-    const serial = readSerial(typed);
     if (!serial) return answer("check", "no_serial");
     if (own.some((list) => list.lists(serial))) return answer("affected", "listed");
     if (everyList.some((list) => list.lists(serial) || list.excepts(serial)))

@@ -33,8 +33,8 @@ function brandKeysOf(company) {
   return [...words.map(brandKey), ...(words.length > 1 ? [words[0][0] + words[1][0]] : [])];
 }
 
-function describeAlert({ alert, models, keywords }) {
-  const tokens = tokensOf(`${alert.product} ${models ?? ""} ${keywords ?? ""}`);
+function describeAlert({ product, models, keywords }) {
+  const tokens = tokensOf(`${product} ${models ?? ""} ${keywords ?? ""}`);
   const joined = tokens.slice(1).map((token, index) => tokens[index] + token);
   const namesEveryModel = EVERY_MODEL.test(fold(models));
   return {
@@ -67,16 +67,20 @@ function namesModel({ words, namesEveryModel, namesNumbers }, unit) {
   return (namesEveryModel || unit.tokens.length === 0) && hasAll(words, unit.nameWords);
 }
 
-/** Indexes entries, and returns a function from a device to the ids of those that may be about it. */
+/**
+ * Indexes entries, and returns a function from a device to the ids of those that may be about it.
+ * With `onlyUnnumbered`, it passes over the alerts that name a registration.
+ */
 export function indexLookAlikes(entries) {
   const byBrand = new Map();
   const known = new Map();
   const companyKeys = (names) =>
     known.get(names) ?? known.set(names, names.split(" / ").flatMap(brandKeysOf)).get(names);
 
-  for (const entry of entries) {
-    const { id, manufacturer, product } = entry.alert;
-    const candidate = { id, entry, described: null };
+  for (const { alert, models, keywords } of entries) {
+    const { id, manufacturer, product } = alert;
+    const isNumbered = alert.registrationNumbers.length > 0;
+    const candidate = { id, product, models, keywords, isNumbered, described: null };
     // Old alerts name the maker only beside the product.
     const keys = [...companyKeys(manufacturer), ...tellingWords(product).map(brandKey)];
     for (const key of new Set(keys)) {
@@ -85,15 +89,15 @@ export function indexLookAlikes(entries) {
     }
   }
 
-  return (device) => {
-    if (entries.length === 0) return [];
+  return (device, { onlyUnnumbered } = {}) => {
     const unit = describeDevice(device);
     const makerKeys = brandKeysOf(device.manufacturer);
     const keys = makerKeys.length > 0 || !unit.family ? makerKeys : [brandKey(unit.family)];
     const ids = new Set();
     for (const key of keys) {
       for (const candidate of byBrand.get(key) ?? []) {
-        candidate.described ??= describeAlert(candidate.entry);
+        if (onlyUnnumbered && candidate.isNumbered) continue;
+        candidate.described ??= describeAlert(candidate);
         if (namesModel(candidate.described, unit)) ids.add(candidate.id);
       }
     }

@@ -10,22 +10,16 @@ const BY_LOOKS = { verdict: "check", reason: "maker_model" };
  * registration (`named`) or only its maker and model (`alike`). It serves one version of a catalog.
  */
 export function createFinder(catalog) {
-  let amongUnnumbered;
-  let amongAll;
-  function lookAlikes(device, standing) {
-    if (standing !== "checked") return (amongAll ??= indexLookAlikes(catalog.all()))(device);
-    amongUnnumbered ??= indexLookAlikes(
-      catalog.all().filter(({ alert }) => alert.registrationNumbers.length === 0),
-    );
-    return amongUnnumbered(device);
-  }
+  const lookAlikes = indexLookAlikes(catalog.all());
 
   return (device) => {
     const standing = standingOf(device, catalog.isRegistered);
     const entries =
       standing === "no_registration" ? [] : catalog.withRegistration(device.regRegistration);
     const named = [...new Set(entries.map(({ id }) => id))];
-    const alike = lookAlikes(device, standing).filter((id) => !named.includes(id));
+    const alike = lookAlikes(device, { onlyUnnumbered: standing === "checked" }).filter(
+      (id) => !named.includes(id),
+    );
     return { standing, named, alike };
   };
 }

@@ -5,7 +5,9 @@ import { indexLookAlikes } from "../recalls/lookAlikes.js";
 import { withDecision } from "../recalls/review.js";
 
 function looksAlike([manufacturer, product, models], [maker, model, name = ""]) {
-  const find = indexLookAlikes([{ alert: { id: "a", manufacturer, product }, models }]);
+  const find = indexLookAlikes([
+    { alert: { registrationNumbers: [], id: "a", manufacturer, product }, models },
+  ]);
   return find({ manufacturer: maker, model, name }).length > 0;
 }
 

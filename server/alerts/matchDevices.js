@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { isDeepStrictEqual } from "node:util";
 import {
   createFinder,
@@ -8,6 +9,9 @@ import {
 } from "../../core/recalls/matching.js";
 import { matchIdOf, withOrder } from "../../core/recalls/review.js";
 import { identityOf } from "../../core/recalls/unit.js";
+
+/** Requests that only read are answered between turns. */
+const DEVICES_PER_TURN = 1000;
 
 const finders = new WeakMap();
 
@@ -47,18 +51,17 @@ async function matchDevices({ alerts }, batch, devices, storedMatches, afresh = 
   const storedFor = new Map(devices.map(({ id }) => [id, []]));
   const before = new Map(storedMatches.map((match) => [match.id, match]));
   for (const match of storedMatches) storedFor.get(match.equipmentId)?.push(match);
-  devices.forEach((device, index) => {
-    const [found, stored, identity] = [
-      findings[index],
-      storedFor.get(device.id),
-      identityOf(device),
-    ];
+  for (const [index, device] of devices.entries()) {
+    if (index % DEVICES_PER_TURN === DEVICES_PER_TURN - 1) await nextTurn();
+    const found = findings[index];
+    const stored = storedFor.get(device.id);
+    const identity = identityOf(device);
     for (const match of matchesOf({ device, found, stored, judges, now, identity, afresh }))
       if (!isStoredAs(match, before.get(match.id))) records.put("AlertMatch", match);
     const { standing } = found;
     if (device.alertCheck?.identity !== identity || device.alertCheck.standing !== standing)
       records.put("Equipment", { ...device, alertCheck: { identity, standing } });
-  });
+  }
 }
 
 /** Matches every device of the batch's organization, and records what they were matched against. */

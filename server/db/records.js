@@ -1,4 +1,6 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { sql } from "kysely";
+import { chunks } from "../../core/chunks.js";
 import { ENTITIES } from "../../core/entities/index.js";
 import { mediaHash, mediaUrlsIn } from "../../core/media.js";
 import { insertCompiled, selectCompiled } from "./compiled.js";
@@ -16,6 +18,7 @@ const live = (db, orgId, entity) =>
 
 /** After this many look-ups of one kind, the rest that were expected are made together. */
 const SINGLE_FINDS = 8;
+const WRITES_PER_TURN = 1000;
 
 /** One organization's records, as core's rules read them. */
 export function recordReader(db, orgId) {
@@ -72,8 +75,7 @@ const replaceRecord = (conflict) =>
       else records.past_audience || ' ' || records.audience end`,
   });
 
-/** Stores writes under consecutive sequence numbers from `firstSeq`. */
-export async function saveRecords(db, orgId, writes, firstSeq) {
+async function saveSlice(db, orgId, writes, firstSeq) {
   const rows = writes.map(({ entity, id, data }, index) => ({
     org_id: orgId,
     entity,
@@ -93,6 +95,16 @@ export async function saveRecords(db, orgId, writes, firstSeq) {
   );
   await insertCompiled(db, "records", rows, replaceRecord);
   await insertCompiled(db, "file_mentions", mentions);
+}
+
+/** Stores writes under consecutive sequence numbers from `firstSeq`. Readers are answered between slices. */
+export async function saveRecords(db, orgId, writes, firstSeq) {
+  let seq = firstSeq;
+  for (const slice of chunks(writes, WRITES_PER_TURN)) {
+    if (seq > firstSeq) await nextTurn();
+    await saveSlice(db, orgId, slice, seq);
+    seq += slice.length;
+  }
 }
 
 export const recordsAfter = (db, orgId, seq, limit) =>
