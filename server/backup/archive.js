@@ -4,46 +4,57 @@
 //   media/<organization>/<sha256>
 //   end                      empty; without it the backup is incomplete
 import { randomUUID } from "node:crypto";
-import { once } from "node:events";
-import { createReadStream, createWriteStream } from "node:fs";
-import { mkdir, rename, rm } from "node:fs/promises";
+import { createReadStream } from "node:fs";
+import { mkdir, open, rename, rm } from "node:fs/promises";
 import path from "node:path";
 import { pipeline } from "node:stream/promises";
-import { createGunzip, createGzip } from "node:zlib";
+import { promisify } from "node:util";
+import { createGunzip, gzip } from "node:zlib";
 import tar from "tar-stream";
 import { UsageError } from "../errors.js";
 import { flushFolder } from "../media/files.js";
 
 export const ARCHIVE_KIND = "medequip-backup";
 const LAST_ENTRY = "end";
-const CHUNK_BYTES = 256 * 1024;
+const CHUNK_BYTES = 512 * 1024;
 
 export const damaged = (why) =>
   new UsageError(`This is not a complete backup (${why}). Nothing was restored.`);
+
+// Each entry is a gzip member of its own, so that files, which are compressed already, are only copied.
+const compress = (name, bytes) =>
+  promisify(gzip)(bytes, { level: name.startsWith("media/") ? 0 : 1, chunkSize: CHUNK_BYTES });
+
+async function writeEntries(handle, fill) {
+  const pack = tar.pack();
+  let written;
+  // An entry is compressed and written while the next is being read.
+  async function append(name) {
+    const member = compress(name, pack.read());
+    await written;
+    written = member.then((bytes) => handle.appendFile(bytes));
+    written.catch(() => {});
+  }
+  await fill((name, content) => {
+    pack.entry({ name, mode: 0o600 }, Buffer.from(content));
+    return append(name);
+  });
+  pack.entry({ name: LAST_ENTRY, mode: 0o600 }, "");
+  pack.finalize();
+  await append(LAST_ENTRY);
+  await written;
+  await handle.sync();
+}
 
 /** Writes what `fill` passes to `add(name, bytes)`. The file gets its name only once it is whole. */
 export async function writeArchive(file, fill) {
   const partial = `${file}.${randomUUID()}.part`;
   await mkdir(path.dirname(file), { recursive: true });
-  const pack = tar.pack();
-  const gzip = createGzip({ level: 1, chunkSize: CHUNK_BYTES });
-  const written = pipeline(gzip, createWriteStream(partial, { mode: 0o600, flush: true }));
-  written.catch(() => {});
-  // The packer is emptied by hand: piped, it can stall while the disk is behind.
-  async function add(name, content) {
-    pack.entry({ name, mode: 0o600 }, Buffer.from(content));
-    if (!gzip.write(pack.read())) await Promise.race([written, once(gzip, "drain")]);
-  }
+  const handle = await open(partial, "ax", 0o600);
   try {
-    await fill(add);
-    await add(LAST_ENTRY, "");
-    pack.finalize();
-    gzip.end(pack.read());
-    await written;
+    await writeEntries(handle, fill).finally(() => handle.close());
     await rename(partial, file);
   } catch (error) {
-    gzip.destroy();
-    await written.catch(() => {});
     await rm(partial, { force: true });
     throw error;
   }
@@ -64,7 +75,11 @@ export async function readArchive(file, take) {
     });
   });
   try {
-    await pipeline(createReadStream(file), createGunzip({ chunkSize: CHUNK_BYTES }), extract);
+    await pipeline(
+      createReadStream(file, { highWaterMark: CHUNK_BYTES }),
+      createGunzip({ chunkSize: CHUNK_BYTES }),
+      extract,
+    );
   } catch (error) {
     await taking;
     throw error.syscall ? error : damaged(error.message);

@@ -2,7 +2,7 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { after, test } from "node:test";
-import { cycleOf, signedWork } from "./support/cycle.js";
+import { cycleOf, signedWork, ticketChecks } from "./support/cycle.js";
 import { uniquePng } from "./support/files.js";
 import { createHospital } from "./support/hospital.js";
 import { startTestServer } from "./support/server.js";
@@ -14,12 +14,7 @@ const { admin, coordinator, technician, requester, addUser, siteA, siteB } = hos
 const cycle = cycleOf(hospital);
 const colleague = await addUser("requester");
 
-const ticket = (id) => requester.get("Ticket", id);
-const deviceStatus = async (id) => (await admin.get("Equipment", id)).status;
-const ordersOf = async (id) =>
-  (await admin.all("WorkOrder")).filter(({ equipmentId }) => equipmentId === id);
-const refusal = async (user, id, payload) =>
-  (await user.attempt("Ticket", "update", id, payload)).reason;
+const { ticket, deviceStatus, ordersOf, refusal } = ticketChecks(hospital);
 
 test("a device that cannot be used is out of service until that ticket's repair", async () => {
   const first = await cycle.started({ usable: false });

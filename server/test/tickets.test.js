@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { after, test } from "node:test";
 import { minutesBetween } from "../../core/cycle/targets.js";
-import { cycleOf, signedWork } from "./support/cycle.js";
+import { cycleOf, signedWork, ticketChecks } from "./support/cycle.js";
 import { createHospital } from "./support/hospital.js";
 import { startTestServer } from "./support/server.js";
 
@@ -13,12 +13,7 @@ const { admin, coordinator, technician, requester, addDevice, addUser, siteA, si
 const cycle = cycleOf(hospital);
 const colleague = await addUser("requester");
 
-const ticket = (id) => requester.get("Ticket", id);
-const deviceStatus = async (id) => (await admin.get("Equipment", id)).status;
-const ordersOf = async (id) =>
-  (await admin.all("WorkOrder")).filter(({ equipmentId }) => equipmentId === id);
-const refusal = async (user, id, payload) =>
-  (await user.attempt("Ticket", "update", id, payload)).reason;
+const { ticket, deviceStatus, ordersOf, refusal } = ticketChecks(hospital);
 const steps = async (id) => (await ticket(id)).timeline.map(({ kind }) => kind);
 
 test("a ticket follows its order from acceptance to closing", async () => {

@@ -53,3 +53,13 @@ export function cycleOf({ addDevice, requester, coordinator, technician }) {
 
   return { opened, accepted, started, resolved, accept, finish };
 }
+
+/** Short ways to ask what became of a hospital's tickets and devices. */
+export const ticketChecks = ({ admin, requester }) => ({
+  ticket: (id) => requester.get("Ticket", id),
+  deviceStatus: async (id) => (await admin.get("Equipment", id)).status,
+  ordersOf: async (id) =>
+    (await admin.all("WorkOrder")).filter(({ equipmentId }) => equipmentId === id),
+  refusal: async (user, id, payload) =>
+    (await user.attempt("Ticket", "update", id, payload)).reason,
+});
