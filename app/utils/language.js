@@ -2,6 +2,7 @@
 import { getLocales } from "expo-localization";
 import { createInstance } from "i18next";
 import pt from "../locales/pt/index.js";
+import { setPageLanguage } from "./device/host";
 import preferences from "./device/preferences";
 import { FORMATS } from "./format.js";
 import { observable } from "./observable.js";
@@ -39,6 +40,7 @@ function wordingIn(language) {
 /** Shared by every component, since most of them translate something. */
 export const wording = observable(wordingIn(i18n.language));
 i18n.on("languageChanged", (language) => wording.update(wordingIn(language)));
+i18n.on("languageChanged", setPageLanguage);
 
 export async function loadLanguage() {
   await i18n.changeLanguage((await preferences.read("language")) ?? i18n.language);

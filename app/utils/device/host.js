@@ -3,3 +3,5 @@ export const DEFAULT_SERVER_URL = process.env.EXPO_PUBLIC_SERVER_URL ?? "";
 export const CAN_CHOOSE_SERVER = true;
 
 export const launchPath = () => "";
+
+export const setPageLanguage = () => {};

@@ -2,3 +2,8 @@ export const DEFAULT_SERVER_URL = process.env.EXPO_PUBLIC_SERVER_URL ?? window.l
 export const CAN_CHOOSE_SERVER = false;
 
 export const launchPath = () => window.location.pathname;
+
+/** Screen readers choose their voice by it, and browsers whether to offer a translation. */
+export function setPageLanguage(language) {
+  document.documentElement.lang = language === "pt" ? "pt-BR" : language;
+}
