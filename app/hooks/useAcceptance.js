@@ -30,10 +30,8 @@ export default function useAcceptance(ticket, isWanted) {
   const { t } = useWording();
   const { store, organization } = useWorkplace();
   const [changes, setChanges] = useState(NO_CHANGES);
-  const { data: team } = useLive(
-    ["User", "WorkOrder"],
-    isWanted && (() => readTeam(store, ticket)),
-  );
+  // Not read again as orders change, so that the proposal holds still until it is accepted.
+  const { data: team } = useLive(["User"], isWanted && (() => readTeam(store, ticket)));
   if (!isWanted || !team) return null;
 
   const plan = {

@@ -1,6 +1,7 @@
 import { hasRole, MANAGERS } from "../../core/access.js";
 import { useWorkplace } from "../contexts/WorkplaceContext.js";
 import { readFollowedTickets, readTickets, TICKET_TOPICS } from "../utils/tickets/readTickets.js";
+import { SEEN } from "../utils/tickets/seen.js";
 import useLive from "./useLive.js";
 
 const TOPICS = ["Ticket", ...TICKET_TOPICS];
@@ -9,6 +10,13 @@ const TOPICS = ["Ticket", ...TICKET_TOPICS];
 export function useTickets(query) {
   const { data, isLoading } = useLive(TOPICS, (store) => readTickets(store, query), query);
   return isLoading ? undefined : data;
+}
+
+/** One ticket, as `useRecord` gives a record. Marking it as seen does not draw it again. */
+export function useTicket(id) {
+  const topics = TOPICS.filter((topic) => topic !== SEEN);
+  const { data, isLoading } = useLive(topics, (store) => readTickets(store, { where: { id } }), id);
+  return isLoading ? undefined : (data?.[0] ?? null);
 }
 
 export const useFollowedTickets = () => useLive(TOPICS, readFollowedTickets).data;

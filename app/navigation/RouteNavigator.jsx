@@ -29,16 +29,18 @@ function linkingFor(tabs, stacked) {
 
 function createGo(navigator, tabs) {
   const isTab = (name) => tabs.some((tab) => tab.name === name);
-  const go = (name, params) =>
-    isTab(name)
-      ? navigator.navigate(
-          ROOT,
-          tabs.length > 1 ? { screen: name, params: params && { ...params } } : params,
-          { pop: true },
-        )
-      : navigator.navigate(name, params);
-  const toRoot = () =>
-    navigator.getRootState().routes.length > 1 && navigator.dispatch(StackActions.popToTop());
+  const isAtRoot = () => navigator.getRootState().routes.length === 1;
+  const toRoot = () => isAtRoot() || navigator.dispatch(StackActions.popToTop());
+
+  function go(name, params) {
+    if (!isTab(name)) return navigator.navigate(name, params);
+    if (tabs.length === 1) return navigator.navigate(ROOT, params, { pop: true });
+    // A copy, so that a list can tell one arrival from the next.
+    const arrival = params && { ...params };
+    return isAtRoot()
+      ? navigator.navigate(name, arrival)
+      : navigator.navigate(ROOT, { screen: name, params: arrival }, { pop: true });
+  }
 
   return Object.assign(go, {
     back: () => (navigator.canGoBack() ? navigator.goBack() : go(tabs[0].name)),

@@ -5,6 +5,7 @@ import { forbidden } from "../change/rejection.js";
 import { validate } from "../change/validate.js";
 import { withComments } from "../cycle/comments.js";
 import { deviceLabel, takeOutOfService } from "../cycle/device.js";
+import { FIGURE_FIELDS } from "../cycle/figures.js";
 import { edits, wantedStatus } from "../cycle/payload.js";
 import { PRIORITIES, TICKET_STATUSES } from "../cycle/states.js";
 import { plusHours } from "../cycle/targets.js";
@@ -78,7 +79,7 @@ export default defineEntity({
   listIndexes: [
     ["isLive", "triageKey", "search", "status", "priority", "siteId", "sector"],
     ["isLive", "createdAt"],
-    ["createdAt", "search", "priority", "siteId", "sector"],
+    ["createdAt", "search", "priority", "siteId", "sector", ...FIGURE_FIELDS],
     ["openedBy", "updatedAt"],
     ["patientAffected", "createdAt"],
   ],

@@ -18,7 +18,7 @@ import Timeline from "../../components/tickets/Timeline";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useAcceptance from "../../hooks/useAcceptance.js";
 import { useRecord } from "../../hooks/useLive.js";
-import { useTickets } from "../../hooks/useTickets.js";
+import { useTicket } from "../../hooks/useTickets.js";
 import useWording from "../../hooks/useWording.js";
 import { deviceOf } from "../../utils/orders/orderWording.js";
 
@@ -56,9 +56,9 @@ function Detail({ ticket }) {
 
 export default function TicketDetailScreen({ id }) {
   const { t } = useWording();
-  const found = useTickets({ where: { id } });
-  if (!found) return <LoadingScreen />;
-  if (found[0]) return <Detail ticket={found[0]} />;
+  const ticket = useTicket(id);
+  if (ticket === undefined) return <LoadingScreen />;
+  if (ticket) return <Detail ticket={ticket} />;
   return (
     <Screen>
       <RefusedNotice id={id}>

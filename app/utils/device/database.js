@@ -1,6 +1,7 @@
 import { openDatabaseAsync } from "expo-sqlite";
 import { serialDatabase } from "../store/serialDatabase.js";
 import { DATABASE_SETTINGS } from "./databaseAccess";
+import { preparedReader } from "./databaseStatements.js";
 
 let opening;
 
@@ -10,7 +11,7 @@ async function open() {
   return serialDatabase({
     exec: (sql) => sqlite.execAsync(sql),
     run: (sql, params = []) => sqlite.runAsync(sql, params),
-    all: (sql, params = []) => sqlite.getAllAsync(sql, params),
+    all: preparedReader(sqlite),
     close: () => sqlite.closeAsync(),
   });
 }

@@ -16,11 +16,10 @@ export function searchColumn(entity, data) {
   return fold(texts.join("\0")).replace(NOT_IN_WORDS, "").replaceAll("\0", " ");
 }
 
-const toParam = (value) => (typeof value === "boolean" ? Number(value) : value);
-
 function comparison(field, wanted, params) {
   const column = jsonField(field);
-  const bind = (value) => params.push(toParam(value)) && "?";
+  // Booleans are written out, so that SQLite sees at once when a partial index serves.
+  const bind = (value) => (typeof value === "boolean" ? Number(value) : params.push(value) && "?");
   if (wanted === null) return `${column} is null`;
   if (Array.isArray(wanted)) return `${column} in (${wanted.map(bind).join(", ")})`;
   if (typeof wanted !== "object") return `${column} = ${bind(wanted)}`;

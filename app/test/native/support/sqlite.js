@@ -7,6 +7,13 @@ export async function openDatabaseAsync() {
     execAsync: async (sql) => void sqlite.exec(sql),
     runAsync: async (sql, params) => sqlite.prepare(sql).run(...params),
     getAllAsync: async (sql, params) => sqlite.prepare(sql).all(...params),
+    async prepareAsync(sql) {
+      const statement = sqlite.prepare(sql);
+      return {
+        executeAsync: async (params) => ({ getAllAsync: async () => statement.all(...params) }),
+        finalizeAsync: async () => {},
+      };
+    },
     closeAsync: async () => void sqlite.close(),
   };
 }
