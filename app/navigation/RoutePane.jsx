@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { PaneContext, RouterContext } from "../contexts/RouterContext.js";
 import useIsWide from "../hooks/useIsWide.js";
+import { useFocusOnArrival } from "../hooks/useKeyboardFocus";
 import { observable } from "../utils/observable.js";
 
 function Pane({ entry, params, onBack, accessory, isAboveTabs, selectedId }) {
@@ -26,6 +27,7 @@ export default function RoutePane({ route }) {
   const { routes, tabs, accessory, go } = useContext(RouterContext);
   const { colors } = useTheme();
   const isWide = useIsWide();
+  const detail = useFocusOnArrival(route.params?.id);
   const entry = routes.find(({ name }) => name === route.name);
   const list = isWide && routes.find(({ name }) => name === entry.list);
   const isTab = tabs.includes(entry);
@@ -38,7 +40,7 @@ export default function RoutePane({ route }) {
           <Pane entry={list} selectedId={route.params?.id} />
         </View>
       )}
-      <View style={styles.detail}>
+      <View ref={detail} style={styles.detail}>
         <Pane
           key={route.params?.id}
           entry={entry}

@@ -88,6 +88,7 @@ test("axe finds nothing serious while a ticket is opened or an order done, on a 
   await rita.leave();
 
   const tiago = await signedInAs("Technician", SMALL_AND_DARK);
+  await tiago.page.context().setOffline(true);
   await walk(tiago, [
     [/On hold/, "Request"],
     ["Continue work", "Findings"],
@@ -124,6 +125,10 @@ test("a ticket can be reached and accepted with the keyboard alone", async () =>
   await activate(
     carla.page.getByRole("button", { name: / ago/ }).filter({ visible: true }).first(),
   );
+  await activate(carla.control("Decline"));
+  await carla.field("Reason").waitFor();
+  await carla.page.keyboard.press("Escape");
+  await carla.control("Decline").and(carla.page.locator(":focus")).waitFor();
   await activate(carla.control("Accept"));
   await carla.sees(/OS-[0-9A-F]{8}/);
   await carla.leave();

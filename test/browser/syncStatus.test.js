@@ -23,7 +23,7 @@ test("a refused change is listed with its reason, and can be corrected and sent 
   await editOffline(carla, id, "Tag", "BM-001");
   await addDevice({ tag: "BM-001" });
   await carla.setOffline(false);
-  await carla.tap("Sync Status: Needs your attention");
+  await carla.tap(/^Sync Status: Needs your attention/);
   await carla.sees("Tag already in use");
   await carla.sees("Ready for offline work");
   await carla.tap("Edit");

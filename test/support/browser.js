@@ -4,7 +4,7 @@ import { until } from "../../app/test/support/until.js";
 import { browserPath } from "../../scripts/lib/browserPath.js";
 import { PASSWORD } from "../../server/test/support/hospital.js";
 
-export const PHONE = { width: 390, height: 844 };
+const PHONE = { width: 390, height: 844 };
 export const DESK = { width: 1366, height: 800 };
 
 const QUIET = [

@@ -3,6 +3,7 @@ import { useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS } from "../../constants/theme.js";
 import useIsWide from "../../hooks/useIsWide.js";
+import { useFocusReturn } from "../../hooks/useKeyboardFocus";
 import useWording from "../../hooks/useWording.js";
 import Button from "./Button";
 import Text from "./Text";
@@ -13,6 +14,7 @@ export default function Sheet({ title, onClose, tall, children }) {
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   const isWide = useIsWide();
+  useFocusReturn();
   const frame = { backgroundColor: tall ? colors.page : colors.card, paddingBottom: bottom };
 
   return (

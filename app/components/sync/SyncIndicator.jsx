@@ -13,7 +13,7 @@ export default function SyncIndicator() {
   const { label, icon, tone, count } = useSyncSummary();
   return (
     <Touchable
-      aria-label={`${t("Sync Status")}: ${label}`}
+      aria-label={`${t("Sync Status")}: ${label}${count > 0 ? `, ${count}` : ""}`}
       onPress={() => go("SyncStatus")}
       style={styles.indicator}
     >

@@ -74,7 +74,7 @@ function Standing({ order }) {
   ) : null;
 }
 
-function Overview({ order }) {
+function Overview({ order, isStaff }) {
   const { t, format } = useWording();
   const go = useGo();
   const device = useRecord("Equipment", order.equipmentId);
@@ -90,6 +90,9 @@ function Overview({ order }) {
       >
         {device && <Pill of={EQUIPMENT_STATUS[device.status]} />}
       </ListRow>
+      {isStaff && (
+        <DeviceWarnings equipmentId={order.equipmentId} except={order.ticketId && "Ticket"} />
+      )}
       <Card>
         <Row gap={6}>
           <OrderPills order={order} />
@@ -130,10 +133,7 @@ export function OrderDetail({ order }) {
       )}
       {isStaff && <LateWorkNotice workOrderId={order.id} />}
       {isStaff && !canWork && <UnsentWork order={order} />}
-      {isStaff && (
-        <DeviceWarnings equipmentId={order.equipmentId} except={order.ticketId && "Ticket"} />
-      )}
-      <Overview order={order} />
+      <Overview order={order} isStaff={isStaff} />
       <RequestCard order={order} />
       {isStaff && <OrderRuns order={order} canRun={canWork} />}
       {showsWork && (order.startedAt || order.checklist.length > 0) ? (

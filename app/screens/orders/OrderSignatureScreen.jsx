@@ -93,7 +93,7 @@ function Signing({ shown, proposedName }) {
         {!isWaiting && (
           <Button
             label={t("Nobody can sign now")}
-            icon="time-outline"
+
             kind="plain"
             onPress={() => send({ status: "awaiting_signature" })}
           />

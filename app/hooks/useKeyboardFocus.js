@@ -1,0 +1,3 @@
+// A phone's own navigation and dialogs move the focus.
+export const useFocusOnArrival = () => undefined;
+export const useFocusReturn = () => undefined;
