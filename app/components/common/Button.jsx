@@ -27,7 +27,7 @@ export default function Button({
   const ink = kind === "main" ? colors.onPrimary : accent;
   const skins = {
     main: { backgroundColor: accent },
-    outline: { borderColor: accent },
+    outline: { borderColor: accent, backgroundColor: color ? undefined : colors.card },
     plain: null,
   };
 

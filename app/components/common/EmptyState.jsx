@@ -5,7 +5,7 @@ import Text from "./Text";
 export default function EmptyState({ icon = "file-tray-outline", title, message, children }) {
   return (
     <View style={styles.empty}>
-      <IconTile name={icon} />
+      <IconTile name={icon} tone="info" />
       <Text kind="strong" style={styles.centred}>
         {title}
       </Text>

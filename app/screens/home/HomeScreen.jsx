@@ -33,6 +33,7 @@ export default function HomeScreen() {
           message={t("This device has not finished its first sync. Stay connected.")}
         />
       )}
+      {isComplete && <FirstSteps />}
       <Row fill={200}>
         {actions.map(({ route, params, label, icon }, index) => (
           <Button
@@ -49,7 +50,6 @@ export default function HomeScreen() {
           <CountCard key={count.label} {...count} />
         ))}
       </Row>
-      {isComplete && <FirstSteps />}
       {cards.map(({ Component }, index) => (
         <Component key={index} />
       ))}
