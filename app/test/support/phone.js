@@ -1,23 +1,9 @@
 import { createHash, randomUUID } from "node:crypto";
-import Database from "better-sqlite3";
 import { createApiClient } from "../../utils/api/apiClient.js";
-import { DATABASE_SETTINGS } from "../../utils/device/databaseAccess.js";
 import { openLocalStore } from "../../utils/store/localStore.js";
 import { serialDatabase } from "../../utils/store/serialDatabase.js";
 import { createSyncEngine } from "../../utils/sync/engine.js";
-
-/** A real SQLite behind the interface that the app has over expo-sqlite, with a phone's settings. */
-function openNodeDatabase(file) {
-  const sqlite = new Database(file);
-  sqlite.exec(DATABASE_SETTINGS);
-  const connection = {
-    exec: async (sql) => void sqlite.exec(sql),
-    run: async (sql, params = []) => void sqlite.prepare(sql).run(params),
-    all: async (sql, params = []) => sqlite.prepare(sql).all(params),
-    close: async () => void sqlite.close(),
-  };
-  return serialDatabase(connection);
-}
+import { connectSqlite } from "./sqlite.js";
 
 function memoryBlobs() {
   const files = new Map();
@@ -33,8 +19,8 @@ function memoryBlobs() {
   };
 }
 
-export const openNodeDevice = (file = ":memory:") => ({
-  db: openNodeDatabase(file),
+export const openNodeDevice = (file = ":memory:", connect = connectSqlite) => ({
+  db: serialDatabase(connect(file)),
   blobs: memoryBlobs(),
 });
 

@@ -7,22 +7,24 @@ const recordKey = (entity, id) => `${entity}/${id}`;
 const keysOf = (writes) => JSON.stringify(writes.map(({ entity, id }) => [entity, id]));
 const KEYS = "select value ->> 0, value ->> 1 from json_each(?)";
 
-const ROWS_PER_STATEMENT = 1000;
+const ROWS_PER_STATEMENT = 500;
 
 const insertInto = (table, count) =>
   `insert or replace into ${table} values ${Array(count).fill("(?, ?, ?, jsonb(?))").join()}`;
 
 /** Stores `{entity, id, data}` rows in one of those tables or `incoming`. A row with no data is removed. */
 export async function writeRows(tx, table, writes) {
-  for (const rows of chunks(
-    writes.filter(({ data }) => data),
-    ROWS_PER_STATEMENT,
-  )) {
+  const kept = writes.filter(({ data }) => data);
+  let writing;
+  // SQLite has its own thread, so each statement's values are made while the one before runs.
+  for (const rows of chunks(kept, ROWS_PER_STATEMENT)) {
     const values = [];
     for (const { entity, id, data } of rows)
       values.push(entity, id, searchColumn(entity, data), JSON.stringify(data));
-    await tx.run(insertInto(table, rows.length), values);
+    await writing;
+    writing = tx.run(insertInto(table, rows.length), values);
   }
+  await writing;
 
   const removed = writes.filter(({ data }) => !data);
   if (removed.length > 0)
