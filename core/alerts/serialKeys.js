@@ -1,6 +1,6 @@
 import { fold } from "../text.js";
 
-export const withoutLeadingZeros = (text) => (text[0] === "0" ? text.replace(/^0+/, "") : text);
+const withoutLeadingZeros = (text) => (text[0] === "0" ? text.replace(/^0+/, "") : text);
 
 /** The letters and digits of a code, in lower case. */
 export const compact = (text) =>

@@ -12,12 +12,12 @@ import { withTicketKeys } from "./ticketRecord.js";
 /** A device's live tickets and orders, without work that is finished and only awaits its signature. */
 export async function openWorkOf(reader, equipmentId) {
   const tickets = await reader.find("Ticket", "equipmentId", equipmentId);
-  const orders = await reader.find("WorkOrder", "equipmentId", equipmentId);
+  const orders = await reader.find("WorkOrder", "liveEquipmentId", equipmentId);
   return {
     tickets: tickets.filter(
       ({ isLive, orderStatus }) => isLive && orderStatus !== "awaiting_signature",
     ),
-    orders: orders.filter((order) => order.isLive && !isFrozen(order)),
+    orders: orders.filter((order) => !isFrozen(order)),
   };
 }
 

@@ -7,8 +7,8 @@ import { hashContent } from "../hash.js";
 import { phrase } from "../text.js";
 import { minutesBetween } from "./targets.js";
 
-export const OUTCOMES = ["repaired", "no_fault_found", "not_repaired"];
-export const FAILURE_CODES = [
+const OUTCOMES = ["repaired", "no_fault_found", "not_repaired"];
+const FAILURE_CODES = [
   "use_error",
   "accessory",
   "battery",
@@ -65,7 +65,7 @@ export const finishedWork = (base, payload) =>
   validate(workSchema, { ...pickFields(base, WORK_FIELDS), ...pickFields(payload, WORK_FIELDS) });
 
 /** It holds no times, which the server corrects, so a PDF made offline shows the server's hash. */
-export const signedContent = (order) => ({
+const signedContent = (order) => ({
   orderId: order.adoptedFrom ?? order.id,
   equipmentId: order.equipmentId,
   type: order.type,

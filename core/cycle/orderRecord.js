@@ -39,7 +39,7 @@ export async function assignedTo(rule, order, assigneeId) {
   return { ...order, ...handover, status, assigneeId, assigneeName: user.name };
 }
 
-/** An unsaved draft order for a device. */
+/** An unsaved draft order for a device. It has every field, since adding one to a copy is slow. */
 export const blankOrder = (rule, id, device) => ({
   id,
   orgId: rule.actor.orgId,
@@ -47,10 +47,6 @@ export const blankOrder = (rule, id, device) => ({
   equipmentId: device.id,
   siteId: device.siteId,
   sector: device.sector,
-  ...deviceLabel(device),
-  ...orderPlanSchema.getDefault(),
-  ...workSchema.getDefault(),
-  ...signatureSchema.getDefault(),
   status: "draft",
   ticketId: null,
   origin: null,
@@ -68,9 +64,20 @@ export const blankOrder = (rule, id, device) => ({
   startedAt: null,
   finishedAt: null,
   finishedBy: null,
+  finishedByName: "",
+  nameplate: null,
   completedAt: null,
   signedBy: null,
+  signedByName: "",
   cancelledAt: null,
+  isLive: true,
+  liveEquipmentId: device.id,
+  workKey: "",
+  fieldTimes: {},
+  ...deviceLabel(device),
+  ...orderPlanSchema.getDefault(),
+  ...workSchema.getDefault(),
+  ...signatureSchema.getDefault(),
 });
 
 function deviceAfterRepair(device, order) {
@@ -85,9 +92,12 @@ function deviceAfterRepair(device, order) {
 /** The one way to store an order: its device and its ticket follow from how it changed. */
 export async function saveOrder(rule, changed) {
   const before = await rule.get("WorkOrder", changed.id);
+  const isLive = LIVE_ORDER_STATUSES.includes(changed.status);
   const order = {
     ...changed,
-    isLive: LIVE_ORDER_STATUSES.includes(changed.status),
+    isLive,
+    // So that a device's open orders are found without reading its history.
+    liveEquipmentId: isLive ? changed.equipmentId : null,
     workKey: `${changed.dueDate}${rankIn(PRIORITIES, changed.priority)}`,
   };
   rule.put("WorkOrder", order);

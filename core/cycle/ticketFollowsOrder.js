@@ -100,8 +100,8 @@ export async function tellTickets(rule, before, order) {
 
 /** The repairs already under way on a ticket's device, as the ticket shows them. */
 export async function looseRepairsOf(rule, { equipmentId, siteId }) {
-  const orders = await rule.find("WorkOrder", "equipmentId", equipmentId);
+  const orders = await rule.find("WorkOrder", "liveEquipmentId", equipmentId);
   return orders
-    .filter((order) => order.isLive && order.siteId === siteId && isLooseRepair(order))
+    .filter((order) => order.siteId === siteId && isLooseRepair(order))
     .map(repairSummary);
 }

@@ -13,7 +13,7 @@ import { minutesBetween } from "./targets.js";
 import { isLooseRepair, looseRepairsOf } from "./ticketFollowsOrder.js";
 import { logged, NO_ORDER, saveTicket, withDeadlines } from "./ticketRecord.js";
 
-export const nextOrderId = (ticket) => deriveId("order", ticket.id, ticket.orderIds.length);
+const nextOrderId = (ticket) => deriveId("order", ticket.id, ticket.orderIds.length);
 
 /** Who may close a resolved ticket, or say that it is still broken. */
 export const mayConfirm = (user, ticket) =>

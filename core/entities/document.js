@@ -8,7 +8,7 @@ import { askedToSign, hasSigned, signerSchema, withSignature } from "../office/s
 import { requireOwnSites } from "../office/sites.js";
 import { phrase } from "../text.js";
 
-export const documentSchema = shape({
+const documentSchema = shape({
   title: line().required(),
   siteId: reference(),
   fileUrl: file().required(phrase("Choose a PDF")),

@@ -28,8 +28,8 @@ import {
 import { plansFollow } from "../procedures/plans.js";
 import { phrase } from "../text.js";
 
-export const CRITICALITIES = ["low", "medium", "high"];
-export const EQUIPMENT_STATUSES = ["active", "maintenance", "out_of_service", "retired"];
+const CRITICALITIES = ["low", "medium", "high"];
+const EQUIPMENT_STATUSES = ["active", "maintenance", "out_of_service", "retired"];
 
 export const equipmentSchema = shape({
   tag: line(60).required(phrase("Tag is required")),

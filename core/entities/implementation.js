@@ -7,7 +7,7 @@ import { phrase } from "../text.js";
 
 const MOST_DEVICES = 5000;
 
-export const implementationSchema = shape({
+const implementationSchema = shape({
   name: line().required(),
   siteIds: list(reference()),
   equipmentIds: list(reference(), MOST_DEVICES),

@@ -7,7 +7,7 @@ import { adoptLateWork } from "../cycle/lateWork.js";
 import { choice, paragraph, shape } from "../fields.js";
 import { phrase } from "../text.js";
 
-export const lateDecisionSchema = shape({
+const lateDecisionSchema = shape({
   status: choice(["adopted", "dismissed"]).required(),
   reason: paragraph(),
 });

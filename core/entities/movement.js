@@ -10,7 +10,7 @@ import { phrase } from "../text.js";
 
 export const returnSchema = shape({ returnedAt: instant(), returnedOn: day() });
 
-export const movementSchema = returnSchema.shape({
+const movementSchema = returnSchema.shape({
   equipmentId: reference().required(),
   external: flag(),
   fromSiteId: reference(),

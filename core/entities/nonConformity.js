@@ -12,7 +12,7 @@ import { phrase } from "../text.js";
 export const NON_CONFORMITY_STATUSES = ["open", "analysis", "action", "verification", "closed"];
 export const UNCLOSED_STATUSES = NON_CONFORMITY_STATUSES.slice(0, -1);
 
-export const nonConformitySchema = shape({
+const nonConformitySchema = shape({
   origin: line().required(),
   description: paragraph().required(),
   siteId: reference(),

@@ -27,7 +27,7 @@ const resultSchema = shape({
   measured: decimal(),
 });
 
-export const runSchema = shape({
+const runSchema = shape({
   templateId: reference().required(),
   equipmentId: reference().required(),
   workOrderId: reference(),

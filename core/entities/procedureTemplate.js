@@ -6,8 +6,8 @@ import { choice, count, decimal, flag, line, list, shape } from "../fields.js";
 import { hashContent } from "../hash.js";
 import { phrase } from "../text.js";
 
-export const PROCEDURE_KINDS = ["calibration", "preventive"];
-export const STEP_TYPES = ["check", "measure"];
+const PROCEDURE_KINDS = ["calibration", "preventive"];
+const STEP_TYPES = ["check", "measure"];
 
 const measuredOnly = (field) =>
   field.when("type", {
@@ -30,7 +30,7 @@ export const stepsSchema = list(
   200,
 ).min(1, phrase("Add at least one step"));
 
-export const templateSchema = shape({
+const templateSchema = shape({
   name: line().required(),
   kind: choice(PROCEDURE_KINDS).required(),
   intervalDays: count().min(1).max(3660).required(),

@@ -4,7 +4,7 @@ import { forbidden } from "../change/rejection.js";
 import { line, list, phone, shape } from "../fields.js";
 import { phrase } from "../text.js";
 
-export const siteSchema = shape({
+const siteSchema = shape({
   name: line().required(),
   city: line(),
   sectors: list(line()),

@@ -16,7 +16,7 @@ import { choice, flag, paragraph, photos, reference, shape } from "../fields.js"
 import { readableNumber } from "../ids.js";
 import { phrase } from "../text.js";
 
-export const REPEAT_DAYS = 30;
+const REPEAT_DAYS = 30;
 
 const reportSchema = shape({
   usable: yup.boolean().nullable().default(null),

@@ -5,7 +5,7 @@ import { count, day, line, reference, shape } from "../fields.js";
 import { advanced, recounted } from "../office/odometer.js";
 import { phrase } from "../text.js";
 
-export const tripSchema = shape({
+const tripSchema = shape({
   vehicleId: reference().required(),
   driverId: reference(),
   workOrderId: reference(),

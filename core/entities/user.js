@@ -4,7 +4,7 @@ import { invalid } from "../change/rejection.js";
 import { choice, email, flag, line, list, reference, shape } from "../fields.js";
 import { phrase } from "../text.js";
 
-export const userSchema = shape({
+const userSchema = shape({
   name: line().required(),
   role: choice(ROLES).required(),
   siteIds: list(reference()),

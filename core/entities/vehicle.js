@@ -6,7 +6,7 @@ import { count, flag, line, shape } from "../fields.js";
 import { withReading } from "../office/odometer.js";
 import { phrase } from "../text.js";
 
-export const vehicleSchema = shape({
+const vehicleSchema = shape({
   plate: line()
     .uppercase()
     .required()

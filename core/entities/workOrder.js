@@ -30,7 +30,7 @@ export const newOrderSchema = orderPlanSchema.shape({
   equipmentId: reference().required(phrase("Choose the equipment")),
 });
 
-export const workOrderSchema = newOrderSchema.shape({
+const workOrderSchema = newOrderSchema.shape({
   ...workSchema.fields,
   ...signatureSchema.fields,
   timerStartedAt: instant(),
@@ -135,7 +135,7 @@ export default defineEntity({
   label: phrase("Work order"),
   schema: workOrderSchema,
   itemLists: { photoUrls: byValue },
-  indexes: ["equipmentId"],
+  indexes: ["equipmentId", "liveEquipmentId"],
   listIndexes: [
     ["isLive", "workKey", "assigneeId", "search", "type", "status", "siteId"],
     ["createdAt", "search", "type", "status", "assigneeId", "siteId"],
@@ -162,7 +162,7 @@ export default defineEntity({
     const order = await openOrder(rule, { ...plan, id, device });
     const wanted = wantedStatus(rule, ORDER_STATUSES);
     const status = ["draft", "assigned"].includes(wanted) ? null : wanted;
-    const { fieldTimes: _, ...filled } = withWorkEdits(rule, order, status);
+    const filled = { ...withWorkEdits(rule, order, status), fieldTimes: {} };
     await moveAndSave(rule, order, filled, status);
   },
 

@@ -10,7 +10,7 @@ const isLive = (order) => LIVE_ORDER_STATUSES.includes(order.status);
 const isRemedy = (order) => order.status === "done" && order.outcome !== "not_repaired";
 
 /** The latest decision made on this revision of the alert, about the device as it is now. */
-export const standingDecision = ({ decisions, revision, identity }) =>
+const standingDecision = ({ decisions, revision, identity }) =>
   decisions.findLast((made) => made.revision === revision && made.identity === identity);
 
 /** A decision's order, and any late work that was adopted in its place. */

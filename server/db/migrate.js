@@ -57,7 +57,8 @@ export async function migrateIn(trx, target = LATEST_VERSION) {
 export async function createEntityIndexes(trx) {
   for (const { name, entity, field } of ENTITY_INDEXES) {
     await sql`create index if not exists ${sql.id(name)}
-      on records (org_id, (${jsonField(field)})) where entity = ${sql.lit(entity)}`.execute(trx);
+      on records (org_id, (${jsonField(field)}))
+      where entity = ${sql.lit(entity)} and (${jsonField(field)}) is not null`.execute(trx);
   }
 }
 

@@ -22,7 +22,7 @@ const WRITES_PER_TURN = 1000;
 
 /** One organization's records, as core's rules read them. */
 export function recordReader(db, orgId) {
-  const expected = new Map();
+  let expected = new Set();
   const lookups = new Map();
 
   async function select(entity, field, values) {
@@ -42,8 +42,8 @@ export function recordReader(db, orgId) {
     const lookup = lookups.get(key);
     if (++lookup.count <= SINGLE_FINDS) return select(entity, field, [value]);
     if (!lookup.groups) {
-      lookup.groups = new Map([...expected.get(field)].map((other) => [other, []]));
-      for (const record of await select(entity, field, expected.get(field)))
+      lookup.groups = new Map([...expected].map((other) => [other, []]));
+      for (const record of await select(entity, field, expected))
         lookup.groups.get(record[field]).push(record);
     }
     return lookup.groups.get(value);
@@ -54,12 +54,12 @@ export function recordReader(db, orgId) {
     getMany: (entity, ids) => select(entity, "id", ids),
     findAny: select,
 
-    /** Says which values of a field are likely to be looked up. Only for a reader inside a transaction. */
-    expect: (field, values) => expected.set(field, new Set(values)),
+    /** Says which values are likely to be looked up. Only for a reader inside a transaction. */
+    expect: (values) => (expected = new Set(values)),
 
     async find(entity, field, value) {
       if (!field) return (await live(db, orgId, entity).execute()).map(parse);
-      if (expected.get(field)?.has(value)) return findExpected(entity, field, value);
+      if (expected.has(value)) return findExpected(entity, field, value);
       return value == null ? [] : select(entity, field, [value]);
     },
   };

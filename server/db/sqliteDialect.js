@@ -12,12 +12,13 @@ const RETRY_MS = 5;
 // In WAL mode a reader waits only while the log is recovered after a crash.
 const READER_WAIT_MS = 5000;
 const WRITER_SETTINGS = [
+  "page_size = 16384",
   "journal_mode = WAL",
   "synchronous = FULL",
   // Roomy enough for a batch of 1,000 changes to neither spill nor pay for a checkpoint.
   "cache_size = -32000",
   "temp_store = memory",
-  "wal_autocheckpoint = 8000",
+  "wal_autocheckpoint = 3000",
   "journal_size_limit = 67108864",
 ];
 

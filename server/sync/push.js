@@ -26,7 +26,7 @@ export const pushChanges = (services, user, { changes, sentAt, deviceId }) =>
     const accepted = await acceptedEarlier(batch, changes);
     const clock = await changeClock(batch, { userId: user.id, deviceId, sentAt });
     const holdBack = createHoldBack();
-    reader.expect("equipmentId", devicesNamedBy(changes));
+    reader.expect(devicesNamedBy(changes));
     await preloadTargets(records, reader, changes);
 
     async function judge(change) {

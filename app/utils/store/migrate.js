@@ -21,18 +21,21 @@ const MIGRATIONS = [
 
 export const DEVICE_FORMAT = MIGRATIONS.length;
 
-const scopeOf = (entity, [first]) =>
-  `entity = '${entity}'${first === "isLive" ? ` and ${jsonField(first)} = 1` : ""}`;
-
-function declaredIndexes() {
-  return Object.values(ENTITIES).flatMap(({ name, indexes, listIndexes }) => {
-    const uncovered = indexes.filter((field) => !listIndexes.some(([first]) => first === field));
-    return [...uncovered.map((field) => [field]), ...listIndexes].map((fields) => ({
-      name: `by_${name}_${fields.join("_")}`,
-      definition: `records (entity, ${fields.map(jsonField).join(", ")}) where ${scopeOf(name, fields)}`,
-    }));
-  });
+function indexOn(entity, fields, onlyIf) {
+  const scope = `entity = '${entity}'${onlyIf ? ` and ${jsonField(fields[0])} ${onlyIf}` : ""}`;
+  return {
+    name: `by_${entity}_${fields.join("_")}`,
+    definition: `records (entity, ${fields.map(jsonField).join(", ")}) where ${scope}`,
+  };
 }
+
+const declaredIndexes = () =>
+  Object.values(ENTITIES).flatMap(({ name, indexes, listIndexes }) => [
+    ...indexes
+      .filter((field) => !listIndexes.some(([first]) => first === field))
+      .map((field) => indexOn(name, [field], "is not null")),
+    ...listIndexes.map((fields) => indexOn(name, fields, fields[0] === "isLive" && "= 1")),
+  ]);
 
 /** Indexes follow the entities' declarations, so a new entity needs no migration. */
 async function alignIndexes(tx) {

@@ -2,7 +2,7 @@ const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 60_000;
 
 /** Doubling waits, spread at random so that phones do not all return at once. */
-export const backoff = (failures) =>
+const backoff = (failures) =>
   Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** (failures - 1)) * (0.75 + Math.random() / 4);
 
 /** Runs `work` every `everyMs`, never overlapping itself, and backs off while it fails. */
