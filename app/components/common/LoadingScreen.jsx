@@ -1,20 +1,25 @@
 import { useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import useWording from "../../hooks/useWording.js";
 import Loading from "./Loading";
 import Screen from "./Screen";
 
 const NOTICEABLE_MS = 150;
 
-/** Stands in for a screen that waits for its data. It shows only once the wait can be noticed. */
+/** Stands in for a screen that waits for its data. It is blank until the wait can be noticed. */
 export default function LoadingScreen({ title }) {
+  const { t } = useWording();
   const [isLate, setLate] = useState(false);
   useEffect(() => {
     const timer = setTimeout(setLate, NOTICEABLE_MS, true);
     return () => clearTimeout(timer);
   }, []);
-  if (!isLate) return null;
+  if (!isLate) return <View role="progressbar" aria-label={t("Loading")} style={styles.blank} />;
   return (
     <Screen title={title}>
       <Loading />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ blank: { flex: 1 } });
