@@ -21,7 +21,8 @@ export default function Sidebar({ shown }) {
   const { routes, go } = useContext(RouterContext);
   const current = useObserved(shown, "name");
   if (!useIsWide()) return null;
-  const open = routes.find(({ name }) => name === current);
+  // A screen belongs to the menu item whose path starts its own.
+  const section = routes.find(({ name }) => name === current)?.path.split("/")[0];
 
   return (
     <View
@@ -45,7 +46,7 @@ export default function Sidebar({ shown }) {
         {routes
           .filter(({ menu }) => menu !== undefined)
           .map((route) => {
-            const isCurrent = route.name === (open?.list ?? current);
+            const isCurrent = route.path === section;
             const color = isCurrent ? colors.onPrimary : colors.text;
             return (
               <View key={route.name}>

@@ -64,6 +64,22 @@ test("acceptance 4: a ticket takes three taps, says when it is unsent, and is ac
   await Promise.all([rita.leave(), carla.leave()]);
 });
 
+test("scanning from the ticket form keeps what was typed", async () => {
+  const { requester, addDevice } = await createHospital(server);
+  await addDevice({ tag: "BM-042" });
+  const rita = await browser.signedIn(requester, { permissions: [] });
+  await rita.open("/tickets/new");
+  await rita.fill("Description", "Rattles");
+  await rita.tap("Scan");
+  await rita.fill("Equipment tag", "BM-042");
+  await rita.tap("Find equipment");
+  await rita.sees("BM-042 · Infusion pump");
+  await rita.tap("Send");
+  await rita.sees("Waiting for a coordinator");
+  await rita.sees("Rattles");
+  await rita.leave();
+});
+
 test("a requester reopens a ticket, and adds to it in place of opening another", async () => {
   const hospital = await createHospital(server);
   const { equipmentId } = await cycleOf(hospital).resolved();

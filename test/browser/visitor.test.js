@@ -13,6 +13,8 @@ test("acceptance 11: a demo request needs a valid e-mail, and is then confirmed"
   const visitor = await browser.visit("/");
   await visitor.tap("Request demo");
   await visitor.fill("Your name", "Ana Lima");
+  await visitor.tap("Back");
+  await visitor.tap("Request demo");
   await visitor.fill("E-mail", "ana@hospital");
   await visitor.tap("Send request");
   await visitor.sees("Enter a valid e-mail address");

@@ -4,12 +4,12 @@ import { describeError } from "../../utils/language.js";
 import Text from "../common/Text";
 
 /** A label, a control and its error. `children` is a function of the control's props. */
-export default function Field({ form, name, label, hint, children }) {
+export default function Field({ form, name, label, labelKind = "label", hint, children }) {
   const { field, fieldState } = useController({ control: form.control, name });
   const error = fieldState.error?.message ?? fieldState.error?.root?.message;
   return (
     <View style={styles.field}>
-      <Text kind="label">{label}</Text>
+      <Text kind={labelKind}>{label}</Text>
       {children(
         { label, value: field.value, onChange: field.onChange, invalid: Boolean(error) },
         field.ref,

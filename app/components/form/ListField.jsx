@@ -15,7 +15,7 @@ export default function ListField({ addLabel, newItem, renderItem, ...field }) {
     });
 
   return (
-    <Field {...field}>
+    <Field labelKind="heading" {...field}>
       {({ value }) => (
         <View style={styles.list}>
           {(value ?? []).map((item, index) => (

@@ -24,9 +24,9 @@ export default function UnsentWork({ order }) {
 
   async function carryOn() {
     const entityId = newId();
-    const { equipmentId, type, description, priority, laborMinutes } = order;
-    const plan = { equipmentId, type, description, priority, laborMinutes, assigneeId: user.id };
-    const payload = { ...plan, ...runningTimer(store.now()) };
+    const { equipmentId, type, description, priority, laborMinutes, templateId } = order;
+    const plan = { equipmentId, type, description, priority, laborMinutes, templateId };
+    const payload = { ...plan, assigneeId: user.id, ...runningTimer(store.now()) };
     await store.drafts.write(workDraftName(entityId), draft);
     await store.submit({ entity: "WorkOrder", op: "create", entityId, payload }, { draft: name });
     go("WorkOrder", { id: entityId });

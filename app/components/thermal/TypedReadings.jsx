@@ -43,6 +43,7 @@ export default function TypedReadings({ form }) {
     <ListField
       form={form}
       name="typed"
+      labelKind="label"
       label={t("Or type the readings, at least 2 per sensor")}
       addLabel={t("Add a reading")}
       newItem={() => newReading(form.getValues("typed").at(-1) ?? { sensor: "", day: today })}

@@ -2,10 +2,8 @@ import { useWatch } from "react-hook-form";
 import { COMMON_SYMPTOMS } from "../../../core/cycle/proposals.js";
 import { startingPriority } from "../../../core/entities/ticket.js";
 import { PRIORITY } from "../../constants/labels.js";
-import useGo from "../../hooks/useGo.js";
 import { useRecord } from "../../hooks/useLive.js";
 import useWording from "../../hooks/useWording.js";
-import Button from "../common/Button";
 import Card from "../common/Card";
 import Checkbox from "../common/Checkbox";
 import Chips from "../common/Chips";
@@ -15,6 +13,7 @@ import EquipmentField from "../equipment/EquipmentField";
 import Field from "../form/Field";
 import TextField from "../form/TextField";
 import PhotosField from "../media/PhotosField";
+import ScanButton from "../media/ScanButton";
 import { useLiveTickets } from "./DeviceTickets";
 
 function OpenTicketOffer({ ticket, isChosen, onChange }) {
@@ -60,7 +59,7 @@ function Question({ alarming, ...field }) {
 
 export default function TicketFields({ form }) {
   const { t, optionsOf } = useWording();
-  const go = useGo();
+
   const [equipmentId, usable, patientAffected, addTo] = useWatch({
     control: form.control,
     name: ["equipmentId", "usable", "patientAffected", "addTo"],
@@ -73,14 +72,7 @@ export default function TicketFields({ form }) {
     <>
       <Card>
         <EquipmentField form={form} />
-        {!equipmentId && (
-          <Button
-            label={t("Scan")}
-            icon="qr-code-outline"
-            kind="outline"
-            onPress={() => go.replace("Scan", { next: "TicketNew" })}
-          />
-        )}
+        {!equipmentId && <ScanButton form={form} />}
         {openTicket && (
           <OpenTicketOffer
             ticket={openTicket}

@@ -21,7 +21,15 @@ export default function LateWorkListScreen({ selectedId }) {
           { value: "pending", label: t("To review"), where: { status: "pending" } },
           { value: "all", label: t("All") },
         ]}
-        empty={<EmptyState icon="checkmark-done-outline" title={t("No late work to review")} />}
+        empty={
+          <EmptyState
+            icon="checkmark-done-outline"
+            title={t("No late work to review")}
+            message={t(
+              "Work done offline on an order that was meanwhile cancelled or reassigned waits here.",
+            )}
+          />
+        }
         renderRow={(late) => (
           <ListRow
             title={deviceOf(late)}

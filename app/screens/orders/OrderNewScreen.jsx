@@ -8,6 +8,7 @@ import EquipmentField from "../../components/equipment/EquipmentField";
 import DateField from "../../components/form/DateField";
 import Field from "../../components/form/Field";
 import TextField from "../../components/form/TextField";
+import ScanButton from "../../components/media/ScanButton";
 import AssigneeField from "../../components/orders/AssigneeField";
 import ChecklistField from "../../components/orders/ChecklistField";
 import DeviceWarnings from "../../components/orders/DeviceWarnings";
@@ -60,6 +61,7 @@ function OrderFields({ form, isOwn }) {
     <>
       <Card>
         <EquipmentField form={form} />
+        {!equipmentId && <ScanButton form={form} />}
       </Card>
       {device && <DeviceWarnings equipmentId={device.id} />}
       {device && <OpenWork equipmentId={device.id} />}

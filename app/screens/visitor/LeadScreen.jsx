@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { leadSchema } from "../../../core/lead.js";
 import Button from "../../components/common/Button";
 import EmptyState from "../../components/common/EmptyState";
@@ -9,6 +9,22 @@ import TextField from "../../components/form/TextField";
 import useGo from "../../hooks/useGo.js";
 import useWording from "../../hooks/useWording.js";
 import { submitLead } from "../../utils/api/leadService.js";
+import { observable } from "../../utils/observable.js";
+
+/** What is typed and not yet sent, so that it is still there after going back. It is never stored. */
+const unsent = observable({ values: {} });
+
+function KeepTyped({ form: { subscribe } }) {
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values, name }) => name && unsent.update({ values }),
+      }),
+    [subscribe],
+  );
+  return null;
+}
 
 export default function LeadScreen({ kind }) {
   const { t } = useWording();
@@ -36,11 +52,21 @@ export default function LeadScreen({ kind }) {
     );
   }
 
-  const submit = async (lead) => setOutcome({ wasSent: await submitLead(lead), email: lead.email });
+  async function submit(lead) {
+    setOutcome({ wasSent: await submitLead(lead), email: lead.email });
+    unsent.update({ values: {} });
+  }
+
   return (
-    <FormScreen schema={leadSchema} initial={{ kind }} action={t("Send request")} onSubmit={submit}>
+    <FormScreen
+      schema={leadSchema}
+      initial={{ ...unsent.read().values, kind }}
+      action={t("Send request")}
+      onSubmit={submit}
+    >
       {(form) => (
         <>
+          <KeepTyped form={form} />
           <Text kind="small" muted>
             {t("Only your name and e-mail are required.")}
           </Text>
