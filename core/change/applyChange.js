@@ -1,4 +1,4 @@
-import { audienceTest } from "../access.js";
+import { audienceTest, requireSite } from "../access.js";
 import { dayOf } from "../calendar.js";
 import { ENTITIES } from "../entities/index.js";
 import { checkEnvelope } from "./checkEnvelope.js";
@@ -20,6 +20,14 @@ async function createRule({ change, heldBy, actor, at, now, skew = 0, reader }) 
   const payload = change.payload ?? {};
   const requiredFiles = [];
 
+  /** A record that the change names, which must exist and be visible to the actor. */
+  async function need(name, id, field) {
+    const named = await get(name, id);
+    if (!named) throw invalid("It names a record that does not exist", { field });
+    if (!canSee(name, named)) throw forbidden("You have no access to this record", { field });
+    return named;
+  }
+
   return {
     change,
     heldBy,
@@ -31,6 +39,7 @@ async function createRule({ change, heldBy, actor, at, now, skew = 0, reader }) 
     find,
     put,
     remove,
+    need,
     canSee,
     id: change.entityId,
     /** When the user did it, by the server's clock. */
@@ -41,12 +50,12 @@ async function createRule({ change, heldBy, actor, at, now, skew = 0, reader }) 
     skew,
     dayOf: (instant) => dayOf(instant, organization?.timeZone),
 
-    /** A record that the change names, which must exist and be visible to the actor. */
-    async need(name, id, field) {
-      const named = await get(name, id);
-      if (!named) throw invalid("It names a record that does not exist", { field });
-      if (!canSee(name, named)) throw forbidden("You have no access to this record", { field });
-      return named;
+    /** A record may be given only to sites that exist and where the actor works. */
+    async needOwnSites(siteIds, field) {
+      for (const siteId of siteIds.filter(Boolean)) {
+        requireSite(actor, siteId);
+        await need("Site", siteId, field);
+      }
     },
 
     /** A new record from the payload's writable fields, with their defaults. */

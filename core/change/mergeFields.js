@@ -1,3 +1,4 @@
+import { isSame } from "./payload.js";
 import { invalid } from "./rejection.js";
 import { validate } from "./validate.js";
 
@@ -57,8 +58,6 @@ export function mergeFields(
   }
   return merged;
 }
-
-const isSame = (a, b) => JSON.stringify(a ?? null) === JSON.stringify(b ?? null);
 
 const changedKeys = (before, after) =>
   Object.fromEntries(Object.entries(after).filter(([key, value]) => !isSame(before[key], value)));

@@ -1,5 +1,6 @@
 // Work done offline on an order that was meanwhile taken away. The change is rejected; the work is kept.
 import { hasRole, MANAGERS, STAFF } from "../access.js";
+import { isSame } from "../change/payload.js";
 import { validate } from "../change/validate.js";
 import { file } from "../fields.js";
 import { deriveId } from "../ids.js";
@@ -16,7 +17,6 @@ import {
 } from "./orderContent.js";
 import { cancelledOrder } from "./orderMoves.js";
 import { blankOrder, saveOrder } from "./orderRecord.js";
-import { isSame } from "./payload.js";
 import { FROZEN_STATUSES, isFrozen } from "./states.js";
 import { attachOrder } from "./ticketMoves.js";
 import { saveTicket } from "./ticketRecord.js";

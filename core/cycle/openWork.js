@@ -1,10 +1,10 @@
 // What a change to a device means for its live tickets and orders.
+import { isSame } from "../change/payload.js";
 import { validate } from "../change/validate.js";
 import { choice } from "../fields.js";
 import { deviceLabel } from "./device.js";
 import { cancelledOrder } from "./orderMoves.js";
 import { saveOrder } from "./orderRecord.js";
-import { isSame } from "./payload.js";
 import { isFrozen } from "./states.js";
 import { cancelTicket } from "./ticketMoves.js";
 import { withTicketKeys } from "./ticketRecord.js";

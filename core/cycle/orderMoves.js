@@ -1,3 +1,4 @@
+import { reasonOf } from "../change/payload.js";
 import { invalid, regression } from "../change/rejection.js";
 import {
   contentHashOf,
@@ -7,7 +8,6 @@ import {
   requireComplete,
 } from "./orderContent.js";
 import { assignedTo } from "./orderRecord.js";
-import { reasonOf } from "./payload.js";
 import { isFrozen } from "./states.js";
 
 /** A step may be skipped, since a client that was offline may send only where it ended up. */

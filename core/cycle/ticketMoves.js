@@ -1,4 +1,5 @@
 import { hasRole, MANAGERS, requireRole } from "../access.js";
+import { reasonOf } from "../change/payload.js";
 import { forbidden, invalid, regression } from "../change/rejection.js";
 import { validate } from "../change/validate.js";
 import { withCause, withoutCause } from "../equipment/status.js";
@@ -7,7 +8,6 @@ import { deriveId, readableNumber } from "../ids.js";
 import { changeDevice, takeOutOfService } from "./device.js";
 import { cancelledOrder } from "./orderMoves.js";
 import { openOrder, saveOrder } from "./orderRecord.js";
-import { reasonOf } from "./payload.js";
 import { isFrozen, PRIORITIES, rankIn, TICKET_STATUSES } from "./states.js";
 import { minutesBetween } from "./targets.js";
 import { isLooseRepair, looseRepairsOf } from "./ticketFollowsOrder.js";

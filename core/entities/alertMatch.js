@@ -2,6 +2,7 @@ import { MANAGERS, requireRole, requireSite, staffAt } from "../access.js";
 import { defineEntity } from "../change/defineEntity.js";
 import { regression } from "../change/rejection.js";
 import { validate } from "../change/validate.js";
+import { stampOf } from "../cycle/comments.js";
 import { openOrder } from "../cycle/orderRecord.js";
 import { FROZEN_STATUSES } from "../cycle/states.js";
 import { withCause } from "../equipment/status.js";
@@ -92,9 +93,7 @@ export default defineEntity({
       workOrderId: order ? order.id : null,
       revision: seen.revision || match.revision,
       identity: seen.identity || match.identity,
-      by: actor.id,
-      byName: actor.name,
-      at,
+      ...stampOf(rule),
     };
     rule.put("AlertMatch", withDecision(order ? withOrder(match, order) : match, decision));
   },

@@ -1,11 +1,11 @@
 import { everyoneAt, hasRole, MANAGERS, requireRole } from "../access.js";
 import { defineEntity } from "../change/defineEntity.js";
+import { differs } from "../change/payload.js";
 import { forbidden, invalid, regression } from "../change/rejection.js";
 import { validate } from "../change/validate.js";
 import { file, line, list, reference, shape } from "../fields.js";
 import { mediaHash } from "../media.js";
 import { askedToSign, hasSigned, signerSchema, withSignature } from "../office/signers.js";
-import { requireOwnSites } from "../office/sites.js";
 import { phrase } from "../text.js";
 
 const documentSchema = shape({
@@ -65,7 +65,7 @@ async function withSigners(rule, document, claims) {
 }
 
 async function edited(rule, fields, claims) {
-  if (fields.siteId !== rule.record?.siteId) await requireOwnSites(rule, [fields.siteId], "siteId");
+  if (fields.siteId !== rule.record?.siteId) await rule.needOwnSites([fields.siteId], "siteId");
   return withSigners(rule, withFile(rule, fields, claims), claims);
 }
 
@@ -91,11 +91,11 @@ function requireShownFile({ record }, { sha256, fileUrl }) {
     throw invalid("The file changed after you opened it. Read it again before signing.");
 }
 
-function requireNoEdits({ record, payload }, claims) {
-  const differs = (field) => payload[field] !== undefined && payload[field] !== record[field];
+function requireNoEdits(rule, claims) {
+  const { record } = rule;
   const isNew = ({ userId }) => !record.signers.some((item) => item.userId === userId);
   const editsSigners = claims.signers.some(isNew) || claims.remove.signers.length > 0;
-  if (editsSigners || [...PLAIN_FIELDS, "sha256"].some(differs))
+  if (editsSigners || [...PLAIN_FIELDS, "sha256"].some((field) => differs(rule, field)))
     throw forbidden("Your role cannot do this");
 }
 

@@ -8,10 +8,10 @@ import {
   staffAt,
 } from "../access.js";
 import { byValue, defineEntity } from "../change/defineEntity.js";
+import { edits } from "../change/payload.js";
 import { forbidden, invalid } from "../change/rejection.js";
 import { validate } from "../change/validate.js";
 import { settleOpenWork } from "../cycle/openWork.js";
-import { edits } from "../cycle/payload.js";
 import { relocated } from "../equipment/location.js";
 import { withChosenStatus } from "../equipment/status.js";
 import {
@@ -159,8 +159,7 @@ export default defineEntity({
   async create(rule) {
     requireRole(rule.actor, rule.payload.lastInventoryAt ? STAFF : MANAGERS);
     const fields = rule.created();
-    requireSite(rule.actor, fields.siteId);
-    await rule.need("Site", fields.siteId, "siteId");
+    await rule.needOwnSites([fields.siteId], "siteId");
     const device = {
       qrCode: rule.id,
       tagKey: null,
@@ -182,10 +181,7 @@ export default defineEntity({
 
     const merged = { ...rule.merged(), lastInventoryAt: latestInventory(rule) };
     const { siteId, sector, status } = merged;
-    if (siteId !== record.siteId) {
-      requireSite(actor, siteId);
-      await rule.need("Site", siteId, "siteId");
-    }
+    if (siteId !== record.siteId) await rule.needOwnSites([siteId], "siteId");
     const edited = { ...merged, siteId: record.siteId, status: record.status };
     let device = await relocated(rule, edited, { siteId, sector });
     if (choosesStatus(rule, merged)) device = chooseStatus(rule, device, status);

@@ -1,7 +1,6 @@
 import { ALL_STAFF, MANAGERS, requireRole, staffAt } from "../access.js";
 import { defineEntity } from "../change/defineEntity.js";
 import { line, list, reference, shape } from "../fields.js";
-import { requireOwnSites } from "../office/sites.js";
 import { todoItem, withTodoList } from "../office/todoList.js";
 import { phrase } from "../text.js";
 
@@ -34,7 +33,7 @@ async function save(rule) {
   const equipmentIds = [...new Set(edited.equipmentIds)];
 
   const dropped = without(record?.siteIds ?? [], siteIds);
-  await requireOwnSites(rule, [...without(siteIds, record?.siteIds), ...dropped], "siteIds");
+  await rule.needOwnSites([...without(siteIds, record?.siteIds), ...dropped], "siteIds");
   for (const id of without(equipmentIds, record?.equipmentIds))
     await rule.need("Equipment", id, "equipmentIds");
 

@@ -1,5 +1,6 @@
-import { MANAGERS, requireRole, requireSite, staffAt } from "../access.js";
+import { MANAGERS, requireRole, staffAt } from "../access.js";
 import { defineEntity } from "../change/defineEntity.js";
+import { differs } from "../change/payload.js";
 import { forbidden, invalid, regression } from "../change/rejection.js";
 import { validate } from "../change/validate.js";
 import { day, flag, instant, line, paragraph, reference, shape } from "../fields.js";
@@ -41,14 +42,9 @@ function returnTime(rule, movement, { returnedAt, returnedOn }) {
   return time > movement.movedAt ? time : movement.movedAt;
 }
 
-async function needOwnSite(rule, siteId, field) {
-  requireSite(rule.actor, siteId);
-  await rule.need("Site", siteId, field);
-}
-
 async function destinationOf(rule, { external, toSiteId, toSector, vendor }) {
   if (external) return { toSiteId: null, toSector: null, vendor };
-  await needOwnSite(rule, toSiteId, "toSiteId");
+  await rule.needOwnSites([toSiteId], "toSiteId");
   return { toSiteId, toSector, vendor: "" };
 }
 
@@ -57,7 +53,7 @@ async function originOf(rule, device, movement) {
   const { fromSiteId, fromSector } = movement;
   if (!fromSiteId || isLatestPlace(device, movement))
     return { fromSiteId: device.siteId, fromSector: device.sector };
-  await needOwnSite(rule, fromSiteId, "fromSiteId");
+  await rule.needOwnSites([fromSiteId], "fromSiteId");
   return { fromSiteId, fromSector };
 }
 
@@ -95,12 +91,12 @@ export default defineEntity({
   async update(rule) {
     const { record, payload } = rule;
     requireRole(rule.actor, MANAGERS);
-    const differs = (field) => payload[field] !== undefined && payload[field] !== record[field];
-    if (SETTLED_FIELDS.some(differs))
+    if (SETTLED_FIELDS.some((field) => differs(rule, field)))
       throw forbidden("A movement cannot be edited. Record another one.");
     const returnedAt = returnTime(rule, record, validate(returnSchema, payload));
     if (!returnedAt) {
-      if (differs("returnedAt") && record.returnedAt) throw regression("It has already returned");
+      if (differs(rule, "returnedAt") && record.returnedAt)
+        throw regression("It has already returned");
       return;
     }
     const stamped = { ...record.fieldTimes, returnedAt: Date.parse(rule.at) };

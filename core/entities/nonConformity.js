@@ -2,10 +2,10 @@ import { MANAGERS, requireRole, staffAt } from "../access.js";
 import { defineEntity } from "../change/defineEntity.js";
 import { invalid, regression } from "../change/rejection.js";
 import { validate } from "../change/validate.js";
+import { stampOf } from "../cycle/comments.js";
 import { choice, line, list, paragraph, reference, shape } from "../fields.js";
 import { hashContent } from "../hash.js";
 import { readableNumber } from "../ids.js";
-import { requireOwnSites } from "../office/sites.js";
 import { todoItem, withTodoList } from "../office/todoList.js";
 import { phrase } from "../text.js";
 
@@ -40,7 +40,7 @@ function checkMove(from, to, { actions }) {
 }
 
 async function save(rule) {
-  const { actor, record, payload, at } = rule;
+  const { actor, record, payload } = rule;
   requireRole(actor, MANAGERS);
   const edited = withTodoList(rule, nonConformitySchema, { field: "actions", wording: "text" });
   const from = record?.status ?? "open";
@@ -53,11 +53,11 @@ async function save(rule) {
   if (from === "closed" && contentOf(edited) !== contentOf(record))
     throw invalid("A closed non-conformity cannot change");
 
-  if (edited.siteId !== record?.siteId) await requireOwnSites(rule, [edited.siteId], "siteId");
+  if (edited.siteId !== record?.siteId) await rule.needOwnSites([edited.siteId], "siteId");
   for (const { ownerId } of edited.actions)
     if (ownerId) await rule.need("User", ownerId, "actions");
 
-  const moves = status === record?.status ? [] : [{ status, at, by: actor.id, byName: actor.name }];
+  const moves = status === record?.status ? [] : [{ status, ...stampOf(rule) }];
   rule.put("NonConformity", { ...edited, status, history: [...(record?.history ?? []), ...moves] });
 }
 

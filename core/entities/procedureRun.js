@@ -1,6 +1,7 @@
 import { requireRole, STAFF, staffAt } from "../access.js";
 import { plusDays } from "../calendar.js";
 import { defineEntity } from "../change/defineEntity.js";
+import { isSame } from "../change/payload.js";
 import { invalid } from "../change/rejection.js";
 import { validate } from "../change/validate.js";
 import {
@@ -120,6 +121,6 @@ export default defineEntity({
     const plan = await rule.get("Plan", planIdOf(device.id, template.id));
     const next = afterRun(plan ?? newPlan(device, template), device, run);
     if (next.plan !== plan) rule.put("Plan", placedPlan(next.plan, device));
-    if (JSON.stringify(next.device) !== JSON.stringify(device)) rule.put("Equipment", next.device);
+    if (!isSame(next.device, device)) rule.put("Equipment", next.device);
   },
 });

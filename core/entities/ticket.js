@@ -1,12 +1,12 @@
 import * as yup from "yup";
 import { everyoneAt, hasRole, MANAGERS, requireSite } from "../access.js";
 import { byValue, defineEntity } from "../change/defineEntity.js";
+import { edits, wantedStatus } from "../change/payload.js";
 import { forbidden } from "../change/rejection.js";
 import { validate } from "../change/validate.js";
 import { withComments } from "../cycle/comments.js";
 import { deviceLabel, takeOutOfService } from "../cycle/device.js";
 import { FIGURE_FIELDS } from "../cycle/figures.js";
-import { edits, wantedStatus } from "../cycle/payload.js";
 import { PRIORITIES, TICKET_STATUSES } from "../cycle/states.js";
 import { plusHours } from "../cycle/targets.js";
 import { looseRepairsOf } from "../cycle/ticketFollowsOrder.js";

@@ -8,6 +8,7 @@ import {
   staffAt,
 } from "../access.js";
 import { byValue, defineEntity } from "../change/defineEntity.js";
+import { edits, wantedStatus } from "../change/payload.js";
 import { forbidden, invalid } from "../change/rejection.js";
 import { validate } from "../change/validate.js";
 import { withComments } from "../cycle/comments.js";
@@ -21,7 +22,6 @@ import {
 } from "../cycle/orderContent.js";
 import { movedTo, requireForward, wasCancelled, withLaterPhotos } from "../cycle/orderMoves.js";
 import { assignedTo, openOrder, orderPlanSchema, saveOrder } from "../cycle/orderRecord.js";
-import { edits, wantedStatus } from "../cycle/payload.js";
 import { FROZEN_STATUSES, isFrozen, ORDER_STATUSES } from "../cycle/states.js";
 import { file, instant, line, list, photos, reference } from "../fields.js";
 import { phrase } from "../text.js";

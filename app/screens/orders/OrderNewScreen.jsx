@@ -1,5 +1,5 @@
 import { useWatch } from "react-hook-form";
-import { isSame } from "../../../core/cycle/payload.js";
+import { isSame } from "../../../core/change/payload.js";
 import { newOrderSchema } from "../../../core/entities/workOrder.js";
 import Card from "../../components/common/Card";
 import Chips from "../../components/common/Chips";

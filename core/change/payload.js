@@ -1,5 +1,6 @@
-import { validate } from "../change/validate.js";
+// What rules of several entities read from a payload.
 import { choice, paragraph } from "../fields.js";
+import { validate } from "./validate.js";
 
 export const isSame = (a, b) => JSON.stringify(a ?? null) === JSON.stringify(b ?? null);
 
@@ -16,3 +17,7 @@ export const edits = ({ payload, record }, schema, fields) =>
       payload[field] !== undefined &&
       !isSame(validate(schema.fields[field], payload[field], field), record[field]),
   );
+
+/** Like `edits` for one field, but by the value exactly as it was sent. */
+export const differs = ({ payload, record }, field) =>
+  payload[field] !== undefined && payload[field] !== record[field];
