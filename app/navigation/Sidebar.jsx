@@ -1,4 +1,4 @@
-import { useContext } from "react";
+import { memo, useContext } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import Icon from "../components/common/Icon";
@@ -9,10 +9,35 @@ import { ROLE_LABELS } from "../constants/labels.js";
 import { RADIUS } from "../constants/theme.js";
 import { RouterContext } from "../contexts/RouterContext.js";
 import { useWorkplace } from "../contexts/WorkplaceContext.js";
+import useGo from "../hooks/useGo.js";
 import useIsWide from "../hooks/useIsWide.js";
 import useObserved from "../hooks/useObserved.js";
 import useWording from "../hooks/useWording.js";
 import MenuBadge from "./MenuBadge";
+
+const MenuItem = memo(function MenuItem({ route, isCurrent }) {
+  const { t } = useWording();
+  const { colors } = useTheme();
+  const go = useGo();
+  const color = isCurrent ? colors.onPrimary : colors.text;
+  return (
+    <View>
+      <Touchable
+        role="link"
+        aria-label={t(route.title)}
+        aria-current={isCurrent ? "page" : undefined}
+        onPress={() => go.afresh(route.name)}
+        style={[styles.item, isCurrent && { backgroundColor: colors.primary }]}
+      >
+        <Icon name={`${route.icon}-outline`} size={20} color={color} />
+        <Text kind="label" style={[styles.label, { color }]}>
+          {t(route.title)}
+        </Text>
+      </Touchable>
+      {route.useBadge && <MenuBadge useBadge={route.useBadge} style={styles.badge} />}
+    </View>
+  );
+});
 
 export default function Sidebar({ shown }) {
   const { t } = useWording();
@@ -45,27 +70,9 @@ export default function Sidebar({ shown }) {
       <ScrollView contentContainerStyle={styles.items}>
         {routes
           .filter(({ menu }) => menu !== undefined)
-          .map((route) => {
-            const isCurrent = route.path === section;
-            const color = isCurrent ? colors.onPrimary : colors.text;
-            return (
-              <View key={route.name}>
-                <Touchable
-                  role="link"
-                  aria-label={t(route.title)}
-                  aria-current={isCurrent ? "page" : undefined}
-                  onPress={() => go.afresh(route.name)}
-                  style={[styles.item, isCurrent && { backgroundColor: colors.primary }]}
-                >
-                  <Icon name={`${route.icon}-outline`} size={20} color={color} />
-                  <Text kind="label" style={[styles.label, { color }]}>
-                    {t(route.title)}
-                  </Text>
-                </Touchable>
-                {route.useBadge && <MenuBadge useBadge={route.useBadge} style={styles.badge} />}
-              </View>
-            );
-          })}
+          .map((route) => (
+            <MenuItem key={route.name} route={route} isCurrent={route.path === section} />
+          ))}
       </ScrollView>
     </View>
   );

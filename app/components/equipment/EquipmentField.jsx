@@ -1,5 +1,6 @@
 import { equipmentTitle } from "../../../core/entities/equipment.js";
 import useWording from "../../hooks/useWording.js";
+import { dotted } from "../../utils/dotted.js";
 import RecordField from "../records/RecordField";
 
 export const EQUIPMENT_CHOICES = {
@@ -7,7 +8,7 @@ export const EQUIPMENT_CHOICES = {
   where: { status: { not: "retired" } },
   orderBy: ["tagKey"],
   titleOf: equipmentTitle,
-  linesOf: (device) => [[device.model, device.sector].filter(Boolean).join(" · ")],
+  linesOf: (device) => [dotted(device.model, device.sector)],
 };
 
 export default function EquipmentField(props) {

@@ -3,17 +3,15 @@ import useWording from "../../hooks/useWording.js";
 import { shareCsv } from "../../utils/files/shareCsv.js";
 import Button from "../common/Button";
 
-/**
- * Shares every record of a list's `query` as `<name>.csv`. `toRows(records, store)` returns the
- * rows, header first, and may be async. `read` is the list's own, where it has one.
- */
-export default function ExportButton({ name, entity, query, read, toRows }) {
+/** Shares every record of a list's `query` as `<name>.csv`, in the rows that `toRows(records, context)` gives. */
+export default function ExportButton({ name, entity, query, toRows }) {
   const { t } = useWording();
-  const { store } = useWorkplace();
+  const { store, organization } = useWorkplace();
 
   async function share() {
-    const records = await (read ? read(store, query) : store.list(entity, query));
-    await shareCsv(name, await toRows(records, store));
+    const [records, sites] = await Promise.all([store.list(entity, query), store.list("Site")]);
+    const context = { t, sites, timeZone: organization?.timeZone, now: store.now() };
+    await shareCsv(name, toRows(records, context));
   }
 
   return (

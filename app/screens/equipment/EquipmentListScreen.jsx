@@ -13,6 +13,7 @@ import useGo from "../../hooks/useGo.js";
 import { useOptions } from "../../hooks/useLive.js";
 import useSectors from "../../hooks/useSectors.js";
 import useWording from "../../hooks/useWording.js";
+import { dotted } from "../../utils/dotted.js";
 
 export default function EquipmentListScreen({ selectedId }) {
   const { t, optionsOf } = useWording();
@@ -76,7 +77,7 @@ export default function EquipmentListScreen({ selectedId }) {
             title={equipmentTitle(device)}
             lines={[
               [device.manufacturer, device.model].join(" ").trim(),
-              [siteName(device.siteId), device.sector].filter(Boolean).join(" · "),
+              dotted(siteName(device.siteId), device.sector),
             ]}
             selected={device.id === selectedId}
             onPress={() => go("Equipment", { id: device.id })}

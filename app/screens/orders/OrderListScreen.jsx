@@ -37,7 +37,7 @@ function useViews() {
 export default function OrderListScreen({ view, selectedId }) {
   const { t, optionsOf } = useWording();
   const go = useGo();
-  const { user, organization } = useWorkplace();
+  const { user } = useWorkplace();
   const isTechnician = user.role === "technician";
   const sites = useOptions("Site");
   const people = useOptions("User", { role: { not: "requester" } });
@@ -47,8 +47,6 @@ export default function OrderListScreen({ view, selectedId }) {
     !isTechnician && { field: "assigneeId", label: t("Assignee"), options: people },
     sites.length > 1 && { field: "siteId", label: t("Site"), options: sites },
   ];
-  const toRows = async (orders, store) =>
-    orderRows(orders, { t, sites: await store.list("Site"), timeZone: organization?.timeZone });
 
   return (
     <Screen
@@ -71,7 +69,12 @@ export default function OrderListScreen({ view, selectedId }) {
         filters={filters.filter(Boolean)}
         header={!isTechnician && <LateWorkNotice />}
         tools={(query) => (
-          <ExportButton name={t("Work orders")} entity="WorkOrder" query={query} toRows={toRows} />
+          <ExportButton
+            name={t("Work orders")}
+            entity="WorkOrder"
+            query={query}
+            toRows={orderRows}
+          />
         )}
         empty={
           <EmptyState

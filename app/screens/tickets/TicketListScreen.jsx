@@ -8,7 +8,7 @@ import TicketRow from "../../components/tickets/TicketRow";
 import { PRIORITY } from "../../constants/labels.js";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useGo from "../../hooks/useGo.js";
-import { useRecords } from "../../hooks/useLive.js";
+import { useOptions } from "../../hooks/useLive.js";
 import useNow from "../../hooks/useNow.js";
 import useSectors from "../../hooks/useSectors.js";
 import useWording from "../../hooks/useWording.js";
@@ -23,23 +23,14 @@ export default function TicketListScreen({ view, selectedId }) {
   const go = useGo();
   const workplace = useWorkplace();
   const now = useNow();
-  const sites = useRecords("Site", { orderBy: ["name"] });
+  const sites = useOptions("Site");
   const sectorsAt = useSectors();
   const asked = view ?? workplace.listChoices.get(LIST)?.view;
-  const timeZone = workplace.organization?.timeZone;
 
   const filters = ({ siteId }) =>
     [
-      sites.length > 1 && {
-        field: "siteId",
-        label: t("Site"),
-        options: sites.map(({ id, name }) => ({ value: id, label: name })),
-      },
-      {
-        field: "sector",
-        label: t("Sector"),
-        options: sectorsAt(siteId),
-      },
+      sites.length > 1 && { field: "siteId", label: t("Site"), options: sites },
+      { field: "sector", label: t("Sector"), options: sectorsAt(siteId) },
       { field: "priority", label: t("Priority"), options: optionsOf(PRIORITY) },
     ].filter(Boolean);
 
@@ -60,12 +51,7 @@ export default function TicketListScreen({ view, selectedId }) {
         watch={TICKET_TOPICS}
         header={<RefusedNotice />}
         tools={(query) => (
-          <ExportButton
-            name={t("Tickets")}
-            entity="Ticket"
-            query={query}
-            toRows={(tickets) => ticketRows(tickets, { t, sites, timeZone, now })}
-          />
+          <ExportButton name={t("Tickets")} entity="Ticket" query={query} toRows={ticketRows} />
         )}
         empty={
           <EmptyState

@@ -1,13 +1,14 @@
 import { wallTime } from "../../../core/calendar.js";
 import { ORDER_STATUS, ORDER_TYPE, PRIORITY } from "../../constants/labels.js";
 import { FAILURE_CODE, OUTCOME } from "../../constants/orderLabels.js";
+import { tableOf } from "../files/tableOf.js";
 import { labelIn } from "./orderWording.js";
 
 /** Orders as the rows of a spreadsheet, header first. Times are in the organization's zone. */
 export function orderRows(orders, { t, sites, timeZone }) {
   const siteNames = new Map(sites.map(({ id, name }) => [id, name]));
   const time = (instant) => instant && wallTime(instant, timeZone).replace("T", " ");
-  const columns = [
+  return tableOf(orders, [
     [t("Work order"), (order) => order.number],
     [t("Type"), (order) => labelIn(ORDER_TYPE, order.type, t)],
     [t("Status"), (order) => labelIn(ORDER_STATUS, order.status, t)],
@@ -28,9 +29,5 @@ export function orderRows(orders, { t, sites, timeZone }) {
     [t("Outcome"), (order) => labelIn(OUTCOME, order.outcome, t)],
     [t("Parts"), (order) => order.parts.map(({ name, qty }) => `${qty} × ${name}`).join("; ")],
     [t("Signer's name"), (order) => order.signerName],
-  ];
-  return [
-    columns.map(([heading]) => heading),
-    ...orders.map((order) => columns.map(([, read]) => read(order) ?? "")),
-  ];
+  ]);
 }

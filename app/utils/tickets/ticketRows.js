@@ -2,6 +2,7 @@ import { wallTime } from "../../../core/calendar.js";
 import { minutesDown } from "../../../core/cycle/figures.js";
 import { ticketAt } from "../../../core/cycle/ticketRecord.js";
 import { CRITICALITY, PRIORITY, TICKET_STATUS } from "../../constants/labels.js";
+import { tableOf } from "../files/tableOf.js";
 
 /** Tickets as spreadsheet rows, header first, with times in the organization's zone. */
 export function ticketRows(tickets, { t, sites, timeZone, now }) {
@@ -9,14 +10,14 @@ export function ticketRows(tickets, { t, sites, timeZone, now }) {
   const time = (instant) =>
     instant ? wallTime(instant, timeZone).slice(0, 16).replace("T", " ") : "";
   const answer = (value) => (typeof value === "boolean" ? (value ? t("Yes") : t("No")) : "");
-  const columns = [
+  return tableOf(tickets, [
     [t("Ticket"), (ticket) => ticket.number],
     [t("Status"), (ticket) => t(TICKET_STATUS[ticketAt(ticket, now).status].label)],
     [t("Priority"), (ticket) => t(PRIORITY[ticket.priority].label)],
     [t("Tag"), (ticket) => ticket.deviceTag],
     [t("Equipment"), (ticket) => ticket.deviceName],
     [t("Criticality"), (ticket) => t(CRITICALITY[ticket.criticality].label)],
-    [t("Site"), (ticket) => siteNames.get(ticket.siteId) ?? ""],
+    [t("Site"), (ticket) => siteNames.get(ticket.siteId)],
     [t("Sector"), (ticket) => ticket.sector],
     [t("Description"), (ticket) => ticket.description],
     [t("Can it still be used?"), (ticket) => answer(ticket.usable)],
@@ -27,13 +28,9 @@ export function ticketRows(tickets, { t, sites, timeZone, now }) {
     [t("Respond by"), (ticket) => time(ticket.respondBy)],
     [t("Repair by"), (ticket) => time(ticket.repairBy)],
     [t("Resolved on"), (ticket) => time(ticket.resolvedAt)],
-    [t("Minutes to respond"), (ticket) => ticket.responseMinutes ?? ""],
-    [t("Minutes to repair"), (ticket) => ticket.repairMinutes ?? ""],
+    [t("Minutes to respond"), (ticket) => ticket.responseMinutes],
+    [t("Minutes to repair"), (ticket) => ticket.repairMinutes],
     [t("Minutes out of use"), (ticket) => minutesDown(ticket, now)],
     [t("Repeat failure"), (ticket) => answer(ticket.isRepeat)],
-  ];
-  return [
-    columns.map(([header]) => header),
-    ...tickets.map((ticket) => columns.map(([, cell]) => cell(ticket))),
-  ];
+  ]);
 }
