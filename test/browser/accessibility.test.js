@@ -49,7 +49,7 @@ async function walk(person, steps) {
   }
 }
 
-test("axe finds nothing serious on any screen of an admin's menu", async () => {
+test("axe finds nothing serious on an admin's menu, or the details that it leads to", async () => {
   const admin = await signedInAs("Admin", { viewport: DESK });
   const links = await admin.page.getByRole("navigation").getByRole("link").all();
   assert.ok(links.length > 10);
@@ -58,6 +58,14 @@ test("axe finds nothing serious on any screen of an admin's menu", async () => {
     await admin.control(await link.getAttribute("aria-label"), "heading").waitFor();
     await check(admin);
   }
+  await admin.tap("Equipment list", "link");
+  await walk(admin, [[/^DEF-001/, "Last inventory"]]);
+  await admin.tap("Thermal qualification", "link");
+  await walk(admin, [[/FRI-001/, "Curve"]]);
+  await admin.tap("Alerts to review", "link");
+  await walk(admin, [[/Fluxa/, "Affected (2)"]]);
+  await admin.tap("Select all to review (2)", "checkbox");
+  await walk(admin, [["Decide (2)", "Decision"]]);
   await admin.leave();
 });
 

@@ -27,7 +27,7 @@ import { runningTimer } from "../../utils/orders/workDraft.js";
 /** What is already under way on the device, so that nothing is ordered twice. */
 function OpenWork({ equipmentId }) {
   const { t } = useWording();
-  const orders = useRecords("WorkOrder", { where: { equipmentId } }).filter(({ isLive }) => isLive);
+  const orders = useRecords("WorkOrder", { where: { liveEquipmentId: equipmentId } });
   return (
     <>
       {orders.length > 0 && (
