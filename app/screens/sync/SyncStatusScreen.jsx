@@ -9,6 +9,7 @@ import OfflineReadiness from "../../components/sync/OfflineReadiness";
 import RefusedFiles from "../../components/sync/RefusedFiles";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useLive from "../../hooks/useLive.js";
+import useNow from "../../hooks/useNow.js";
 import useObserved from "../../hooks/useObserved.js";
 import useSyncSummary from "../../hooks/useSyncSummary.js";
 import useWording from "../../hooks/useWording.js";
@@ -30,6 +31,8 @@ export default function SyncStatusScreen() {
     store.changes.inStates([...UNANSWERED, "rejected"]),
   );
   const listed = [...changes].sort((a, b) => urgency(a) - urgency(b)).slice(0, shown);
+  // A sync with nothing new announces nothing, so the clock renews this.
+  useNow();
   const { pulledAt } = store.copy;
 
   return (
