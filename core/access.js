@@ -14,14 +14,21 @@ export const everyoneAt = (siteId) =>
   siteId ? [staffAt(siteId), requestersAt(siteId)] : [ALL_STAFF];
 export const onlyUser = (userId) => `user:${userId}`;
 
-/** A test of whether the user belongs to an audience. */
-export function audienceTest(user) {
-  if (user.role === "admin") return () => true;
+const groupsByUser = new WeakMap();
+
+function groupsOf(user) {
   const ofRole =
     user.role === "requester"
       ? user.siteIds.map(requestersAt)
       : [ALL_STAFF, ...user.siteIds.map(staffAt)];
-  const groups = new Set([EVERYONE, onlyUser(user.id), ...ofRole]);
+  return new Set([EVERYONE, onlyUser(user.id), ...ofRole]);
+}
+
+/** A test of whether the user belongs to an audience. */
+export function audienceTest(user) {
+  if (user.role === "admin") return () => true;
+  if (!groupsByUser.has(user)) groupsByUser.set(user, groupsOf(user));
+  const groups = groupsByUser.get(user);
   return (audience) => audience.some((group) => groups.has(group));
 }
 

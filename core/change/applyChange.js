@@ -7,16 +7,12 @@ import { forbidden, invalid, Rejection } from "./rejection.js";
 import { validate } from "./validate.js";
 import { createWorkspace } from "./workspace.js";
 
-const NO_EFFECT = { writes: [], requiredFiles: [] };
-
 /** Everything that an entity's rule may know and do. */
-async function createRule({ change, heldBy, actor, at, now, skew = 0, reader }) {
+function createRule({ change, heldBy, actor, at, now, skew = 0, reader }, organization, record) {
   const entity = ENTITIES[change.entity];
   const { get, find, put, remove, writes } = createWorkspace(reader);
   const inAudience = audienceTest(actor);
   const canSee = (name, record) => inAudience(ENTITIES[name].audience(record));
-  const organization = await get("Organization", actor.orgId);
-  const record = await get(change.entity, change.entityId);
   const payload = change.payload ?? {};
   const requiredFiles = [];
 
@@ -77,40 +73,34 @@ async function createRule({ change, heldBy, actor, at, now, skew = 0, reader }) 
   };
 }
 
-async function runRule(input) {
-  const { heldBy } = input;
-  const { entity, op } = input.change;
+function runRule(rule) {
+  const { heldBy, record } = rule;
+  const { entity, op } = rule.change;
   if (heldBy) throw invalid("Waiting for an earlier change that was refused", { heldBy });
-  const rule = await createRule(input);
   const handler = ENTITIES[entity][op];
-  if (!handler)
-    throw op === "delete"
-      ? forbidden("This record cannot be deleted")
-      : forbidden("Your role cannot do this");
-  const isVisible = rule.record && rule.canSee(entity, rule.record);
+  if (!handler && op === "delete") throw forbidden("This record cannot be deleted");
+  if (!handler) throw forbidden("Your role cannot do this");
+  const isVisible = record && rule.canSee(entity, record);
   if (op === "create" && isVisible) throw invalid("This record already exists");
-  if (op === "create" ? rule.record : !isVisible)
-    throw forbidden("You have no access to this record");
-  await handler(rule);
-  return rule.outcome();
+  if (op === "create" ? record : !isVisible) throw forbidden("You have no access to this record");
+  return handler(rule);
 }
 
-async function runSalvage(input) {
-  const { salvage } = ENTITIES[input.change.entity];
-  if (!salvage) return NO_EFFECT;
-  const rule = await createRule(input);
-  await salvage(rule);
-  return rule.outcome();
-}
-
-async function attempt(step) {
+async function attempt(input, step) {
   try {
-    return (await step()) ?? NO_EFFECT;
+    checkEnvelope(input.change);
+    const { change, actor, reader } = input;
+    const organization = await reader.get("Organization", actor.orgId);
+    const rule = createRule(input, organization, await reader.get(change.entity, change.entityId));
+    await step(rule);
+    return rule.outcome();
   } catch (error) {
-    if (error instanceof Rejection) return { rejection: error, ...NO_EFFECT };
+    if (error instanceof Rejection) return { writes: [], requiredFiles: [], rejection: error };
     throw error;
   }
 }
+
+const runSalvage = (rule) => ENTITIES[rule.change.entity].salvage?.(rule);
 
 /**
  * The one way that records change, on the server and on a phone.
@@ -120,9 +110,7 @@ async function attempt(step) {
  * `heldBy` is the id of an earlier, refused change that this one has to wait for.
  */
 export async function applyChange(input) {
-  const envelope = await attempt(() => checkEnvelope(input.change));
-  if (envelope.rejection) return envelope;
-  const outcome = await attempt(() => runRule(input));
+  const outcome = await attempt(input, runRule);
   if (!outcome.rejection) return outcome;
-  return { ...(await attempt(() => runSalvage(input))), rejection: outcome.rejection };
+  return { ...(await attempt(input, runSalvage)), rejection: outcome.rejection };
 }

@@ -1,24 +1,22 @@
 import { ENTITIES } from "../entities/index.js";
 
+function addToIndex(index, value, place) {
+  if (!index.has(value)) index.set(value, new Set());
+  index.get(value).add(place);
+}
+
 /**
  * Unsaved writes laid over a reader, so that later reads see them. A reader has `get(entity, id)`
- * and `find(entity, field?, value?)`; a workspace is one too, so they stack.
+ * and `find(entity, field?, value?)`, whose answers are awaited. A workspace is one too, so they stack.
  */
 export function createWorkspace(reader) {
-  const tables = {};
   const writes = [];
-
-  /** `places` says where in `writes` an id stands. `indexes` are made by the first `find` on a field. */
-  const tableOf = (entity) =>
-    (tables[entity] ??= { loaded: new Map(), places: new Map(), indexes: {} });
-
-  function addToIndex(index, value, place) {
-    if (!index.has(value)) index.set(value, new Set());
-    index.get(value).add(place);
-  }
+  // For each entity, `places` says where in `writes` an id stands. A field's first `find` indexes it.
+  const tables = new Map();
 
   function write(entity, id, data) {
-    const { places, indexes } = tableOf(entity);
+    if (!tables.has(entity)) tables.set(entity, { places: new Map(), indexes: {} });
+    const { places, indexes } = tables.get(entity);
     const place = places.get(id) ?? writes.length;
     places.set(id, place);
     writes[place] = { entity, id, data };
@@ -35,52 +33,32 @@ export function createWorkspace(reader) {
     return indexes[field].get(value) ?? [];
   }
 
-  async function load(entity, id) {
-    const record = (await reader.get(entity, id)) ?? null;
-    tableOf(entity).loaded.set(id, record);
-    return record;
-  }
-
-  function original(entity, id) {
-    const record = tableOf(entity).loaded.get(id);
-    return record === undefined ? load(entity, id) : Promise.resolve(record);
+  function withWrites(stored, table, field, value) {
+    const found = stored.filter(({ id }) => !table.places.has(id));
+    for (const place of field ? placesWith(table, field, value) : table.places.values()) {
+      const { data } = writes[place];
+      if (data && (!field || data[field] === value)) found.push(data);
+    }
+    return found;
   }
 
   return {
-    /** The record as the reader has it, whatever was written here since. */
-    original,
-
     get(entity, id) {
-      if (typeof id !== "string") return Promise.resolve(null);
-      const place = tableOf(entity).places.get(id);
-      return place === undefined ? original(entity, id) : Promise.resolve(writes[place].data);
+      if (typeof id !== "string") return null;
+      const place = tables.get(entity)?.places.get(id);
+      return place === undefined ? reader.get(entity, id) : writes[place].data;
     },
 
     /** The records whose indexed `field` is `value`; with no field, all of the entity's. */
-    async find(entity, field, value) {
+    find(entity, field, value) {
       if (field && !ENTITIES[entity].indexes.includes(field)) {
         throw new Error(`${entity} has no index on ${field}`);
       }
-      const table = tableOf(entity);
-      const found = [];
-      for (const record of await reader.find(entity, field, value)) {
-        table.loaded.set(record.id, record);
-        if (!table.places.has(record.id)) found.push(record);
-      }
-      if (table.places.size === 0) return found;
-      for (const place of field ? placesWith(table, field, value) : table.places.values()) {
-        const { data } = writes[place];
-        if (data && (!field || data[field] === value)) found.push(data);
-      }
-      return found;
+      const table = tables.get(entity);
+      const stored = reader.find(entity, field, value);
+      return table ? stored.then((records) => withWrites(records, table, field, value)) : stored;
     },
 
-    /** Notes what the reader holds for these ids, from a read made in bulk. */
-    preload(entity, ids, records) {
-      const { loaded } = tableOf(entity);
-      for (const id of ids) loaded.set(id, null);
-      for (const record of records) loaded.set(record.id, record);
-    },
     put: (entity, record) => write(entity, record.id, record),
     remove: (entity, id) => write(entity, id, null),
     absorb: (others) => others.forEach(({ entity, id, data }) => write(entity, id, data)),

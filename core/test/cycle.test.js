@@ -159,7 +159,7 @@ function checkDevice(device, orders) {
 }
 
 async function play(steps, reached) {
-  const records = createWorkspace({ get: () => null, find: () => [] });
+  const records = createWorkspace({ get: () => null, find: async () => [] });
   const signedHashes = new Map();
   let time = Date.parse("2027-01-01T12:00:00Z");
   let count = 0;

@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { isDeepStrictEqual } from "node:util";
+import { isSame } from "../../core/change/payload.js";
 import {
   createFinder,
   judgesOf,
@@ -80,10 +81,9 @@ export async function matchEveryDevice(services, batch, { afresh } = {}) {
   records.put("AlertCoverage", coverage);
 }
 
-async function matchesOfDevices({ reader, records }, ids) {
-  const stored = await reader.findAny("AlertMatch", "equipmentId", ids);
-  records.preload("AlertMatch", [], stored);
-  return Promise.all(stored.map(({ id }) => records.get("AlertMatch", id)));
+async function matchesOfDevices({ reader, stored, records }, ids) {
+  const matches = stored.keep("AlertMatch", await reader.findAny("AlertMatch", "equipmentId", ids));
+  return Promise.all(matches.map(({ id }) => records.get("AlertMatch", id)));
 }
 
 async function followOrder({ records }, order) {
@@ -108,8 +108,8 @@ export async function matchChangedDevices(services, batch) {
   for (const { entity, id, data } of records.writes()) {
     if (entity === "WorkOrder" && data?.origin?.kind === "alert") await followOrder(batch, data);
     if (entity !== "Equipment" || !data) continue;
-    const before = await records.original("Equipment", id);
-    if (before && isDeepStrictEqual(whatMatchingReads(before), whatMatchingReads(data))) continue;
+    const before = await batch.stored.get("Equipment", id);
+    if (before && isSame(whatMatchingReads(before), whatMatchingReads(data))) continue;
     devices.push(data);
     if (before) editedIds.push(id);
   }

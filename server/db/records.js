@@ -2,7 +2,7 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 import { sql } from "kysely";
 import { chunks } from "../../core/chunks.js";
 import { ENTITIES } from "../../core/entities/index.js";
-import { mediaHash, mediaUrlsIn } from "../../core/media.js";
+import { mediaHash, mediaUrl, mediaUrlsIn } from "../../core/media.js";
 import { insertCompiled, selectCompiled } from "./compiled.js";
 
 export const jsonField = (field) => sql`data->>${sql.lit(field)}`;
@@ -85,14 +85,16 @@ async function saveSlice(db, orgId, writes, firstSeq) {
     past_audience: "",
     data: data && JSON.stringify(data),
   }));
-  const mentions = writes.flatMap(({ entity, id, data }) =>
-    [...mediaUrlsIn(data)].map((url) => ({
-      org_id: orgId,
-      hash: mediaHash(url),
-      entity,
-      record_id: id,
-    })),
-  );
+  const mentions = writes
+    .filter((_, index) => rows[index].data?.includes(mediaUrl("")))
+    .flatMap(({ entity, id, data }) =>
+      [...mediaUrlsIn(data)].map((url) => ({
+        org_id: orgId,
+        hash: mediaHash(url),
+        entity,
+        record_id: id,
+      })),
+    );
   await insertCompiled(db, "records", rows, replaceRecord);
   await insertCompiled(db, "file_mentions", mentions);
 }

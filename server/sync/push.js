@@ -1,6 +1,6 @@
 import { applyChange } from "../../core/change/applyChange.js";
+import { devicesNamedBy } from "../../core/change/cachedReader.js";
 import { createHoldBack } from "../../core/change/holdBack.js";
-import { devicesNamedBy, preloadTargets } from "../../core/change/preload.js";
 import { selectCompiled } from "../db/compiled.js";
 import { unauthorized } from "../errors.js";
 import { fileRejection } from "../media/access.js";
@@ -22,12 +22,12 @@ async function acceptedEarlier({ trx, orgId }, changes) {
 /** Applies a batch in order, in one transaction, and answers each change. */
 export const pushChanges = (services, user, { changes, sentAt, deviceId }) =>
   transact(services, user.orgId, async (batch) => {
-    const { reader, records, now, seq } = batch;
+    const { reader, stored, records, now, seq } = batch;
     const accepted = await acceptedEarlier(batch, changes);
     const clock = await changeClock(batch, { userId: user.id, deviceId, sentAt });
     const holdBack = createHoldBack();
     reader.expect(devicesNamedBy(changes));
-    await preloadTargets(records, reader, changes);
+    await stored.preload(changes);
 
     async function judge(change) {
       const actor = await records.get("User", user.id);

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { sql } from "kysely";
+import { cachedReader } from "../../core/change/cachedReader.js";
 import { createWorkspace } from "../../core/change/workspace.js";
 import { matchChangedDevices } from "../alerts/matchDevices.js";
 import { insertCompiled } from "../db/compiled.js";
@@ -23,6 +24,7 @@ export async function transactIn(trx, services, orgId, write) {
   const now = new Date(time).toISOString();
   const seq = Math.max(counter + 1, time);
   const reader = recordReader(trx, orgId);
+  const stored = cachedReader(reader);
   const events = [];
 
   const logEvent = (change, { actorId = "server", deviceId = null, at = now } = {}) =>
@@ -40,7 +42,16 @@ export async function transactIn(trx, services, orgId, write) {
       received_at: now,
     });
 
-  const batch = { trx, orgId, now, seq, reader, logEvent, records: createWorkspace(reader) };
+  const batch = {
+    trx,
+    orgId,
+    now,
+    seq,
+    reader,
+    stored,
+    logEvent,
+    records: createWorkspace(stored),
+  };
   const result = await write(batch);
   await matchChangedDevices(services, batch);
 

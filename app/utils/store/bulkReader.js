@@ -24,7 +24,6 @@ export function bulkReader(queries) {
   }
 
   return {
-    get: queries.get,
     async getMany(entity, ids) {
       const records = [];
       for (const id of chunks(ids, IDS_PER_QUERY))

@@ -1,5 +1,5 @@
 import { applyChange } from "../../../core/change/applyChange.js";
-import { preloadTargets } from "../../../core/change/preload.js";
+import { cachedReader } from "../../../core/change/cachedReader.js";
 import { createWorkspace } from "../../../core/change/workspace.js";
 import { bulkReader } from "./bulkReader.js";
 import { changeQueue, REPLAYED } from "./changeQueue.js";
@@ -8,10 +8,10 @@ import { overlayRows, restoreRows } from "./rows.js";
 
 /** Runs changes through core's rules over the visible rows. `show` stores what the accepted ones wrote. */
 export function localRun(tx, user) {
-  const reader = bulkReader(recordQueries(tx));
+  const reader = cachedReader(bulkReader(recordQueries(tx)));
   const workspace = createWorkspace(reader);
   return {
-    preload: (changes) => preloadTargets(workspace, reader, changes),
+    preload: reader.preload,
 
     async apply(change) {
       const actor = (await workspace.get("User", user.id)) ?? user;
