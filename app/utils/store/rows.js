@@ -7,24 +7,28 @@ const recordKey = (entity, id) => `${entity}/${id}`;
 const keysOf = (writes) => JSON.stringify(writes.map(({ entity, id }) => [entity, id]));
 const KEYS = "select value ->> 0, value ->> 1 from json_each(?)";
 
-const ROWS_PER_STATEMENT = 500;
+// Four values each, of the 32,766 that a statement can bind.
+const ROWS_PER_STATEMENT = 5000;
 
 const insertInto = (table, count) =>
   `insert or replace into ${table} values ${Array(count).fill("(?, ?, ?, jsonb(?))").join()}`;
 
-/** Stores `{entity, id, data}` rows in one of those tables or `incoming`. A row with no data is removed. */
+/** A write as it is stored: `data` is its JSON, or null for a removal. */
+export const toRow = ({ entity, id, data }) => ({
+  entity,
+  id,
+  search: data && searchColumn(entity, data),
+  data: data && JSON.stringify(data),
+});
+
+/** Stores rows in one of those tables or `incoming`. */
 export async function writeRows(tx, table, writes) {
   const kept = writes.filter(({ data }) => data);
-  let writing;
-  // SQLite has its own thread, so each statement's values are made while the one before runs.
   for (const rows of chunks(kept, ROWS_PER_STATEMENT)) {
     const values = [];
-    for (const { entity, id, data } of rows)
-      values.push(entity, id, searchColumn(entity, data), JSON.stringify(data));
-    await writing;
-    writing = tx.run(insertInto(table, rows.length), values);
+    for (const { entity, id, search, data } of rows) values.push(entity, id, search, data);
+    await tx.run(insertInto(table, rows.length), values);
   }
-  await writing;
 
   const removed = writes.filter(({ data }) => !data);
   if (removed.length > 0)
@@ -40,7 +44,7 @@ export async function overlayRows(tx, writes) {
      left join records on records.entity = value ->> 0 and records.id = value ->> 1`,
     [keysOf(writes)],
   );
-  await writeRows(tx, "records", writes);
+  await writeRows(tx, "records", writes.map(toRow));
 }
 
 export const overlaidKeys = (tx) => tx.all("select entity, id from confirmed");

@@ -8,10 +8,12 @@ import {
   clearIncoming,
   overlaidKeys,
   swapInIncoming,
+  toRow,
   writeBeneath,
   writeRows,
 } from "../store/rows.js";
 
+const ignore = () => {};
 const nextTurn = () => new Promise((resolve) => setTimeout(resolve));
 
 export const epochFact = (user) => `epoch:${user.id}`;
@@ -34,11 +36,10 @@ async function touchesPending(tx, queue, records) {
 }
 
 /** Saves one page with the cursor that follows it. Returns the copy's new state and what changed on screen. */
-async function savePage(tx, store, page, since) {
+async function savePage(tx, store, { page, since, records }) {
   const { user, copy } = store;
   const { scope, cursor, hasMore } = page;
   const queue = changeQueue(tx, user.id);
-  const records = page.records.filter(({ entity }) => Object.hasOwn(ENTITIES, entity));
   await noteEpoch(tx, store, page.epoch);
 
   if (since > 0 && scope !== (copy.incoming ?? copy).scope) {
@@ -80,41 +81,67 @@ async function savePage(tx, store, page, since) {
   return { copy: next, topics: records.map(({ entity }) => entity) };
 }
 
-/** Brings the device's copy up to date, a page at a time. It resumes wherever it was cut off. */
-export async function pull({ store, api, onRecords }) {
-  const cursorOf = (copy) => (copy.incoming ?? copy).cursor;
+const cursorOf = (copy) => (copy.incoming ?? copy).cursor;
 
+/** The pages after a cursor, with their records as rows. Each travels while the one before is prepared. */
+async function* pagesAfter({ store, api }, cursor) {
   async function fetchPage(since) {
-    const { data } = await api.get("/sync", { params: { since, deviceId: store.deviceId } });
-    return { since, page: data, skew: Date.parse(data.serverTime) - store.clock() };
+    const { data: page } = await api.get("/sync", { params: { since, deviceId: store.deviceId } });
+    const skew = Date.parse(page.serverTime) - store.clock();
+    return { since, page, times: { pulledAt: page.serverTime, skew } };
   }
 
-  let upcoming = fetchPage(cursorOf(store.copy));
+  let upcoming = fetchPage(cursor);
   while (upcoming) {
-    const { since, page, skew } = await upcoming;
-    const times = { pulledAt: page.serverTime, skew };
-    const isQuiet =
-      page.cursor === since &&
-      page.scope === store.copy.scope &&
-      store.copy.isComplete &&
-      !store.copy.isMidway &&
-      !store.copy.incoming;
-    if (isQuiet && (await store.changes.counts()).accepted === 0) {
-      store.copy = { ...store.copy, ...times };
-      return;
-    }
-
-    // The next page travels while this one is written. Its failure is met when it is awaited.
+    const {
+      since,
+      page: { records, ...page },
+      times,
+    } = await upcoming;
     upcoming = page.hasMore && fetchPage(page.cursor);
-    if (upcoming) await Promise.race([upcoming.catch(() => {}), nextTurn()]);
-    const saved = await store.db.transaction(async (tx) => {
-      const { copy, topics } = await savePage(tx, store, page, since);
-      await writeFact(tx, "copy", { ...copy, ...times });
-      return { copy: { ...copy, ...times }, topics };
-    });
-    store.copy = saved.copy;
-    store.announce(saved.topics);
-    onRecords?.(page.records.length);
-    if (cursorOf(store.copy) !== page.cursor) upcoming = fetchPage(cursorOf(store.copy));
+    // One turn lets the request leave. Its failure is met when it is awaited.
+    if (upcoming) await Promise.race([upcoming.catch(ignore), nextTurn()]);
+    const known = records.filter(({ entity }) => Object.hasOwn(ENTITIES, entity));
+    yield { since, page, times, records: known.map(toRow) };
   }
+}
+
+async function bringsNothing({ copy, changes }, { since, page }) {
+  const isSettled = copy.isComplete && !copy.isMidway && !copy.incoming;
+  const isQuiet = isSettled && page.cursor === since && page.scope === copy.scope;
+  return isQuiet && (await changes.counts()).accepted === 0;
+}
+
+/** Returns false when the page shows that the pull has to start again, under a new scope. */
+async function takePage({ store, onRecords }, fetched) {
+  if (await bringsNothing(store, fetched)) {
+    store.copy = { ...store.copy, ...fetched.times };
+    return true;
+  }
+  const saved = await store.db.transaction(async (tx) => {
+    const { copy, topics } = await savePage(tx, store, fetched);
+    const timed = { ...copy, ...fetched.times };
+    await writeFact(tx, "copy", timed);
+    return { copy: timed, topics };
+  });
+  store.copy = saved.copy;
+  store.announce(saved.topics);
+  onRecords?.(fetched.records.length);
+  return cursorOf(store.copy) === fetched.page.cursor;
+}
+
+/** Brings the device's copy up to date, a page at a time. It resumes wherever it was cut off. */
+export async function pull(context) {
+  let taking = Promise.resolve(true);
+  try {
+    // SQLite has its own thread, so the next page is prepared while this one is written.
+    for await (const fetched of pagesAfter(context, cursorOf(context.store.copy))) {
+      if (!(await taking)) break;
+      taking = takePage(context, fetched);
+      taking.catch(ignore);
+    }
+  } finally {
+    await taking;
+  }
+  if (!(await taking)) await pull(context);
 }
