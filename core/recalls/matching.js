@@ -10,9 +10,10 @@ const BY_LOOKS = { verdict: "check", reason: "maker_model" };
  * registration (`named`) or only its maker and model (`alike`). It serves one version of a catalog.
  */
 export function createFinder(catalog) {
-  const lookAlikes = indexLookAlikes(catalog.all());
+  let lookAlikes;
 
   return (device) => {
+    lookAlikes ??= indexLookAlikes(catalog.all());
     const standing = standingOf(device, catalog.isRegistered);
     const entries =
       standing === "no_registration" ? [] : catalog.withRegistration(device.regRegistration);
