@@ -7,29 +7,41 @@ const SUGGESTIONS = 6;
 const CORRECTED_WORDS = 6;
 
 function tally(counts, key, count, describe) {
-  if (!counts.has(key)) counts.set(key, { ...describe(), alerts: 0 });
+  if (!counts.has(key)) counts.set(key, { alerts: 0, ...describe() });
   counts.get(key).alerts += count;
 }
 
 const mostAlertsFirst = (counts) => [...counts.values()].sort((a, b) => b.alerts - a.alerts);
 
+function describeBrand(name) {
+  const words = wordsOf(name);
+  const initials = words.map(([initial]) => initial).join("");
+  return { name, initials, spaced: ` ${words.join(" ")} ` };
+}
+
 function readNames(placesByName) {
   const [brands, words] = [new Map(), new Map()];
   for (const [manufacturer, { length: alerts }] of placesByName) {
     for (const name of new Set(manufacturer.split(" / ").map(brandOf)))
-      tally(brands, squash(name), alerts, () => ({ name, words: wordsOf(name) }));
+      tally(brands, squash(name), alerts, () => describeBrand(name));
     for (const written of new Set(manufacturer.match(/\p{L}{4,}/gu)))
       tally(words, squash(written), alerts, () => ({ written, word: squash(written) }));
   }
   return { brands: mostAlertsFirst(brands), words, commonFirst: mostAlertsFirst(words) };
 }
 
-/** 0 for a whole word ("GE"), 1 for initials ("BD"), 2 for the start of a word, else -1. */
-function closeness({ words }, typed) {
-  if (typed.every((word) => words.includes(word))) return 0;
+/** Ranks a brand: 0 for whole words ("GE"), 1 for initials ("BD"), 2 for starts of words, else -1. */
+function closenessTo(typed) {
   const letters = typed.join("");
-  if (letters.length > 1 && letters === words.map(([initial]) => initial).join("")) return 1;
-  return typed.every((start) => words.some((word) => word.startsWith(start))) ? 2 : -1;
+  const starts = typed.map((word) => ` ${word}`);
+  const wholes = starts.map((start) => `${start} `);
+  return ({ initials, spaced }) => {
+    const isIn = (text) => spaced.includes(text);
+    const hasStarts = starts.every(isIn);
+    if (hasStarts && wholes.every(isIn)) return 0;
+    if (letters.length > 1 && letters === initials) return 1;
+    return hasStarts ? 2 : -1;
+  };
 }
 
 /** Helps with company names that are too short to search for, or misspelled. */
@@ -55,9 +67,12 @@ export function buildCompanyGuide(placesByName) {
 
   return {
     suggest(text) {
-      const typed = searchWords(text);
+      const closeness = closenessTo(searchWords(text));
       const ranked = [[], [], []];
-      for (const brand of brands) ranked[closeness(brand, typed)]?.push(brand.name);
+      for (const brand of brands) {
+        const rank = closeness(brand);
+        if (rank >= 0) ranked[rank].push(brand.name);
+      }
       return ranked.flat().slice(0, SUGGESTIONS);
     },
     respell(text) {
