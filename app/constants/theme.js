@@ -11,6 +11,8 @@ export const FONTS = {
 export const RADIUS = { control: 8, card: 16, pill: 999 };
 export const TOUCH = 44;
 export const WIDE_FROM = 1000;
+/** A shorter wait gets no spinner, which would only flash. */
+export const NOTICEABLE_MS = 150;
 export const HERO_GRADIENT = ["#1E3A8A", "#2563EB"];
 export const CHART_COLORS = ["#7B61FF", "#4DD0E1", "#FF8A80", "#FDBA74"];
 

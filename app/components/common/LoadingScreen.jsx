@@ -1,10 +1,9 @@
 import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { NOTICEABLE_MS } from "../../constants/theme.js";
 import useWording from "../../hooks/useWording.js";
 import Loading from "./Loading";
 import Screen from "./Screen";
-
-const NOTICEABLE_MS = 150;
 
 /** Stands in for a screen that waits for its data. It is blank until the wait can be noticed. */
 export default function LoadingScreen({ title }) {
