@@ -14,7 +14,10 @@ import {
 } from "../store/rows.js";
 
 const ignore = () => {};
-const nextTurn = () => new Promise((resolve) => setTimeout(resolve));
+
+/** Time for a request to leave and a write to begin, before this thread is busy with a page. */
+const HEAD_START_MS = 8;
+const headStart = () => new Promise((resolve) => setTimeout(resolve, HEAD_START_MS));
 
 export const epochFact = (user) => `epoch:${user.id}`;
 
@@ -99,8 +102,8 @@ async function* pagesAfter({ store, api }, cursor) {
       times,
     } = await upcoming;
     upcoming = page.hasMore && fetchPage(page.cursor);
-    // One turn lets the request leave. Its failure is met when it is awaited.
-    if (upcoming) await Promise.race([upcoming.catch(ignore), nextTurn()]);
+    // The request's failure is met when it is awaited.
+    if (upcoming) await Promise.race([upcoming.catch(ignore), headStart()]);
     const known = records.filter(({ entity }) => Object.hasOwn(ENTITIES, entity));
     yield { since, page, times, records: known.map(toRow) };
   }
