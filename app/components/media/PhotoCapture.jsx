@@ -6,6 +6,7 @@ import { RADIUS } from "../../constants/theme.js";
 import useGo from "../../hooks/useGo.js";
 import usePhotoSources from "../../hooks/usePhotoSources.js";
 import useWording from "../../hooks/useWording.js";
+import { untilPictureShows } from "../../utils/device/viewfinder";
 import { describeError } from "../../utils/language.js";
 import Button from "../common/Button";
 import Notice from "../common/Notice";
@@ -15,17 +16,12 @@ import CameraAccess from "./CameraAccess";
 import CameraDenied from "./CameraDenied";
 import TagEntry from "./TagEntry";
 
-const FIRST_FRAME_TRIES = 100;
-
-/** A browser's camera says that it is ready a moment before it has a frame. */
-async function shoot(camera, triesLeft = FIRST_FRAME_TRIES) {
+async function shoot(finder, camera) {
   try {
-    return (await camera.takePictureAsync({ imageType: "jpg" })).uri;
-  } catch (error) {
-    if (error.code !== "ERR_CAMERA_NOT_READY" || triesLeft === 0)
-      throw invalid("The camera took no picture. Try again.");
-    await new Promise((resolve) => setTimeout(resolve, 100));
-    return shoot(camera, triesLeft - 1);
+    await untilPictureShows(finder.current);
+    return (await camera.current.takePictureAsync({ imageType: "jpg" })).uri;
+  } catch {
+    throw invalid("The camera took no picture. Try again.");
   }
 }
 
@@ -37,6 +33,7 @@ export default function PhotoCapture({ title, hint, onPhoto, onDevice, onClose }
   const { t } = useWording();
   const go = useGo();
   const { keep, choose } = usePhotoSources();
+  const finder = useRef(null);
   const camera = useRef(null);
   const [state, setState] = useState("starting");
   const [error, setError] = useState(null);
@@ -63,7 +60,7 @@ export default function PhotoCapture({ title, hint, onPhoto, onDevice, onClose }
           <CameraDenied onRetry={() => setState("starting")}>{tagEntry}</CameraDenied>
         ) : (
           <>
-            <View style={styles.finder}>
+            <View ref={finder} style={styles.finder}>
               <CameraView
                 ref={camera}
                 facing="back"
@@ -76,7 +73,7 @@ export default function PhotoCapture({ title, hint, onPhoto, onDevice, onClose }
               label={t("Capture")}
               icon="camera"
               disabled={state !== "ready"}
-              onPress={() => deliver(shoot(camera.current))}
+              onPress={() => deliver(shoot(finder, camera))}
             />
           </>
         )}
