@@ -121,6 +121,7 @@ test("acceptance 8: 38.4 against 37 ± 1 fails the report, and its PDF says so",
   const { text } = await readPdf(await previewedPdf(tiago));
   assert.match(text, /Fail.*Readings outside 36 to 38 °C: 1 of 2/s);
   assert.match(text, /37\.8 °C/);
+  assert.match(text, /TH-008 Name Infusion pump/);
 });
 
 test("field case 14: a Windows-1252 file is imported once its date order is chosen", async () => {

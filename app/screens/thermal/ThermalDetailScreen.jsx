@@ -31,7 +31,9 @@ function ThermalDetail({ report }) {
 
   async function openPdf() {
     const site = await store.get("Site", report.siteId);
-    const html = thermalReport({ report, device, site, organization, ...wording });
+    // Read here, since the screen's own copy may still be loading.
+    const stored = await store.get("Equipment", report.equipmentId);
+    const html = thermalReport({ report, device: stored, site, organization, ...wording });
     const pdfUrl = await preview({ html, name });
     if (!report.pdfUrl && mayAttachPdf(user, report))
       await store.update("ThermalReport", report.id, { pdfUrl });
