@@ -21,9 +21,17 @@ test("a long list scrolls to its end, keeps its place under a detail, and clears
   await carla.tap("Equipment", "tab");
   await carla.control(/^BM-101/).hover();
   const last = carla.control(/^BM-199/);
-  await until(() => carla.page.mouse.wheel(0, 2000).then(() => last.isVisible()));
-
-  await last.click();
+  // While it scrolls, the list may draw a row and then reuse it for another.
+  await until(async () => {
+    await carla.page.mouse.wheel(0, 2000);
+    return (
+      (await last.isVisible()) &&
+      last.click({ timeout: 2000 }).then(
+        () => true,
+        () => false,
+      )
+    );
+  });
   await carla.sees("Details");
   assert.equal(await last.count(), 0);
   await carla.tap("Back");
