@@ -28,7 +28,7 @@
         background-size: 12px;
         background-repeat: no-repeat;
       }
-      :is(input, select, textarea):focus-visible {
+      :is(input, select, textarea, canvas):focus-visible {
         outline: 2px solid var(--focus, #2563eb);
         outline-offset: -1px;
       }

@@ -31,6 +31,7 @@ export default function SignatureBox({ onChange, isMissing }) {
   const { t } = useWording();
   const { colors } = useTheme();
   const [clearings, setClearings] = useState(0);
+  const [isByKeyboard, setByKeyboard] = useState(false);
   const isTyping = useIsTyping();
 
   function clear() {
@@ -46,10 +47,15 @@ export default function SignatureBox({ onChange, isMissing }) {
         </Text>
       )}
       <View style={[styles.paper, { borderColor: isMissing ? colors.error : colors.field }]}>
-        <InkSurface key={clearings} label={t("Sign here")} onChange={onChange} />
+        <InkSurface
+          key={clearings}
+          label={t("Sign here")}
+          onChange={onChange}
+          onKeyboard={setByKeyboard}
+        />
         <View style={styles.baseline}>
-          <Text aria-hidden kind="caption" style={styles.prompt}>
-            {t("Sign here")}
+          <Text aria-live="polite" kind="caption" style={styles.prompt}>
+            {isByKeyboard ? t("Draw with the arrow keys") : t("Sign here")}
           </Text>
         </View>
         <Button
