@@ -1,4 +1,5 @@
 import { useWorkplace } from "../contexts/WorkplaceContext.js";
+import { nextTurn } from "../utils/device/host";
 import { labelsDocument } from "../utils/reports/labels.js";
 import usePdfPreview from "./usePdfPreview.js";
 import useWording from "./useWording.js";
@@ -9,5 +10,7 @@ export default function useLabels() {
   const { store } = useWorkplace();
   const preview = usePdfPreview();
   return async (devices, layout) =>
-    preview(labelsDocument({ devices, layout, t, sites: await store.list("Site") }));
+    preview(
+      await labelsDocument({ devices, layout, t, nextTurn, sites: await store.list("Site") }),
+    );
 }

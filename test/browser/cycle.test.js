@@ -191,3 +191,34 @@ test("work signed offline on a cancelled order reaches the coordinator, who adop
   await reaches(hospital, "Ticket", ticketId, "resolved");
   await Promise.all([tiago.leave(), carla.leave()]);
 });
+
+test("an order is signed with the arrow keys, and a PDF that fails can be made again", async () => {
+  const hospital = await createHospital(server);
+  const checklist = [{ item: "Functional test", ok: null }];
+  const { orderId } = await cycleOf(hospital).started({}, { checklist });
+  const tiago = await browser.signedIn(hospital.technician, { serviceWorkers: "block" });
+  const { keyboard } = tiago.page;
+  await tiago.page.context().route(/typesetWorker/, (route) => route.abort(), { times: 1 });
+
+  await tiago.open(`/work-orders/${orderId}/work`);
+  await passAll(tiago, { checklist });
+  await tiago.fill("Diagnosis", "Loose cable");
+  await tiago.tap("Finish");
+  await tiago.control("Nobody can sign now").focus();
+  await keyboard.press("Tab");
+  await tiago.sees("Draw with the arrow keys");
+  await keyboard.press("ArrowRight");
+  await tiago.tap("Sign and finish");
+  await tiago.sees("Draw the signature in the box");
+  await tiago.control("Sign here", "img").focus();
+  for (const key of ["Up", "Up", "Right", "Right", "Down", "Down", "Down", "Right"])
+    await keyboard.press(`Arrow${key}`);
+  await tiago.control("Sign and finish").press("Enter");
+
+  await tiago.sees(/^The PDF could not be made/);
+  await tiago.tap("Open PDF");
+  const { text, images } = await readPdf(await previewedPdf(tiago));
+  assert.match(text, /Loose cable.*Rita Requester/);
+  assert.equal(images.length, 1);
+  await tiago.leave();
+});

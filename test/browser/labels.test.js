@@ -73,7 +73,8 @@ test("field case 13: a label with a 60-character model is one page whose code is
   const devices = Array(3).fill(await hospital.admin.get("Equipment", id));
   const sites = await hospital.admin.all("Site");
   const { page } = await tiago.newTab();
-  await page.setContent(labelsDocument({ devices, sites, layout: "roll", t: String }).html);
+  const { html } = await labelsDocument({ devices, sites, layout: "roll", t: String });
+  await page.setContent(html);
   await page.addStyleTag({
     content: `@page { size: ${width}mm ${height}mm; margin: ${margin}mm }`,
   });

@@ -25,9 +25,9 @@ export async function cameraPicture(html, viewport) {
 }
 
 /** A `cameraFile` of the label that the app prints for a device with this id. */
-export function labelPicture(id) {
+export async function labelPicture(id) {
   const devices = [{ id, tag: "BM-001", model: "IP-200" }];
-  const { html } = labelsDocument({ devices, sites: [], layout: "roll", t: String });
+  const { html } = await labelsDocument({ devices, sites: [], layout: "roll", t: String });
   const onDesk = '<body style="padding: 70px 45px; rotate: -6deg">';
   return cameraPicture(html.replace("<body>", onDesk), { width: 320, height: 240 });
 }

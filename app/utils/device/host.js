@@ -5,3 +5,6 @@ export const CAN_CHOOSE_SERVER = true;
 export const launchPath = () => "";
 
 export const setPageLanguage = () => {};
+
+/** Lets taps and drawing have their turn during long work. */
+export const nextTurn = () => new Promise((resolve) => setTimeout(resolve));

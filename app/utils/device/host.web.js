@@ -7,3 +7,10 @@ export const launchPath = () => window.location.pathname;
 export function setPageLanguage(language) {
   document.documentElement.lang = language === "pt" ? "pt-BR" : language;
 }
+
+/** By a message, since a hidden tab's timers fire only once a second. */
+export function nextTurn() {
+  const { port1, port2 } = new MessageChannel();
+  port2.postMessage(null);
+  return new Promise((resolve) => (port1.onmessage = resolve)).then(() => port1.close());
+}

@@ -1,9 +1,11 @@
 import QRCode from "qrcode";
 import { invalid } from "../../../core/change/rejection.js";
+import { chunks } from "../../../core/chunks.js";
 import { toPoints } from "./pageSize.js";
 import { html, printable } from "./reportShell.js";
 
 const MAX_LABELS = 2000;
+const LABELS_PER_TURN = 25;
 
 /** The pages that labels are printed on: a label printer's roll, or A4 with three to a row. */
 export const LABEL_PAGES = {
@@ -82,7 +84,7 @@ function fitted(text, { sizes, maxLines, weight = "normal" }) {
     .map((line) => html`<div style="font-size: ${size}pt; font-weight: ${weight}">${line}</div>`);
 }
 
-function wordsOn({ tag, model, name, onCallPhone }, t) {
+function wordsOn({ tag, model, name }, onCallPhone, t) {
   return [
     fitted(tag, { sizes: [16, 13, 10, 8, 5.5], maxLines: 4, weight: "bold" }),
     (model || name) && fitted(model || name, { sizes: [8, 7], maxLines: 2 }),
@@ -93,10 +95,10 @@ function wordsOn({ tag, model, name, onCallPhone }, t) {
   ];
 }
 
-const cellsOf = (label, t, share, [left, right] = []) =>
-  html` <td style="width: ${43 * share}%; ${left}">${label && qrCode(label.id)}</td>
+const cellsOf = (label, share, [left, right] = []) =>
+  html` <td style="width: ${43 * share}%; ${left}">${label?.code}</td>
     <td style="width: ${57 * share}%; ${right}">
-      ${label && html`<div style="margin-top: 4pt">${wordsOn(label, t)}</div>`}
+      ${label && html`<div style="margin-top: 4pt">${label.words}</div>`}
     </td>`;
 
 const CUT = "1px solid #C7CDD6";
@@ -105,24 +107,26 @@ const CUT_LINES = ["left", "right"].map(
 );
 
 const LAYOUTS = {
-  roll: (labels, t) =>
+  roll: (labels) =>
     labels.map(
       (label, index) =>
         html`<table
           style="width: 100%; ${index > 0 && "page-break-before: always"}"
           data-pdfmake='{"layout": "bare"${index > 0 && html`, "pageBreak": "before"`}}'
         >
-          <tr>
-            ${cellsOf(label, t, 1)}
-          </tr>
+          <tbody>
+            <tr>
+              ${cellsOf(label, 1)}
+            </tr>
+          </tbody>
         </table>`,
     ),
 
-  sheet(labels, t) {
+  sheet(labels) {
     const rowAt = (_, row) =>
       html`<tr>
         ${Array.from({ length: ACROSS }, (_, column) =>
-          cellsOf(labels[row * ACROSS + column], t, 1 / ACROSS, CUT_LINES),
+          cellsOf(labels[row * ACROSS + column], 1 / ACROSS, CUT_LINES),
         )}
       </tr>`;
     return html`<table
@@ -130,20 +134,33 @@ const LAYOUTS = {
       style="width: 100%"
       data-pdfmake='{"layout": "ruled", "dontBreakRows": true}'
     >
-      ${Array.from({ length: Math.ceil(labels.length / ACROSS) }, rowAt)}
+      <tbody>
+        ${Array.from({ length: Math.ceil(labels.length / ACROSS) }, rowAt)}
+      </tbody>
     </table>`;
   },
 };
 
-/** `{html, page, name}` of the devices' labels. `layout` is "roll" or "sheet". */
-export function labelsDocument({ devices, sites, layout, t }) {
+/**
+ * `{html, page, name}` of the devices' labels. `layout` is "roll" or "sheet". `nextTurn` is awaited
+ * every few labels, so that the screen keeps answering.
+ */
+export async function labelsDocument({ devices, sites, layout, t, nextTurn }) {
   if (devices.length > MAX_LABELS) {
     throw invalid("At most {{limit}} labels can be made at once. Filter the list first.", {
       params: { limit: MAX_LABELS },
     });
   }
   const phones = new Map(sites.map((site) => [site.id, site.onCallPhone]));
-  const labels = devices.map((device) => ({ ...device, onCallPhone: phones.get(device.siteId) }));
+  const labels = [];
+  for (const some of chunks(devices, LABELS_PER_TURN)) {
+    await nextTurn?.();
+    for (const device of some)
+      labels.push({
+        code: qrCode(device.id),
+        words: wordsOn(device, phones.get(device.siteId), t),
+      });
+  }
   const name = devices.length === 1 ? devices[0].tag : t("QR labels");
-  return { name, page: LABEL_PAGES[layout], html: printable(name, LAYOUTS[layout](labels, t)) };
+  return { name, page: LABEL_PAGES[layout], html: printable(name, LAYOUTS[layout](labels)) };
 }

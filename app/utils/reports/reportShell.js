@@ -1,5 +1,6 @@
 // Every PDF is built from these parts. They keep to tables, inline styles in points and data-URI
-// images, which a phone's print engine and the web's pdfmake set alike.
+// images, which a phone's print engine and the web's pdfmake set alike. Every tag is written out,
+// `tbody` too, since the web's parser implies none.
 import { fromByteArray } from "base64-js";
 import { mediaKind } from "../../../core/media.js";
 
@@ -65,18 +66,28 @@ export const together = (...content) =>
 /** Cells side by side with no rules. `widths` are percentages. */
 export const columns = (widths, cells) =>
   html`<table style="width: 100%" data-pdfmake='{"layout": "bare"}'>
-    <tr>
-      ${cells.map((cell, index) => html`<td style="width: ${widths[index]}%">${cell}</td>`)}
-    </tr>
+    <tbody>
+      <tr>
+        ${cells.map((cell, index) => html`<td style="width: ${widths[index]}%">${cell}</td>`)}
+      </tr>
+    </tbody>
   </table>`;
 
-const ruled = (headerRows, rows) =>
+const ruled = (rows, header) =>
   html`<table
     class="ruled"
     style="width: 100%"
-    data-pdfmake='{"layout": "ruled", "headerRows": ${headerRows}}'
+    data-pdfmake='{"layout": "ruled", "headerRows": ${header ? 1 : 0}}'
   >
-    ${rows}
+    ${
+      header &&
+      html`<thead>
+        ${header}
+      </thead>`
+    }
+    <tbody>
+      ${rows}
+    </tbody>
   </table>`;
 
 const cell = (width, style, value) => html`<td style="width: ${width}%; ${style}">${value}</td>`;
@@ -95,10 +106,7 @@ export function facts(items) {
     cell(18, `${SHADED}; font-size: 9pt; color: ${INK.muted}`, item?.[0]),
     cell(32, CELL, item && typed(item[1])),
   ];
-  return ruled(
-    0,
-    inPairs(items.filter(Boolean)).map((pair) => row(pair.map(fact))),
-  );
+  return ruled(inPairs(items.filter(Boolean)).map((pair) => row(pair.map(fact))));
 }
 
 /** `headings` are `{label, width}`, with widths in percent; each of `rows` is a list of values. */
@@ -107,12 +115,10 @@ export function table(headings, rows) {
   const line = (values, style) =>
     row(values.map((value, index) => cell(widthAt(index), style, typed(value))));
   const labels = headings.map(({ label }) => label);
-  return ruled(1, [
-    html`<thead>
-      ${line(labels, `${SHADED}; font-size: 9pt; font-weight: bold`)}
-    </thead>`,
+  return ruled(
     rows.map((values) => line(values, CELL)),
-  ]);
+    line(labels, `${SHADED}; font-size: 9pt; font-weight: bold`),
+  );
 }
 
 const dataUri = (bytes) => `data:${mediaKind(bytes).type};base64,${fromByteArray(bytes)}`;

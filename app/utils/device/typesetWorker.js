@@ -1,12 +1,13 @@
 // expo-print ignores its HTML in a browser, so there the same HTML is set as real text by pdfmake.
+// A long document takes seconds, so this runs in a worker, where linkedom stands for the DOM.
 import htmlToPdfmake from "html-to-pdfmake";
+import { parseHTML } from "linkedom/worker";
 import pdfmake from "pdfmake/build/pdfmake.js";
 import fonts from "pdfmake/build/vfs_fonts.js";
-import { i18n } from "../language.js";
 import { asCodePoint, withinFont } from "../reports/missingLetters.js";
 import { toPoints } from "../reports/pageSize.js";
 
-const BLOCK = /^(DIV|P|H\d|TABLE|THEAD|TBODY|TR|TD|TH|UL|OL|LI|BR|IMG|svg)$/;
+const BLOCK = /^(DIV|P|H\d|TABLE|THEAD|TBODY|TR|TD|TH|UL|OL|LI|BR|IMG|SVG)$/i;
 const ROOM_PT = 56;
 const SMALL_PRINT = { fontSize: 8, color: "#4B5563" };
 
@@ -27,7 +28,7 @@ function collapseSpace(parent) {
   const isEdge = (sibling) =>
     BLOCK.test((sibling ?? parent).nodeName) || parent.nodeName === "BODY";
   for (const node of [...parent.childNodes]) {
-    if (node.nodeType === Node.TEXT_NODE) {
+    if (node.nodeType === node.TEXT_NODE) {
       let text = node.data.replace(/[ \t\r\n]+/g, " ");
       if (isEdge(node.previousSibling)) text = text.replace(/^ /, "");
       if (isEdge(node.nextSibling)) text = text.replace(/ $/, "");
@@ -49,6 +50,13 @@ const withRoomUnder = (heading) => ({
   marginBottom: -ROOM_PT,
 });
 
+/** html-to-pdfmake parses with its window's parser. This one spares it a second reading. */
+const windowWith = (document) => ({
+  DOMParser: class {
+    parseFromString = () => document;
+  },
+});
+
 let roboto;
 
 async function openFont() {
@@ -57,28 +65,28 @@ async function openFont() {
 }
 
 /** A report spells out what the font lacks, and says so. A label has room only for a mark. */
-async function contentOf(body, isReport) {
+async function contentOf(document, isReport, spellingNote) {
   const hasLetter = await (roboto ??= openFont());
   let isSpelledOut = false;
   function standIn(letter) {
     isSpelledOut = isReport;
     return isReport ? asCodePoint(letter) : "\ufffd";
   }
-  const content = htmlToPdfmake(body.innerHTML, {
+  const content = htmlToPdfmake("", {
+    window: windowWith(document),
     tableAutoSize: true,
     removeTagClasses: true,
     defaultStyles: { p: null, table: null, th: null, h1: null, h2: null },
     replaceText: (text) => withinFont(text, hasLetter, standIn),
   }).map((node) => (node.nodeName === "H2" ? withRoomUnder(node) : node));
   if (!isSpelledOut) return content;
-  const text = i18n.t(
-    "Characters that this PDF's font lacks are given by their Unicode numbers, as [U+…]. The app shows them as they were typed.",
-  );
-  return [...content, { text, ...SMALL_PRINT, marginTop: 8 }];
+  return [...content, { text: spellingNote, ...SMALL_PRINT, marginTop: 8 }];
 }
 
-export async function typeset(html, page) {
-  const { body, title } = new DOMParser().parseFromString(html, "text/html");
+async function typeset({ html, page, spellingNote }) {
+  const { document } = parseHTML(html);
+  const { body, title } = document;
+  body.normalize();
   collapseSpace(body);
   const margin = toPoints(page.margin);
   const pdf = pdfmake.createPdf({
@@ -87,8 +95,14 @@ export async function typeset(html, page) {
     pageOrientation: page.width > page.height ? "landscape" : "portrait",
     pageMargins: margin,
     defaultStyle: { fontSize: 10 },
-    content: await contentOf(body, Boolean(page.isNumbered)),
+    content: await contentOf(document, Boolean(page.isNumbered), spellingNote),
     footer: page.isNumbered ? pageFooter(title, margin) : undefined,
   });
   return new Uint8Array(await pdf.getBuffer());
 }
+
+self.onmessage = ({ data, ports: [reply] }) =>
+  typeset(data).then(
+    (bytes) => reply.postMessage({ bytes }, [bytes.buffer]),
+    (error) => reply.postMessage({ failure: String(error?.message ?? error) }),
+  );
