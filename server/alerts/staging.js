@@ -10,6 +10,8 @@ import { currentRows, pagesOf } from "./rows.js";
 const KINDS = ["alert", "register"];
 // Each write is flushed to disk, and holds the database and this process for some tens of milliseconds.
 const CHARACTERS_PER_WRITE = 500_000;
+// The register's short rows come in no order. Sorting many at a time lets each write touch fewer index pages.
+const WRITES_GATHERED = { alert: 1, register: 12 };
 const ABANDONED_AFTER_MS = 24 * 3600 * 1000;
 
 const digestOf = (json) => hash("sha256", json, "base64url").slice(0, 22);
@@ -105,11 +107,13 @@ export async function beginImport({ db, clock }) {
   const characters = { alert: 0, register: 0 };
   const outcomes = { alert: new Map(), register: new Map() };
 
-  async function write(kind) {
-    const rows = [...waiting[kind].values()];
-    const current = await currentRows(db, kind, [...waiting[kind].keys()], ["digest"]);
-    waiting[kind].clear();
-    characters[kind] = 0;
+  async function write(kind, rows) {
+    const current = await currentRows(
+      db,
+      kind,
+      rows.map(({ id }) => id),
+      ["digest"],
+    );
     const [changed, undone] = [[], []];
     for (const row of rows) {
       const stored = current.get(row.id)?.digest;
@@ -126,8 +130,17 @@ export async function beginImport({ db, clock }) {
     await nextTurn();
   }
 
+  async function writeWaiting(kind) {
+    const rows = [...waiting[kind].keys()].sort().map((id) => waiting[kind].get(id));
+    const writes = Math.max(1, Math.round(characters[kind] / CHARACTERS_PER_WRITE));
+    waiting[kind].clear();
+    characters[kind] = 0;
+    for (const some of chunks(rows, Math.ceil(rows.length / writes))) await write(kind, some);
+  }
+
   async function stage(kind, row) {
-    if (characters[kind] >= CHARACTERS_PER_WRITE && !waiting[kind].has(row.id)) await write(kind);
+    const isFull = characters[kind] >= WRITES_GATHERED[kind] * CHARACTERS_PER_WRITE;
+    if (isFull && !waiting[kind].has(row.id)) await writeWaiting(kind);
     waiting[kind].set(row.id, row);
     characters[kind] += row.data.length + (row.notice?.length ?? 0);
   }
@@ -139,8 +152,9 @@ export async function beginImport({ db, clock }) {
     async commit() {
       const counts = { added: 0, revised: 0, unchanged: 0 };
       for (const kind of KINDS) {
-        await write(kind);
+        await writeWaiting(kind);
         for (const outcome of outcomes[kind].values()) counts[outcome]++;
+        outcomes[kind].clear();
       }
       if (counts.added + counts.revised > 0) await publish(db, importId, now());
       else await removeImport(db, importId);
