@@ -16,8 +16,12 @@ export default function TicketLinks({ ticket, device }) {
   const go = useGo();
   const { user } = useWorkplace();
   const site = useRecord("Site", ticket.siteId);
-  const ids = [...ticket.orderIds, ...ticket.otherOrders.map(({ id }) => id)];
-  const orders = useRecords("WorkOrder", { where: { id: ids } });
+  const otherIds = ticket.otherOrders.map(({ id }) => id);
+  const ids = [...ticket.orderIds, ...otherIds];
+  // The query stays the same on accepting, so the new order is drawn together with its ticket.
+  const orders = useRecords("WorkOrder", {
+    where: { equipmentId: ticket.equipmentId, anyOf: [{ ticketId: ticket.id }, { id: otherIds }] },
+  });
   const mayRelease =
     hasRole(user, MANAGERS) && device?.status === "out_of_service" && !ticket.isLive;
 
