@@ -6,8 +6,8 @@ function addToIndex(index, value, place) {
 }
 
 /**
- * Unsaved writes laid over a reader, so that later reads see them. A reader has `get(entity, id)`
- * and `find(entity, field?, value?)`, whose answers are awaited. A workspace is one too, so they stack.
+ * Unsaved writes laid over a reader, so that later reads see them. A reader has `get(entity, id)`,
+ * which may answer at once, and an async `find(entity, field?, value?)`. A workspace is one too, so they stack.
  */
 export function createWorkspace(reader) {
   const writes = [];

@@ -15,9 +15,9 @@ import { useRecord } from "../../hooks/useLive.js";
 import usePdfPreview from "../../hooks/usePdfPreview.js";
 import useWording from "../../hooks/useWording.js";
 import { shareCsv } from "../../utils/files/shareCsv.js";
-import { allReadings } from "../../utils/procedures/thermalService.js";
+import { allReadings, thermalHtml } from "../../utils/procedures/thermalService.js";
 import { findingText, reportFacts } from "../../utils/procedures/thermalWording.js";
-import { thermalNumber, thermalReport } from "../../utils/reports/thermalReport.js";
+import { thermalNumber } from "../../utils/reports/thermalReport.js";
 
 function ThermalDetail({ report }) {
   const wording = useWording();
@@ -30,10 +30,7 @@ function ThermalDetail({ report }) {
   const origin = `${t("Thermal qualification")} ${name} · ${report.equipmentTag}`;
 
   async function openPdf() {
-    const site = await store.get("Site", report.siteId);
-    // Read here, since the screen's own copy may still be loading.
-    const stored = await store.get("Equipment", report.equipmentId);
-    const html = thermalReport({ report, device: stored, site, organization, ...wording });
+    const html = await thermalHtml({ store, organization }, report, wording);
     const pdfUrl = await preview({ html, name });
     if (!report.pdfUrl && mayAttachPdf(user, report))
       await store.update("ThermalReport", report.id, { pdfUrl });

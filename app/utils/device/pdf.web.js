@@ -1,30 +1,35 @@
+import { invalid } from "../../../core/change/rejection.js";
 import { i18n } from "../language.js";
 import { A4 } from "../reports/pageSize.js";
 
 let typesetter = null;
 
-/** The worker, and a promise that fails if it does, as when it cannot be loaded. The next PDF starts another. */
+/** A worker that fails, as when it cannot be loaded, is dropped. The next PDF starts another. */
 function startTypesetter() {
   const worker = new Worker(new URL("./typesetWorker.js", window.location.href));
-  const broken = new Promise((_, reject) => {
-    worker.onerror = () => {
-      typesetter = null;
-      worker.terminate();
-      reject(new Error(i18n.t("The PDF could not be made. Check the connection and try again.")));
-    };
-  });
-  return { worker, broken };
+  worker.onerror = () => {
+    typesetter = null;
+    worker.terminate();
+  };
+  return worker;
 }
 
-export async function htmlToPdf(html, page = A4) {
-  const { worker, broken } = (typesetter ??= startTypesetter());
+export function htmlToPdf(html, page = A4) {
+  const worker = (typesetter ??= startTypesetter());
   const spellingNote = i18n.t(
     "Characters that this PDF's font lacks are given by their Unicode numbers, as [U+…]. The app shows them as they were typed.",
   );
   const { port1, port2 } = new MessageChannel();
-  const reply = new Promise((resolve) => (port1.onmessage = ({ data }) => resolve(data)));
-  worker.postMessage({ html: String(html), page, spellingNote }, [port2]);
-  const { bytes, failure } = await Promise.race([reply, broken]).finally(() => port1.close());
-  if (!bytes) throw new Error(failure);
-  return bytes;
+  const listening = new AbortController();
+  return new Promise((resolve, reject) => {
+    const fail = () =>
+      reject(invalid("The PDF could not be made. Check the connection and try again."));
+    worker.addEventListener("error", fail, { signal: listening.signal });
+    port1.onmessage = ({ data }) =>
+      data.bytes ? resolve(data.bytes) : reject(new Error(data.failure));
+    worker.postMessage({ html: String(html), page, spellingNote }, [port2]);
+  }).finally(() => {
+    listening.abort();
+    port1.close();
+  });
 }
