@@ -156,3 +156,11 @@ test("Tab goes through a long list's rows in order", async () => {
   }
   await carla.leave();
 });
+
+test("a screen with no controls in its body can be scrolled by keyboard", async () => {
+  const carla = await signedInAs("Coordinator", SMALL_AND_DARK);
+  await carla.open("/non-conformities");
+  await carla.tap("All", "tab");
+  await walk(carla, [[/^Three monitors/, "Root cause"]]);
+  await carla.leave();
+});

@@ -41,6 +41,8 @@ export default function Screen({ title, actions, footer, scroll = true, children
       </View>
       {scroll ? (
         <ScrollView
+          // A body with no control in it could not otherwise be scrolled by keyboard.
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.column, styles.body]}
         >
