@@ -10,6 +10,9 @@ export const LIMITS = {
   lineLength: 200,
   textLength: 10_000,
   listItems: 500,
+  laborMinutes: 60_000,
+  dueDaysAgo: 180,
+  dueDaysAhead: 3660,
   photos: 10,
   photoEdge: 2048,
 };

@@ -1,7 +1,8 @@
 import { useState } from "react";
 import { dayOf } from "../../core/calendar.js";
 import { proposedAssignee } from "../../core/cycle/proposals.js";
-import { proposedDueDate } from "../../core/cycle/ticketMoves.js";
+import { isFrozen } from "../../core/cycle/states.js";
+import { proposedDueDate } from "../../core/cycle/ticketRecord.js";
 import { usualChecklist } from "../constants/orderLabels.js";
 import { useWorkplace } from "../contexts/WorkplaceContext.js";
 import { readAssignees } from "./useAssignees.js";
@@ -40,7 +41,7 @@ export default function useAcceptance(ticket, isWanted) {
       dayOf(instant, organization?.timeZone),
     ),
     checklist: usualChecklist("corrective", t),
-    useOrderId: ticket.otherOrders[0]?.id ?? null,
+    useOrderId: ticket.otherOrders.find((order) => !isFrozen(order))?.id ?? null,
     ...changes,
   };
   const { useOrderId, ...newOrder } = plan;

@@ -2,7 +2,7 @@ import { hasRole, MANAGERS } from "../../core/access.js";
 import { useWorkplace } from "../contexts/WorkplaceContext.js";
 import { readFollowedTickets, readTickets, TICKET_TOPICS } from "../utils/tickets/readTickets.js";
 import { SEEN } from "../utils/tickets/seen.js";
-import useLive from "./useLive.js";
+import useLive, { useRecords } from "./useLive.js";
 
 const TOPICS = ["Ticket", ...TICKET_TOPICS];
 
@@ -18,6 +18,19 @@ export function useTicket(id) {
   const { data, isLoading } = useLive(topics, (store) => readTickets(store, { where: { id } }), id);
   return isLoading ? undefined : (data?.[0] ?? null);
 }
+
+/** A ticket's orders, and other repairs that it shows. The query stays the same on accepting, so both are drawn together. */
+export const useTicketOrders = ({ id, equipmentId, otherOrders }) =>
+  useRecords("WorkOrder", {
+    where: {
+      equipmentId,
+      anyOf: [
+        { ticketId: id },
+        { otherTicketIds: { has: id } },
+        { id: otherOrders.map((order) => order.id) },
+      ],
+    },
+  });
 
 export const useFollowedTickets = () => useLive(TOPICS, readFollowedTickets).data;
 

@@ -2,6 +2,7 @@ import { audienceTest, requireSite } from "../access.js";
 import { dayOf } from "../calendar.js";
 import { ENTITIES } from "../entities/index.js";
 import { checkEnvelope } from "./checkEnvelope.js";
+import { standsAlone } from "./holdBack.js";
 import { mergeFields } from "./mergeFields.js";
 import { forbidden, invalid, Rejection } from "./rejection.js";
 import { validate } from "./validate.js";
@@ -74,9 +75,8 @@ function createRule({ change, heldBy, actor, at, now, skew = 0, reader }, organi
 }
 
 function runRule(rule) {
-  const { heldBy, record } = rule;
+  const { record } = rule;
   const { entity, op } = rule.change;
-  if (heldBy) throw invalid("Waiting for an earlier change that was refused", { heldBy });
   const handler = ENTITIES[entity][op];
   if (!handler && op === "delete") throw forbidden("This record cannot be deleted");
   if (!handler) throw forbidden("Your role cannot do this");
@@ -84,6 +84,15 @@ function runRule(rule) {
   if (op === "create" && isVisible) throw invalid("This record already exists");
   if (op === "create" ? record : !isVisible) throw forbidden("You have no access to this record");
   return handler(rule);
+}
+
+async function runHeldRule(rule) {
+  try {
+    if (standsAlone(rule.change)) return await runRule(rule);
+  } catch (error) {
+    if (!(error instanceof Rejection)) throw error;
+  }
+  throw invalid("Waiting for an earlier change that was refused", { heldBy: rule.heldBy });
 }
 
 async function attempt(input, step) {
@@ -110,7 +119,7 @@ const runSalvage = (rule) => ENTITIES[rule.change.entity].salvage?.(rule);
  * `heldBy` is the id of an earlier, refused change that this one has to wait for.
  */
 export async function applyChange(input) {
-  const outcome = await attempt(input, runRule);
+  const outcome = await attempt(input, input.heldBy ? runHeldRule : runRule);
   if (!outcome.rejection) return outcome;
   return { ...(await attempt(input, runSalvage)), rejection: outcome.rejection };
 }

@@ -1,3 +1,4 @@
+import { ENTITIES } from "../entities/index.js";
 import { LIMITS } from "../limits.js";
 
 // Anything deeper is rejected by its own fault, so the walk can stop there.
@@ -7,6 +8,9 @@ function* stringsIn(value, depth = 0) {
     for (const item of Object.values(value)) yield* stringsIn(item, depth + 1);
   }
 }
+
+/** Such a change is tried even when held back, and waits only if it cannot apply by itself. */
+export const standsAlone = ({ entity, op }) => op === "create" && ENTITIES[entity].isMeasurement;
 
 /**
  * Tracks rejected changes, in order. Each holds back the later changes that touch or name its

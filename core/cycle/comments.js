@@ -13,13 +13,13 @@ export const commentSchema = shape({
 /** Who did it and when. Names are kept because requesters receive no other user's record. */
 export const stampOf = ({ at, actor }) => ({ at, by: actor.id, byName: actor.name });
 
-/** The record with the payload's new comments. A comment is never edited or removed. */
-export function withComments(rule, record) {
+/** The record with the payload's new comments, each with `marks`. A comment is never edited or removed. */
+export function withComments(rule, record, marks) {
   if (rule.payload.comments == null) return record;
   const comments = new Map(record.comments.map((comment) => [comment.id, comment]));
   validate(list(commentSchema), rule.payload.comments, "comments").forEach((comment, index) => {
     const id = comment.id ?? deriveId("comment", rule.change.id, index);
-    if (!comments.has(id)) comments.set(id, { ...comment, id, ...stampOf(rule) });
+    if (!comments.has(id)) comments.set(id, { ...comment, id, ...stampOf(rule), ...marks });
   });
   if (comments.size > LIMITS.listItems) {
     throw invalid("At most {{limit}} items", {

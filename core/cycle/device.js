@@ -1,4 +1,4 @@
-import { withCause, withoutCause } from "../equipment/status.js";
+import { withCause } from "../equipment/status.js";
 
 /** What tickets and orders keep of their device, for rows and search. */
 export const deviceLabel = (device) => ({
@@ -14,7 +14,11 @@ export const deviceLabel = (device) => ({
 export async function changeDevice(rule, equipmentId, change) {
   const device = await rule.get("Equipment", equipmentId);
   if (!device) return;
-  if (device.causes) return rule.put("Equipment", change(device));
+  if (device.causes) {
+    const changed = change(device);
+    if (changed !== device) rule.put("Equipment", changed);
+    return;
+  }
   const { status } = change({ ...device, causes: [], repairIds: [] });
   if (status === "out_of_service") rule.put("Equipment", { ...device, status });
 }
@@ -22,11 +26,5 @@ export async function changeDevice(rule, equipmentId, change) {
 /** `kind` is "ticket" for a device that cannot be used, and "incident" when a patient was affected. */
 export const takeOutOfService = (rule, ticket, kind) =>
   changeDevice(rule, ticket.equipmentId, (device) =>
-    withCause(device, { kind, ref: ticket.id, at: rule.at }),
+    withCause(device, { kind, ref: ticket.id, at: rule.at, byName: rule.actor.name }),
   );
-
-/** Clears the causes that existed by `time`: yesterday's repair never clears today's report. */
-export const withoutEarlierCauses = (device, { kind, ref }, time) =>
-  device.causes
-    .filter((cause) => cause.kind === kind && (!ref || cause.ref === ref) && cause.at <= time)
-    .reduce(withoutCause, device);

@@ -4,25 +4,22 @@ import { isSame } from "../change/payload.js";
 import { validate } from "../change/validate.js";
 import { file } from "../fields.js";
 import { deriveId } from "../ids.js";
+import { shownTicketIds } from "./answeredTickets.js";
+import { changeDevice } from "./device.js";
+import { withFaultOf } from "./deviceFollowsOrder.js";
 import {
   finishedWork,
-  missingFor,
-  nameplateOf,
   pickFields,
-  requireComplete,
   SIGNATURE_FIELDS,
   signatureSchema,
   WORK_FIELDS,
-  contentHashOf,
 } from "./orderContent.js";
-import { cancelledOrder } from "./orderMoves.js";
-import { blankOrder, saveOrder } from "./orderRecord.js";
+import { runsOf, signedRuns } from "./orderRuns.js";
+import { workedOrderId } from "./signedContent.js";
 import { FROZEN_STATUSES, isFrozen } from "./states.js";
-import { attachOrder } from "./ticketMoves.js";
-import { saveTicket } from "./ticketRecord.js";
 
-const KEPT_FIELDS = [...WORK_FIELDS, ...SIGNATURE_FIELDS];
-const PLACE_FIELDS = [
+export const KEPT_FIELDS = [...WORK_FIELDS, ...SIGNATURE_FIELDS];
+export const PLACE_FIELDS = [
   "orgId",
   "equipmentId",
   "siteId",
@@ -37,125 +34,115 @@ const lateWorkId = (orderId, userId) => deriveId("late work", orderId, userId);
 
 const isFinishing = ({ payload }) => FROZEN_STATUSES.includes(payload.status);
 
+const repeatsWork = ({ record: order, payload }) =>
+  isSame(finishedWork(order, payload), finishedWork(order, {}));
+
 function whyLate(rule) {
   const { actor, record: order, payload, heldBy } = rule;
+  if (!hasRole(actor, STAFF)) return signsCancelledWork(rule) ? "cancelled" : null;
   const isManager = hasRole(actor, MANAGERS);
   const hadIt = [order.assigneeId, ...order.formerAssigneeIds].includes(actor.id);
   if (!hadIt && !(isManager && isFinishing(rule))) return null;
   if (order.status === "cancelled") return "cancelled";
   if (order.assigneeId !== actor.id && (!isManager || heldBy)) return "reassigned";
   const isSignedTwice = payload.signatureUrl && payload.signatureUrl !== order.signatureUrl;
-  return isFrozen(order) && order.finishedBy !== actor.id && isSignedTwice ? "finished" : null;
+  if (!isFrozen(order) || order.finishedBy === actor.id) return null;
+  return isSignedTwice || !repeatsWork(rule) ? "finished" : null;
 }
 
-const firstKept = ({ actor, record: order, at }, id) => ({
-  id,
-  ...pickFields(order, [...PLACE_FIELDS, ...WORK_FIELDS]),
-  ...signatureSchema.getDefault(),
-  workOrderId: order.id,
-  orderNumber: order.number,
-  technicianId: actor.id,
-  technicianName: actor.name,
-  pdfUrl: null,
-  adoptedOrderId: null,
-  createdAt: at,
-  startedAt: order.startedAt ?? at,
-  finishedAt: null,
-});
+/** Whether the change only signs work that was finished before its order was cancelled. */
+const signsCancelledWork = ({ record: order, payload }) =>
+  order.status === "cancelled" &&
+  Boolean(order.finishedAt && payload.signatureUrl) &&
+  payload.status === "done" &&
+  (payload.contentHash
+    ? payload.contentHash === order.contentHash
+    : repeatsWork({ record: order, payload }));
 
-function withSentWork(rule, late) {
-  if (!isFinishing(rule)) return late.finishedAt ? late : rule.merged(KEPT_FIELDS, late);
-  const signature = {
-    ...pickFields(late, SIGNATURE_FIELDS),
-    ...pickFields(rule.payload, SIGNATURE_FIELDS),
+function firstKept(rule, id) {
+  const { actor, record: order, at } = rule;
+  const finished = signsCancelledWork(rule) && {
+    technicianId: order.finishedBy,
+    technicianName: order.finishedByName,
+    ...pickFields(order, ["finishedAt", "runs", "nameplate"]),
   };
   return {
+    id,
+    ...pickFields(order, [...PLACE_FIELDS, ...WORK_FIELDS, "templateId"]),
+    ...signatureSchema.getDefault(),
+    workOrderId: order.id,
+    orderNumber: order.number,
+    technicianId: actor.id,
+    technicianName: actor.name,
+    pdfUrl: null,
+    adoptedOrderId: null,
+    createdAt: at,
+    startedAt: order.startedAt && order.startedAt < at ? order.startedAt : at,
+    finishedAt: null,
+    ...finished,
+  };
+}
+
+/** A signature that follows its work later alters none of it. */
+async function withFinishedWork(rule, late) {
+  const { record: order, payload, actor } = rule;
+  const carriesWork = hasRole(actor, STAFF) && WORK_FIELDS.some((field) => field in payload);
+  if (late.finishedAt && !carriesWork) return late;
+  const work = finishedWork(late, payload);
+  return {
     ...late,
-    ...finishedWork(late, rule.payload),
-    ...validate(signatureSchema, signature),
+    ...work,
+    runs: signedRuns(payload, { ...order, ...work }, await runsOf(rule, order)),
+    ticketIds: shownTicketIds(payload),
     finishedAt: late.finishedAt ?? rule.at,
   };
 }
 
+async function withSentWork(rule, late) {
+  if (!isFinishing(rule)) return late.finishedAt ? late : rule.merged(KEPT_FIELDS, late);
+  const { payload, actor, at } = rule;
+  const signature = validate(signatureSchema, {
+    ...pickFields(late, SIGNATURE_FIELDS),
+    ...pickFields(payload, SIGNATURE_FIELDS),
+  });
+  const signing = signature.signatureUrl !== late.signatureUrl && {
+    completedAt: at,
+    signedBy: actor.id,
+    signedByName: actor.name,
+  };
+  return { ...(await withFinishedWork(rule, late)), ...signature, ...signing };
+}
+
+/** What late work found wrong counts at once, whatever a coordinator makes of the work. */
+const holdDevice = (rule, late) =>
+  changeDevice(rule, late.equipmentId, (device) =>
+    withFaultOf(device, late, {
+      ref: workedOrderId(rule.record),
+      at: late.finishedAt ?? rule.at,
+      byName: late.technicianName,
+    }),
+  );
+
 /** A work order's `salvage` rule. Sending the same rejected change again alters nothing. */
 export async function keepLateWork(rule) {
   const { actor, record: order, payload } = rule;
-  if (rule.change.op !== "update" || !order) return;
-  if (!hasRole(actor, STAFF) || !rule.canSee("WorkOrder", order)) return;
+  if (rule.change.op !== "update" || !order || !rule.canSee("WorkOrder", order)) return;
   const why = whyLate(rule);
   const id = lateWorkId(order.id, actor.id);
   const known = await rule.get("LateWork", id);
   const hasWork = isFinishing(rule) || KEPT_FIELDS.some((field) => payload[field] !== undefined);
   if (known?.status === "adopted" || !(hasWork ? why : known)) return;
 
-  const late = withSentWork(rule, known ?? firstKept(rule, id));
+  const late = await withSentWork(rule, known ?? firstKept(rule, id));
   if (late.signatureUrl) rule.requireFile(late.signatureUrl);
   const isNews = !known || KEPT_FIELDS.some((field) => !isSame(known[field], late[field]));
   const pdfUrl = late.pdfUrl ?? validate(file(), payload.pdfUrl, "pdfUrl");
   rule.put("LateWork", { ...late, pdfUrl, ...(isNews && { why, status: "pending" }) });
+  if (isNews) await holdDevice(rule, late);
 }
 
 /** Work that reaches its order after all, as when the order was handed back, is no longer late. */
 export async function forgetLateWork(rule, order) {
   const late = await rule.get("LateWork", lateWorkId(order.id, rule.actor.id));
   if (late?.status === "pending") rule.remove("LateWork", late.id);
-}
-
-async function adoptedOrder(rule, late, original) {
-  const device = await rule.need("Equipment", late.equipmentId);
-  const isSigned = missingFor(late).length === 0;
-  const finishedAt = late.finishedAt ?? late.createdAt;
-  const order = {
-    ...blankOrder(rule, deriveId("adopted", late.id), device),
-    ...pickFields(original, ["description", "priority", "dueDate", "templateId", "origin"]),
-    ...pickFields(late, [...PLACE_FIELDS, ...KEPT_FIELDS, "startedAt"]),
-    adoptedFrom: original.id,
-    assigneeId: late.technicianId,
-    assigneeName: late.technicianName,
-    ticketId: original.ticketId,
-    status: "awaiting_signature",
-    finishedAt,
-    finishedBy: late.technicianId,
-    finishedByName: late.technicianName,
-    nameplate: nameplateOf(device),
-    ...(isSigned && {
-      status: "done",
-      completedAt: finishedAt,
-      signedBy: late.technicianId,
-      signedByName: late.technicianName,
-      pdfUrl: late.pdfUrl,
-    }),
-  };
-  return { ...order, contentHash: contentHashOf(order) };
-}
-
-/** The order that is still waiting to do what the late work has done. Adopting cancels it. */
-export async function supersededOrder(reader, late) {
-  const original = await reader.get("WorkOrder", late.workOrderId);
-  const ticket = await reader.get("Ticket", original?.ticketId);
-  const current = ticket ? await reader.get("WorkOrder", ticket.workOrderId) : original;
-  return current?.isLive && !isFrozen(current) ? current : null;
-}
-
-/** Makes late work an order of its own: done, or awaiting its signature if it has none. */
-export async function adoptLateWork(rule, late) {
-  requireComplete(late, "awaiting_signature");
-  const order = await adoptedOrder(rule, late, await rule.need("WorkOrder", late.workOrderId));
-  if (order.signatureUrl) rule.requireFile(order.signatureUrl);
-  const superseded = await supersededOrder(rule, late);
-  if (superseded) {
-    await saveOrder(rule, { ...cancelledOrder(rule, superseded, ""), replacedBy: order.id });
-  }
-  const ticket = await rule.get("Ticket", order.ticketId);
-  if (ticket?.status === "open") attachOrder(rule, ticket, order.id);
-  // A ticket never has a second live order, so unsigned work stands alone once its ticket has moved on.
-  else if (order.status !== "done") return saveOrder(rule, { ...order, ticketId: null });
-  else if (ticket) {
-    // The ticket has moved on with another order, which stays its latest.
-    saveTicket(rule, {
-      ...ticket,
-      orderIds: [...ticket.orderIds.slice(0, -1), order.id, ticket.workOrderId],
-    });
-  }
-  return saveOrder(rule, order);
 }

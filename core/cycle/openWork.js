@@ -1,10 +1,10 @@
-// What a change to a device means for its live tickets and orders.
+// What a change to a device or a user means for their live tickets and orders.
 import { isSame } from "../change/payload.js";
 import { validate } from "../change/validate.js";
 import { choice } from "../fields.js";
 import { deviceLabel } from "./device.js";
 import { cancelledOrder } from "./orderMoves.js";
-import { saveOrder } from "./orderRecord.js";
+import { mayBeAssigned, saveOrder } from "./orderRecord.js";
 import { isFrozen } from "./states.js";
 import { cancelTicket } from "./ticketMoves.js";
 import { withTicketKeys } from "./ticketRecord.js";
@@ -51,4 +51,12 @@ export async function settleOpenWork(rule, before, device) {
     "openWork",
   );
   if (decision === "cancel") await cancelOpenWork(rule, device);
+}
+
+/** Marks the unfinished orders that a changed user can no longer do, and unmarks those that they can again. */
+export async function settleAssignments(rule, user) {
+  for (const order of await rule.find("WorkOrder", "liveAssigneeId", user.id)) {
+    const assigneeLeft = !isFrozen(order) && !mayBeAssigned(user, order.siteId);
+    if (assigneeLeft !== order.assigneeLeft) await saveOrder(rule, { ...order, assigneeLeft });
+  }
 }

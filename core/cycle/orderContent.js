@@ -1,10 +1,7 @@
-// The work that a signer vouches for: its fields, when it is complete, and its hash.
+// The work that a signer vouches for: its fields, and how they are read.
 import * as yup from "yup";
-import { invalid } from "../change/rejection.js";
 import { validate } from "../change/validate.js";
 import { choice, count, decimal, file, line, list, paragraph, photos, shape } from "../fields.js";
-import { hashContent } from "../hash.js";
-import { phrase } from "../text.js";
 import { minutesBetween } from "./targets.js";
 
 const OUTCOMES = ["repaired", "no_fault_found", "not_repaired"];
@@ -42,6 +39,10 @@ export const workSchema = shape({
   outcome: choice(OUTCOMES).nullable().default(null),
   notes: paragraph(),
   photoUrls: photos(),
+  /** Why the order's procedure was not run. */
+  noRunReason: line(500),
+  /** Why the device returns to service although a check failed. */
+  returnReason: line(500),
 });
 
 export const signatureSchema = shape({
@@ -64,16 +65,6 @@ export const pickFields = (record, fields) =>
 export const finishedWork = (base, payload) =>
   validate(workSchema, { ...pickFields(base, WORK_FIELDS), ...pickFields(payload, WORK_FIELDS) });
 
-/** It holds no times, which the server corrects, so a PDF made offline shows the server's hash. */
-const signedContent = (order) => ({
-  orderId: order.adoptedFrom ?? order.id,
-  equipmentId: order.equipmentId,
-  type: order.type,
-  ...finishedWork(order, {}),
-});
-
-export const contentHashOf = (order) => hashContent(signedContent(order));
-
 /** "passed", "failed", "not_applicable", or null for an unmarked item. */
 export function markOf({ ok, notApplicable }) {
   if (ok === false) return "failed";
@@ -89,35 +80,13 @@ export const withMark = ({ item }, mark) => ({
 
 export const isMarked = (line) => markOf(line) !== null;
 
+/** The wording of the checklist's items that have this mark. */
+export const itemsMarked = (checklist, mark) =>
+  checklist.filter((line) => markOf(line) === mark).map(({ item }) => item);
+
 /** What identifies the device on the day of the work, whatever is corrected in the registry later. */
 export const nameplateOf = (device) =>
   pickFields(device ?? {}, ["manufacturer", "model", "serial", "regRegistration"]);
-
-const NEEDS = [
-  {
-    field: "checklist",
-    text: phrase("Mark every checklist item"),
-    isMet: (items) => items.every(isMarked),
-  },
-  { field: "diagnosis", text: phrase("Write the diagnosis"), isMet: (text) => text?.trim() },
-  { field: "signatureUrl", text: phrase("Take the signature"), isMet: Boolean },
-  { field: "signerName", text: phrase("Enter the signer's name"), isMet: (name) => name?.trim() },
-];
-
-/** What keeps an order from `status`, as `{field, text}`. */
-export const missingFor = (order, status = "done") =>
-  NEEDS.filter(({ field }) => status === "done" || !SIGNATURE_FIELDS.includes(field))
-    .filter(({ field, isMet }) => !isMet(order[field]))
-    .map(({ field, text }) => ({ field, text }));
-
-export function requireComplete(order, status) {
-  const missing = missingFor(order, status);
-  if (missing.length === 0) return;
-  const [{ field, text }, ...rest] = missing;
-  const rejection = invalid(text, { field, missing: missing.map((need) => need.field) });
-  rejection.message = [text, ...rest.map((need) => need.text)].join(". ");
-  throw rejection;
-}
 
 /** The labor so far, with the running timer's share. */
 export const laborMinutesAt = ({ laborMinutes, timerStartedAt }, now) =>

@@ -1,14 +1,12 @@
 import { reasonOf } from "../change/payload.js";
 import { invalid, regression } from "../change/rejection.js";
-import {
-  contentHashOf,
-  finishedWork,
-  laborMinutesAt,
-  nameplateOf,
-  requireComplete,
-} from "./orderContent.js";
+import { finishedWork, laborMinutesAt, nameplateOf } from "./orderContent.js";
+import { BEFORE_FREEZING, needsOf, requireMet } from "./orderNeeds.js";
 import { assignedTo } from "./orderRecord.js";
+import { runsOf, signedRuns, signsWorkAlone, withRunVerdict } from "./orderRuns.js";
+import { sealed } from "./signedContent.js";
 import { isFrozen } from "./states.js";
+import { laterOf } from "./targets.js";
 
 /** A step may be skipped, since a client that was offline may send only where it ended up. */
 const NEXT_STATUSES = {
@@ -38,9 +36,17 @@ export const cancelledOrder = (rule, order, cancelReason) => ({
   holdReason: "",
 });
 
+/** However slow a client's clock, no work comes before its order. */
+const workTime = ({ at }, order) => laterOf(at, order.createdAt);
+
 async function started(rule, order) {
   const taken = order.assigneeId ? order : await assignedTo(rule, order, rule.actor.id);
-  return { ...taken, status: "in_progress", startedAt: order.startedAt ?? rule.at };
+  const start = {
+    startedAt: workTime(rule, order),
+    startedBy: rule.actor.id,
+    startedByName: rule.actor.name,
+  };
+  return { ...taken, status: "in_progress", ...(!order.startedAt && start) };
 }
 
 /** Photos that are not part of the signed content stay with the order, beside it. */
@@ -53,13 +59,14 @@ export const withLaterPhotos = (order, urls) => ({
 
 async function frozen(rule, order) {
   const timed = { ...order, laborMinutes: laborMinutesAt(order, rule.at) };
-  const signed = { ...order, ...finishedWork(timed, rule.payload) };
+  const runs = await runsOf(rule, order);
+  const work = withRunVerdict({ ...order, ...finishedWork(timed, rule.payload) }, runs);
+  const signed = sealed(work, signedRuns(rule.payload, work, runs));
   return {
     ...withLaterPhotos(signed, order.photoUrls),
-    contentHash: contentHashOf(signed),
     timerStartedAt: null,
     holdReason: "",
-    finishedAt: rule.at,
+    finishedAt: workTime(rule, order),
     finishedBy: rule.actor.id,
     finishedByName: rule.actor.name,
     nameplate: nameplateOf(await rule.get("Equipment", order.equipmentId)),
@@ -68,7 +75,8 @@ async function frozen(rule, order) {
 
 async function finished(rule, order, status) {
   const signed = isFrozen(order) ? order : await frozen(rule, await started(rule, order));
-  requireComplete(signed, status);
+  const canChange = !isFrozen(order) && !signsWorkAlone(rule.payload, signed);
+  requireMet(signed, [...needsOf(status), ...(canChange ? BEFORE_FREEZING : [])]);
   const shownHash = rule.payload.contentHash;
   if (shownHash != null && shownHash !== signed.contentHash) {
     throw invalid("The work order is not the one that was shown. Read it and sign again.");
@@ -79,7 +87,7 @@ async function finished(rule, order, status) {
   return {
     ...signed,
     status,
-    completedAt: rule.at,
+    completedAt: laterOf(rule.at, signed.finishedAt),
     signedBy: rule.actor.id,
     signedByName: rule.actor.name,
     pdfUrl: null,

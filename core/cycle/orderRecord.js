@@ -1,12 +1,15 @@
 import { hasRole, STAFF, worksAt } from "../access.js";
+import { plusDays } from "../calendar.js";
 import { invalid } from "../change/rejection.js";
 import { validate } from "../change/validate.js";
-import { withCause, withoutRepair, withRepair } from "../equipment/status.js";
 import { choice, day, paragraph, reference, shape } from "../fields.js";
 import { readableNumber } from "../ids.js";
-import { changeDevice, deviceLabel, withoutEarlierCauses } from "./device.js";
+import { LIMITS } from "../limits.js";
+import { deviceLabel } from "./device.js";
+import { tellDevice } from "./deviceFollowsOrder.js";
 import { checklistSchema, laborMinutesAt, signatureSchema, workSchema } from "./orderContent.js";
 import { LIVE_ORDER_STATUSES, ORDER_TYPES, PRIORITIES, rankIn } from "./states.js";
+import { laterOf } from "./targets.js";
 import { tellTickets } from "./ticketFollowsOrder.js";
 
 /** What is decided when an order is opened. */
@@ -23,12 +26,15 @@ export const orderPlanSchema = shape({
 export const mayBeAssigned = (user, siteId) =>
   user.active && hasRole(user, STAFF) && worksAt(user, siteId);
 
+export function requireAssignable(user, siteId) {
+  if (!user || !mayBeAssigned(user, siteId))
+    throw invalid("Choose someone who works at this site", { field: "assigneeId" });
+}
+
 /** The order in another person's hands. It keeps the labor so far, but no timer or signature. */
 export async function assignedTo(rule, order, assigneeId) {
   const user = await rule.get("User", assigneeId);
-  if (!user || !mayBeAssigned(user, order.siteId)) {
-    throw invalid("Choose someone who works at this site", { field: "assigneeId" });
-  }
+  requireAssignable(user, order.siteId);
   const handover = order.assigneeId && {
     formerAssigneeIds: [...new Set([...order.formerAssigneeIds, order.assigneeId])],
     laborMinutes: laborMinutesAt(order, rule.at),
@@ -36,7 +42,23 @@ export async function assignedTo(rule, order, assigneeId) {
     ...signatureSchema.getDefault(),
   };
   const status = order.status === "draft" ? "assigned" : order.status;
-  return { ...order, ...handover, status, assigneeId, assigneeName: user.name };
+  return {
+    ...order,
+    ...handover,
+    status,
+    assigneeId,
+    assigneeName: user.name,
+    assigneeLeft: false,
+  };
+}
+
+/** Work may be entered after it fell due, but a date far from today is a slip of the finger. */
+export function requirePlausibleDueDate(rule, dueDate) {
+  const today = rule.dayOf(rule.at);
+  if (dueDate < plusDays(today, -LIMITS.dueDaysAgo))
+    throw invalid("This due date is too far in the past. Check the year.", { field: "dueDate" });
+  if (dueDate > plusDays(today, LIMITS.dueDaysAhead))
+    throw invalid("This due date is too far ahead. Check the year.", { field: "dueDate" });
 }
 
 /** An unsaved draft order for a device. It has every field, since adding one to a copy is slow. */
@@ -51,17 +73,25 @@ export const blankOrder = (rule, id, device) => ({
   ticketId: null,
   origin: null,
   assigneeName: "",
+  assigneeLeft: false,
   formerAssigneeIds: [],
   timerStartedAt: null,
   holdReason: "",
   cancelReason: "",
   comments: [],
   laterPhotoUrls: [],
+  workStamps: null,
+  replacedWork: [],
+  runs: null,
+  hasFailedRun: false,
+  contentVersion: null,
   contentHash: null,
   pdfUrl: null,
   createdBy: rule.actor.id,
   createdAt: rule.at,
   startedAt: null,
+  startedBy: null,
+  startedByName: "",
   finishedAt: null,
   finishedBy: null,
   finishedByName: "",
@@ -72,6 +102,7 @@ export const blankOrder = (rule, id, device) => ({
   cancelledAt: null,
   isLive: true,
   liveEquipmentId: device.id,
+  liveAssigneeId: null,
   workKey: "",
   fieldTimes: {},
   ...deviceLabel(device),
@@ -80,15 +111,6 @@ export const blankOrder = (rule, id, device) => ({
   ...signatureSchema.getDefault(),
 });
 
-function deviceAfterRepair(device, order) {
-  if (order.status === "cancelled") return withoutRepair(device, order.id);
-  if (order.status !== "done") return withRepair(device, order.id);
-  const idle = withoutRepair(device, order.id, { finished: true });
-  return order.outcome === "not_repaired"
-    ? withCause(idle, { kind: "repair", ref: order.id, at: order.finishedAt })
-    : withoutEarlierCauses(idle, { kind: "repair" }, order.finishedAt);
-}
-
 /** The one way to store an order: its device and its ticket follow from how it changed. */
 export async function saveOrder(rule, changed) {
   const before = await rule.get("WorkOrder", changed.id);
@@ -96,14 +118,14 @@ export async function saveOrder(rule, changed) {
   const order = {
     ...changed,
     isLive,
-    // So that a device's open orders are found without reading its history.
+    // So that a device's or a person's open orders are found without reading their history.
     liveEquipmentId: isLive ? changed.equipmentId : null,
+    liveAssigneeId: isLive ? changed.assigneeId : null,
+    assigneeLeft: isLive && !changed.finishedAt && Boolean(changed.assigneeLeft),
     workKey: `${changed.dueDate}${rankIn(PRIORITIES, changed.priority)}`,
   };
   rule.put("WorkOrder", order);
-  if (order.type === "corrective" && order.startedAt && order.status !== before?.status) {
-    await changeDevice(rule, order.equipmentId, (device) => deviceAfterRepair(device, order));
-  }
+  await tellDevice(rule, before, order);
   await tellTickets(rule, before, order);
   return order;
 }
@@ -118,10 +140,16 @@ export async function openOrder(rule, { id, device, ticket, origin = null, ...pl
   }
   if (await rule.get("WorkOrder", id)) throw invalid("This record already exists");
   const { assigneeId, dueDate, ...fields } = validate(orderPlanSchema, plan);
+  if (dueDate) requirePlausibleDueDate(rule, dueDate);
   if (fields.templateId) await rule.need("ProcedureTemplate", fields.templateId, "templateId");
   const order = {
     ...blankOrder(rule, id, device),
-    ...(ticket && { ticketId: ticket.id, siteId: ticket.siteId, sector: ticket.sector }),
+    ...(ticket && {
+      ticketId: ticket.id,
+      siteId: ticket.siteId,
+      sector: ticket.sector,
+      createdAt: laterOf(rule.at, ticket.queuedAt),
+    }),
     ...fields,
     origin,
     dueDate: dueDate ?? rule.dayOf(rule.at),

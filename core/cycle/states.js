@@ -28,3 +28,6 @@ export const isFrozen = (order) => FROZEN_STATUSES.includes(order.status);
 
 /** 0 for the most pressing value of a scale that is listed from least to most. */
 export const rankIn = (scale, value) => scale.length - 1 - scale.indexOf(value);
+
+export const isMoreUrgent = (priority, other) =>
+  rankIn(PRIORITIES, priority) < rankIn(PRIORITIES, other);

@@ -29,6 +29,8 @@ export const targetsOf = (organization) => organization?.targets ?? USUAL_TARGET
 export const plusHours = (instant, amount) =>
   new Date(Date.parse(instant) + amount * HOUR).toISOString();
 
+export const laterOf = (instant, other) => (other > instant ? other : instant);
+
 export const minutesBetween = (from, to) =>
   Math.max(0, Math.round((Date.parse(to) - Date.parse(from)) / 60_000));
 

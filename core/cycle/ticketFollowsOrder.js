@@ -1,6 +1,11 @@
-import { changeDevice, withoutEarlierCauses } from "./device.js";
+import { withoutCauses } from "../equipment/status.js";
+import { changeDevice } from "./device.js";
+import { faultLeftBy, finishStampOf } from "./deviceFollowsOrder.js";
+import { isLooseRepair, showOnLiveTickets } from "./looseRepairs.js";
+import { reportedAgain } from "./reopening.js";
+import { canAnswer, duplicatesOf, nextOutageAt, ticketIdsOf } from "./reports.js";
 import { minutesBetween, plusHours } from "./targets.js";
-import { AUTO_CLOSE_HOURS, logged, NO_ORDER, saveTicket } from "./ticketRecord.js";
+import { AUTO_CLOSE_HOURS, logged, requeued, saveTicket, withPriority } from "./ticketRecord.js";
 
 const TICKET_STATUS_FOR = {
   draft: "accepted",
@@ -10,98 +15,124 @@ const TICKET_STATUS_FOR = {
   done: "resolved",
 };
 
+/** To a requester, a device that the work leaves out of service is not repaired. */
+const outcomeOf = (order) =>
+  faultLeftBy(order) || order.hasFailedRun ? "not_repaired" : order.outcome;
+
+/** A ticket names nobody who can no longer do the work. */
+const holderOf = ({ assigneeLeft, assigneeId, assigneeName }) =>
+  assigneeLeft ? { assigneeId: null, assigneeName: "" } : { assigneeId, assigneeName };
+
+// An order may reach its ticket after the fact, so these steps take their stamps from the order.
+const startStep = ({ startedAt, startedBy, startedByName }) => [
+  "started",
+  { at: startedAt, by: startedBy ?? null, byName: startedByName ?? "" },
+];
+
+const signatureStep = (order) => [
+  "resolved",
+  {
+    at: order.completedAt,
+    by: order.signedBy,
+    byName: order.signedByName,
+    signerName: order.signerName,
+    outcome: outcomeOf(order),
+  },
+];
+
 /** The timeline steps between what the ticket shows of its order and how the order now stands. */
 function stepsTo(order, ticket) {
   const reached = (status) => order.status === status && ticket.orderStatus !== status;
-  const { assigneeName, dueDate, holdReason, signerName, outcome } = order;
+  const { dueDate, holdReason } = order;
+  const { assigneeId, assigneeName } = holderOf(order);
+  const joinsUnderWay = !ticket.orderStatus && order.startedAt;
+  const changesHands = assigneeId !== ticket.assigneeId && !joinsUnderWay && !order.finishedAt;
   return [
-    order.assigneeId !== ticket.assigneeId && ["assigned", { assigneeName }],
+    changesHands && [assigneeId ? "assigned" : "unassigned", { assigneeName }],
     ticket.dueDate && dueDate !== ticket.dueDate && ["rescheduled", { dueDate }],
-    reached("in_progress") && ["started"],
-    holdReason && holdReason !== ticket.holdReason && ["held", { reason: holdReason }],
+    (joinsUnderWay || reached("in_progress")) && startStep(order),
+    holdReason &&
+      holdReason !== ticket.holdReason && ["held", { reason: holdReason, ...order.holdStamp }],
     !holdReason && ticket.holdReason && order.status === "in_progress" && ["resumed"],
-    reached("awaiting_signature") && ["awaiting_signature"],
-    reached("done") && ["resolved", { signerName, outcome }],
+    reached("awaiting_signature") && ["awaiting_signature", finishStampOf(order)],
+    reached("done") && signatureStep(order),
   ].filter(Boolean);
 }
 
-async function resolved(rule, ticket, order) {
-  await changeDevice(rule, ticket.equipmentId, (device) =>
-    withoutEarlierCauses(device, { kind: "ticket", ref: ticket.id }, order.finishedAt),
-  );
+/** A signed repair ends the outage that was reported before it, and no later one. */
+async function withOutageEnded(rule, ticket, order) {
   const { downSince, downMinutes } = ticket;
+  const downAgainAt = nextOutageAt(ticket, order.finishedAt);
+  if (!downAgainAt) {
+    const isOwn = ({ kind, ref }) => kind === "ticket" && ref === ticket.id;
+    await changeDevice(rule, ticket.equipmentId, (device) =>
+      withoutCauses(device, isOwn, finishStampOf(order)),
+    );
+  }
+  if (!downSince || downSince > order.finishedAt) return ticket;
   return {
     ...ticket,
-    outcome: order.outcome,
+    downMinutes: downMinutes + minutesBetween(downSince, order.finishedAt),
+    downSince: downAgainAt,
+  };
+}
+
+async function resolved(rule, ticket, order) {
+  const outcome = outcomeOf(order);
+  const news = { ...finishStampOf(order), number: ticket.number, outcome };
+  for (const duplicate of await duplicatesOf(rule, ticket))
+    saveTicket(rule, logged(rule, duplicate, "original_resolved", news));
+  return {
+    ...ticket,
+    outcome,
     resolvedAt: order.completedAt,
     autoCloseAt: plusHours(rule.now, AUTO_CLOSE_HOURS),
     repairMinutes: minutesBetween(ticket.createdAt, order.finishedAt),
-    downMinutes: downMinutes + (downSince ? minutesBetween(downSince, order.finishedAt) : 0),
-    downSince: null,
   };
 }
 
-async function followOwnOrder(rule, order) {
-  const ticket = await rule.get("Ticket", order.ticketId);
-  if (!ticket?.isLive || ticket.status === "open" || ticket.workOrderId !== order.id) return;
+async function followCurrentOrder(rule, ticket, before, order) {
   if (order.status === "cancelled") {
+    const kind = order.replacedBy ? "order_replaced" : "order_cancelled";
     const details = { reason: order.cancelReason, number: order.number };
-    return saveTicket(rule, {
-      ...logged(rule, ticket, "order_cancelled", details),
-      ...NO_ORDER,
-      status: "open",
-    });
+    return requeued(rule, logged(rule, ticket, kind, details));
   }
   const steps = stepsTo(order, ticket);
-  if (steps.length === 0 && ticket.orderStatus === order.status) return;
-  const { assigneeId, assigneeName, dueDate, holdReason } = order;
-  const next = {
-    ...steps.reduce((soFar, step) => logged(rule, soFar, ...step), ticket),
+  const hasNewPriority = before && ![before.priority, ticket.priority].includes(order.priority);
+  if (steps.length === 0 && ticket.orderStatus === order.status && !hasNewPriority) return null;
+  const ranked = hasNewPriority ? withPriority(rule, ticket, order.priority) : ticket;
+  const followed = {
+    ...steps.reduce((soFar, step) => logged(rule, soFar, ...step), ranked),
+    ...holderOf(order),
     status: TICKET_STATUS_FOR[order.status],
     orderStatus: order.status,
-    assigneeId,
-    assigneeName,
-    dueDate,
-    holdReason,
+    dueDate: order.dueDate,
+    holdReason: order.holdReason,
   };
-  saveTicket(rule, order.status === "done" ? await resolved(rule, next, order) : next);
+  const isSigned = order.status === "done";
+  const next = isSigned ? await withOutageEnded(rule, followed, order) : followed;
+  if (!canAnswer(order, ticket)) return reportedAgain(rule, next);
+  return isSigned ? resolved(rule, next, order) : next;
 }
 
-/** A repair that somebody ordered straight from the device. */
-export const isLooseRepair = (order) =>
-  order.type === "corrective" && !order.ticketId && !order.origin && order.status !== "cancelled";
-
-const repairSummary = ({ id, number, status, assigneeName }) => ({
-  id,
-  number,
-  status,
-  assigneeName,
-});
-
-async function showOnLiveTickets(rule, order) {
-  const summary = isLooseRepair(order) ? [repairSummary(order)] : [];
-  for (const ticket of await rule.find("Ticket", "equipmentId", order.equipmentId)) {
-    if (!ticket.isLive || ticket.siteId !== order.siteId) continue;
-    const others = ticket.otherOrders.filter(({ id }) => id !== order.id);
-    const isNew = summary.length > 0 && others.length === ticket.otherOrders.length;
-    const next = isNew ? logged(rule, ticket, "other_order", { number: order.number }) : ticket;
-    saveTicket(rule, { ...next, otherOrders: [...others, ...summary] });
-  }
+/** A ticket that has moved on, or was cancelled, still learns of the signature, and keeps its status. */
+function followEarlierOrder(rule, ticket, before, order) {
+  if (order.status !== "done" || before?.status === "done") return null;
+  return withOutageEnded(rule, logged(rule, ticket, ...signatureStep(order)), order);
 }
 
-/** Carries an order's change to its ticket, or for a repair with no ticket, to the device's live ones. */
+/** Carries an order's change to its tickets, or for a repair with none, to the device's live ones. */
 export async function tellTickets(rule, before, order) {
   const isNews = ["status", "assigneeId", "ticketId"].some(
     (field) => before?.[field] !== order[field],
   );
   if (isNews && isLooseRepair(before ?? order)) await showOnLiveTickets(rule, order);
-  if (order.ticketId) await followOwnOrder(rule, order);
-}
-
-/** The repairs already under way on a ticket's device, as the ticket shows them. */
-export async function looseRepairsOf(rule, { equipmentId, siteId }) {
-  const orders = await rule.find("WorkOrder", "liveEquipmentId", equipmentId);
-  return orders
-    .filter((order) => order.siteId === siteId && isLooseRepair(order))
-    .map(repairSummary);
+  for (const id of ticketIdsOf(order)) {
+    const ticket = await rule.get("Ticket", id);
+    if (!ticket) continue;
+    const isCurrent = ticket.isLive && ticket.status !== "open" && ticket.workOrderId === order.id;
+    const follow = isCurrent ? followCurrentOrder : followEarlierOrder;
+    const followed = await follow(rule, ticket, before, order);
+    if (followed) saveTicket(rule, followed);
+  }
 }

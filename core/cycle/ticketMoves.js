@@ -2,16 +2,26 @@ import { hasRole, MANAGERS, requireRole } from "../access.js";
 import { reasonOf } from "../change/payload.js";
 import { forbidden, invalid, regression } from "../change/rejection.js";
 import { validate } from "../change/validate.js";
-import { withCause, withoutCause } from "../equipment/status.js";
+import { withCausePassedOn } from "../equipment/status.js";
 import { count, reference } from "../fields.js";
 import { deriveId, readableNumber } from "../ids.js";
 import { changeDevice, takeOutOfService } from "./device.js";
+import { isLooseRepair } from "./looseRepairs.js";
 import { cancelledOrder } from "./orderMoves.js";
 import { openOrder, saveOrder } from "./orderRecord.js";
-import { isFrozen, PRIORITIES, rankIn, TICKET_STATUSES } from "./states.js";
+import { reopened, reportedAgain } from "./reopening.js";
+import { canAnswer, lastReportAt } from "./reports.js";
+import { isFrozen, isMoreUrgent, TICKET_STATUSES } from "./states.js";
 import { minutesBetween } from "./targets.js";
-import { isLooseRepair, looseRepairsOf } from "./ticketFollowsOrder.js";
-import { logged, NO_ORDER, saveTicket, withDeadlines } from "./ticketRecord.js";
+import {
+  logged,
+  NO_ORDER,
+  proposedDueDate,
+  reprioritized,
+  saveTicket,
+  withDeadlines,
+  withPriority,
+} from "./ticketRecord.js";
 
 const nextOrderId = (ticket) => deriveId("order", ticket.id, ticket.orderIds.length);
 
@@ -19,32 +29,48 @@ const nextOrderId = (ticket) => deriveId("order", ticket.id, ticket.orderIds.len
 export const mayConfirm = (user, ticket) =>
   user.role !== "technician" || ticket.openedBy === user.id;
 
-/** The day of the repair target, or today once that has passed. */
-export const proposedDueDate = (ticket, now, dayOf) =>
-  dayOf(ticket.repairBy > now ? ticket.repairBy : now);
+export const isRetired = () =>
+  invalid(
+    "This device is retired and takes no tickets. Tell clinical engineering if it is in use.",
+    {
+      field: "equipmentId",
+    },
+  );
 
-const responded = (rule, ticket) => ({
+const isStale = () => regression("Someone else has acted on this ticket in the meantime");
+
+const responded = (ticket, at) => ({
   ...ticket,
-  responseMinutes: ticket.responseMinutes ?? minutesBetween(ticket.createdAt, rule.at),
+  responseMinutes: ticket.responseMinutes ?? minutesBetween(ticket.createdAt, at),
 });
 
-/** Accepts an open ticket with this order as its latest. Saving the order then moves it on. */
-export function attachOrder(rule, ticket, orderId) {
+/**
+ * Gives an open ticket this order as its latest. Saving the order then moves it on. `kind` is
+ * the timeline's step, and `respondedAt` is when someone first took the problem up.
+ */
+export function attachOrder(rule, ticket, orderId, { kind = "accepted", respondedAt } = {}) {
+  const number = readableNumber("OS", orderId);
   saveTicket(rule, {
-    ...logged(rule, responded(rule, ticket), "accepted", { number: readableNumber("OS", orderId) }),
+    ...logged(rule, responded(ticket, respondedAt ?? rule.at), kind, { number }),
     status: "accepted",
     workOrderId: orderId,
     orderIds: [...ticket.orderIds, orderId],
   });
 }
 
+/** The ticket and a repair that was ordered from the device join, at the higher of their priorities. */
 async function acceptWithOrder(rule, ticket, orderId) {
   const order = await rule.need("WorkOrder", orderId, "useOrderId");
-  if (!isLooseRepair(order) || !ticket.otherOrders.some(({ id }) => id === orderId)) {
+  const isOffered = ticket.otherOrders.some(({ id }) => id === orderId);
+  if (!isOffered || !isLooseRepair(order) || !canAnswer(order, ticket)) {
     throw invalid("This work order cannot take the ticket", { field: "useOrderId" });
   }
-  attachOrder(rule, ticket, orderId);
-  await saveOrder(rule, { ...order, ticketId: ticket.id });
+  const ranked = isMoreUrgent(order.priority, ticket.priority)
+    ? withPriority(rule, ticket, order.priority)
+    : ticket;
+  attachOrder(rule, ranked, orderId, { respondedAt: order.startedAt });
+  const planned = isFrozen(order) ? order : reprioritized(rule, order, ranked, ranked.priority);
+  await saveOrder(rule, { ...planned, ticketId: ticket.id });
 }
 
 async function accept(rule, ticket) {
@@ -66,10 +92,14 @@ async function accept(rule, ticket) {
   });
 }
 
-/** Gives a ticket's unfinished order its new description and priority. */
-export async function passToOrder(rule, { workOrderId, description, priority }) {
-  const order = await rule.get("WorkOrder", workOrderId);
-  if (order?.isLive && !isFrozen(order)) await saveOrder(rule, { ...order, description, priority });
+/** Gives a saved ticket's unfinished order its new priority, and its new `description` if it has one. */
+export async function passToOrder(rule, ticket, description) {
+  const order = await rule.get("WorkOrder", ticket.workOrderId);
+  if (!order?.isLive || isFrozen(order)) return;
+  await saveOrder(rule, {
+    ...reprioritized(rule, order, ticket, ticket.priority),
+    description: description ?? order.description,
+  });
 }
 
 /** The original takes on the duplicate's urgency, and its repair will clear the duplicate's "cannot be used". */
@@ -82,36 +112,38 @@ async function mergeInto(rule, originalId, duplicate) {
   ) {
     throw invalid("Choose another open ticket of the same equipment", { field: "duplicateOf" });
   }
-  const isMoreUrgent =
-    rankIn(PRIORITIES, duplicate.priority) < rankIn(PRIORITIES, original.priority);
-  const { number, description: reason } = duplicate;
-  saveTicket(rule, {
-    ...logged(
-      rule,
-      isMoreUrgent ? withDeadlines(rule, { ...original, priority: duplicate.priority }) : original,
-      "merged",
-      { number, reason, ticketId: duplicate.id },
-    ),
+  const raises = isMoreUrgent(duplicate.priority, original.priority);
+  const ranked = raises
+    ? withDeadlines(rule, { ...original, priority: duplicate.priority })
+    : original;
+  const merged = {
+    ...logged(rule, ranked, "merged", {
+      number: duplicate.number,
+      reason: duplicate.description,
+      ticketId: duplicate.id,
+      reportedAt: lastReportAt(duplicate),
+      isDown: Boolean(duplicate.downSince),
+    }),
     usable: duplicate.usable === false ? false : original.usable,
     patientAffected: original.patientAffected || duplicate.patientAffected,
     downSince: [original.downSince, duplicate.downSince].filter(Boolean).sort()[0] ?? null,
-  });
-  if (isMoreUrgent) await passToOrder(rule, { ...original, priority: duplicate.priority });
-  await changeDevice(rule, duplicate.equipmentId, (device) => {
-    const reports = device.causes
-      .filter(({ kind, ref }) => kind === "ticket" && [original.id, duplicate.id].includes(ref))
-      .sort((a, b) => (a.at < b.at ? 1 : -1));
-    if (reports.length === 0) return device;
-    return withCause(reports.reduce(withoutCause, device), { ...reports[0], ref: original.id });
-  });
+  };
+  const order = original.orderStatus && (await rule.get("WorkOrder", original.workOrderId));
+  const comesTooLate = order && !canAnswer(order, merged);
+  const details = { at: rule.at, reportedAt: lastReportAt(merged) };
+  saveTicket(rule, comesTooLate ? await reportedAgain(rule, merged, details) : merged);
+  if (raises) await passToOrder(rule, merged);
+  await changeDevice(rule, duplicate.equipmentId, (device) =>
+    withCausePassedOn(device, { kind: "ticket", ref: duplicate.id }, original.id),
+  );
   return original;
 }
 
 /** Cancels a live ticket and its live order. `kind` is "declined", "duplicate" or "retired". */
-export async function cancelTicket(rule, ticket, { kind, reason = "", original }) {
-  const details = { reason, number: original?.number, ticketId: original?.id };
+export async function cancelTicket(rule, ticket, { kind, reason = "", original, stamp }) {
+  const details = { reason, number: original?.number, ticketId: original?.id, ...stamp };
   saveTicket(rule, {
-    ...logged(rule, responded(rule, ticket), kind, details),
+    ...logged(rule, responded(ticket, rule.at), kind, details),
     ...NO_ORDER,
     status: "cancelled",
     cancelReason: reason,
@@ -119,13 +151,15 @@ export async function cancelTicket(rule, ticket, { kind, reason = "", original }
     downSince: null,
     closedAt: rule.at,
   });
-  const order = await rule.get("WorkOrder", ticket.workOrderId);
+  // Work that was finished before the ticket came back to the queue can still be signed.
+  const order = ticket.orderStatus && (await rule.get("WorkOrder", ticket.workOrderId));
   if (order?.isLive) await saveOrder(rule, cancelledOrder(rule, order, reason));
 }
 
 async function decline(rule, ticket) {
   requireRole(rule.actor, MANAGERS);
   const originalId = validate(reference(), rule.payload.duplicateOf, "duplicateOf");
+  if (!originalId && lastReportAt(ticket) > rule.at) throw isStale();
   const original = originalId ? await mergeInto(rule, originalId, ticket) : undefined;
   await cancelTicket(rule, ticket, {
     kind: original ? "duplicate" : "declined",
@@ -148,22 +182,14 @@ async function reopen(rule, ticket) {
   if (!reason)
     throw regression("Say what is still wrong to reopen this ticket", { field: "reason" });
   requireConfirmer(rule, ticket);
+  if ((await rule.get("Equipment", ticket.equipmentId))?.status === "retired") throw isRetired();
   const isDown = ticket.usable === false;
   if (isDown) await takeOutOfService(rule, ticket, "ticket");
-  saveTicket(rule, {
-    ...withDeadlines(rule, { ...logged(rule, ticket, "reopened", { reason }), queuedAt: rule.at }),
-    ...NO_ORDER,
-    status: "open",
-    isRepeat: true,
-    otherOrders: await looseRepairsOf(rule, ticket),
-    downSince: isDown ? rule.at : null,
-    outcome: null,
-    repairMinutes: null,
-    resolvedAt: null,
-    autoCloseAt: null,
-    autoClosed: false,
-    closedAt: null,
-  });
+  const reported = {
+    ...logged(rule, ticket, "reopened", { reason, isDown }),
+    downSince: ticket.downSince ?? (isDown ? rule.at : null),
+  };
+  saveTicket(rule, ticket.status === "open" ? reported : await reopened(rule, reported));
 }
 
 /** The steps that a person takes. The others follow from the order. */
@@ -184,15 +210,21 @@ function refusal(rule, ticket, status) {
     : forbidden("Your role cannot do this");
 }
 
-/** Saves the ticket at the status that the change asks for. */
+/** Moves a saved ticket to the status that the change asks for. */
 export async function moveTicket(rule, ticket, status) {
+  // The repair may have answered the ticket by itself first.
+  const hasThatOrder = ticket.orderStatus && rule.payload.useOrderId === ticket.workOrderId;
+  if (status === "accepted" && hasThatOrder) return;
   const orderCount = validate(count(), rule.payload.orderCount, "orderCount");
   // The count can agree by chance, when the sender's own earlier acceptance never arrived.
   const acceptsAgain = status === "accepted" && ticket.status === "accepted";
-  if (orderCount !== null && (acceptsAgain || orderCount !== ticket.orderIds.length)) {
-    throw regression("Someone else has acted on this ticket in the meantime");
-  }
-  if (status === ticket.status) return saveTicket(rule, ticket);
+  if (orderCount !== null && (acceptsAgain || orderCount !== ticket.orderIds.length))
+    throw isStale();
+  // A colleague may have said "still broken" first. Both sets of words are kept.
+  const saysItToo =
+    status === "open" && ticket.status === "open" && ticket.workOrderId && reasonOf(rule);
+  if (saysItToo) return reopen(rule, ticket);
+  if (status === ticket.status) return;
   const beatTheClose = ticket.autoClosed && status === "open" && rule.at < ticket.closedAt;
   const move = beatTheClose ? reopen : MOVES[ticket.status][status];
   if (!move) throw refusal(rule, ticket, status);

@@ -1,6 +1,6 @@
 import { stampOf } from "./comments.js";
-import { LIVE_TICKET_STATUSES, PRIORITIES, rankIn } from "./states.js";
-import { deadlinesOf } from "./targets.js";
+import { isMoreUrgent, LIVE_TICKET_STATUSES, PRIORITIES, rankIn } from "./states.js";
+import { deadlinesOf, laterOf } from "./targets.js";
 
 export const AUTO_CLOSE_HOURS = 7 * 24;
 
@@ -21,11 +21,33 @@ export const logged = (rule, ticket, kind, details) => ({
   timeline: [...ticket.timeline, { kind, ...stampOf(rule), ...details }],
 });
 
-/** The ticket with deadlines that count from `queuedAt`: when it was opened, or reopened. */
-export function withDeadlines(rule, ticket) {
-  const { respondBy, repairBy } = deadlinesOf(rule.organization, ticket.priority, ticket.queuedAt);
+/**
+ * The ticket with its deadlines. The repair's counts from `queuedAt`: when it was opened or reopened.
+ * The answer's counts from `requeuedAt`, if it has come back to the queue.
+ */
+export function withDeadlines({ organization }, ticket) {
+  const { priority, queuedAt, requeuedAt } = ticket;
+  const { repairBy } = deadlinesOf(organization, priority, queuedAt);
+  const { respondBy } = deadlinesOf(organization, priority, requeuedAt ?? queuedAt);
   return { ...ticket, respondBy, repairBy };
 }
+
+export const withPriority = (rule, ticket, priority) =>
+  withDeadlines(rule, logged(rule, { ...ticket, priority }, "priority", { priority }));
+
+/** The day of the repair target, or today once that has passed. */
+export const proposedDueDate = (ticket, now, dayOf) => dayOf(laterOf(now, ticket.repairBy));
+
+/** A ticket's order at another priority. Raising it brings the due date forward to the new target. */
+export function reprioritized(rule, order, ticket, priority) {
+  if (!isMoreUrgent(priority, order.priority)) return { ...order, priority };
+  const target = proposedDueDate(withDeadlines(rule, { ...ticket, priority }), rule.at, rule.dayOf);
+  return { ...order, priority, dueDate: target < order.dueDate ? target : order.dueDate };
+}
+
+/** The ticket waiting for a coordinator again, who can answer only from when the server has it. */
+export const requeued = (rule, ticket) =>
+  withDeadlines(rule, { ...ticket, ...NO_ORDER, status: "open", requeuedAt: rule.now });
 
 /** The ticket with the stored keys that make its lists plain indexed queries. */
 export function withTicketKeys(ticket) {
@@ -40,7 +62,7 @@ export function withTicketKeys(ticket) {
 }
 
 export function saveTicket(rule, ticket) {
-  const updatedAt = ticket.updatedAt > rule.at ? ticket.updatedAt : rule.at;
+  const updatedAt = laterOf(rule.at, ticket.updatedAt);
   rule.put("Ticket", withTicketKeys({ ...ticket, updatedAt }));
 }
 
@@ -55,7 +77,7 @@ export function ticketAt(ticket, now) {
     ...ticket,
     status: "closed",
     closedAt: at,
-    updatedAt: ticket.updatedAt > at ? ticket.updatedAt : at,
+    updatedAt: laterOf(at, ticket.updatedAt),
     autoClosed: true,
     timeline: [...ticket.timeline, { kind: "auto_closed", at, by: null, byName: "" }],
   });

@@ -13,7 +13,7 @@ import { forbidden, invalid } from "../change/rejection.js";
 import { validate } from "../change/validate.js";
 import { settleOpenWork } from "../cycle/openWork.js";
 import { relocated } from "../equipment/location.js";
-import { withChosenStatus } from "../equipment/status.js";
+import { heldByHand, withChosenStatus } from "../equipment/status.js";
 import {
   choice,
   file,
@@ -100,19 +100,18 @@ async function withUniqueTag(rule, device) {
   return { ...device, tagKey };
 }
 
-function chooseStatus({ at, actor, payload }, device, status) {
-  const { releaseReason, seenCauses } = validate(statusChoiceSchema, { ...payload, status });
-  return withChosenStatus(device, status, { at, actor, reason: releaseReason, seen: seenCauses });
-}
-
 /**
- * Whether the change chooses a status, and is the latest to. Sending the current one back is no
- * choice, unless it comes with the causes that were seen: taking a device out of service by hand
- * must outlast a ticket that got there first.
+ * The device with the status that the change chooses. Sending the current one back is no choice,
+ * unless it comes with the causes that were seen: a hold by hand must outlast a ticket that got
+ * there first. The latest choice wins, except that a hold counts however late it arrives.
  */
-function choosesStatus({ payload, record, at }, merged) {
-  if (payload.status === undefined || merged.fieldTimes.status !== Date.parse(at)) return false;
-  return merged.status !== record.status || payload.seenCauses != null;
+function withStatus({ at, actor, payload, record }, device) {
+  if (payload.status === undefined) return device;
+  const { status, releaseReason, seenCauses } = validate(statusChoiceSchema, payload);
+  if (status === record.status && !seenCauses) return device;
+  const choice = { at, actor, reason: releaseReason, seen: seenCauses };
+  if (device.fieldTimes.status === Date.parse(at)) return withChosenStatus(device, status, choice);
+  return status === "out_of_service" ? heldByHand(device, choice) : device;
 }
 
 function requireInventoryOnly(rule) {
@@ -168,6 +167,7 @@ export default defineEntity({
       releases: [],
       alertCheck: null,
       ...fields,
+      status: "active",
       lastInventoryAt: latestInventory(rule),
     };
     rule.put("Equipment", await withUniqueTag(rule, withChosenStatus(device, fields.status, rule)));
@@ -180,11 +180,10 @@ export default defineEntity({
     if (!hasRole(actor, MANAGERS)) requireInventoryOnly(rule);
 
     const merged = { ...rule.merged(), lastInventoryAt: latestInventory(rule) };
-    const { siteId, sector, status } = merged;
+    const { siteId, sector } = merged;
     if (siteId !== record.siteId) await rule.needOwnSites([siteId], "siteId");
     const edited = { ...merged, siteId: record.siteId, status: record.status };
-    let device = await relocated(rule, edited, { siteId, sector });
-    if (choosesStatus(rule, merged)) device = chooseStatus(rule, device, status);
+    const device = withStatus(rule, await relocated(rule, edited, { siteId, sector }));
     rule.put("Equipment", await withUniqueTag(rule, device));
     await settleOpenWork(rule, record, device);
     if (siteId !== record.siteId || device.status !== record.status)

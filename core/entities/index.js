@@ -1,6 +1,7 @@
 import AlertCoverage from "./alertCoverage.js";
 import AlertMatch from "./alertMatch.js";
 import AlertRecord from "./alertRecord.js";
+import DeletedTemplate from "./deletedTemplate.js";
 import Document from "./document.js";
 import Equipment from "./equipment.js";
 import Implementation from "./implementation.js";
@@ -31,6 +32,7 @@ export const ENTITIES = {
   AlertMatch,
   AlertCoverage,
   ProcedureTemplate,
+  DeletedTemplate,
   ProcedureRun,
   Plan,
   ThermalReport,

@@ -2,8 +2,8 @@ import { MANAGERS, requireRole, staffAt } from "../access.js";
 import { defineEntity } from "../change/defineEntity.js";
 import { regression } from "../change/rejection.js";
 import { validate } from "../change/validate.js";
+import { adoptLateWork } from "../cycle/adoption.js";
 import { stampOf } from "../cycle/comments.js";
-import { adoptLateWork } from "../cycle/lateWork.js";
 import { choice, paragraph, shape } from "../fields.js";
 import { phrase } from "../text.js";
 

@@ -4,6 +4,7 @@ import { defineEntity } from "../change/defineEntity.js";
 import { isSame } from "../change/payload.js";
 import { invalid } from "../change/rejection.js";
 import { validate } from "../change/validate.js";
+import { showRunOnOrder } from "../cycle/orderRuns.js";
 import {
   count,
   decimal,
@@ -20,7 +21,7 @@ import { afterRun, newPlan, placedPlan, planIdOf } from "../procedures/plans.js"
 import { overallVerdict, stepVerdict } from "../procedures/verdict.js";
 import { deviceAndSite } from "../procedures/workSite.js";
 import { phrase } from "../text.js";
-import { hasHadSteps, stepsSchema } from "./procedureTemplate.js";
+import { hasHadSteps, stepsSchema, templateToRun } from "./procedureTemplate.js";
 
 const resultSchema = shape({
   stepIndex: count().required(),
@@ -77,19 +78,22 @@ function judge(steps, answers) {
   });
 }
 
+/** A run counts without its order, which may have been refused and may yet arrive. */
 async function orderOf(rule, { workOrderId, equipmentId }) {
-  if (!workOrderId) return null;
-  const order = await rule.need("WorkOrder", workOrderId, "workOrderId");
+  const order = await rule.get("WorkOrder", workOrderId);
+  if (!order) return null;
   if (order.equipmentId !== equipmentId)
     throw invalid("That work order is for another device", { field: "workOrderId" });
-  return order;
+  return rule.need("WorkOrder", workOrderId, "workOrderId");
 }
 
 export default defineEntity({
   name: "ProcedureRun",
   label: phrase("Procedure run"),
   schema: runSchema,
+  indexes: ["workOrderId"],
   listIndexes: [["equipmentId"]],
+  isMeasurement: true,
   audience: (run) => [staffAt(run.siteId)],
 
   async create(rule) {
@@ -97,7 +101,7 @@ export default defineEntity({
     const fields = rule.created();
     const order = await orderOf(rule, fields);
     const { device, siteId } = await deviceAndSite(rule, fields.equipmentId, order);
-    const template = await rule.need("ProcedureTemplate", fields.templateId, "templateId");
+    const template = await templateToRun(rule, fields.templateId);
     const steps = stepsShown(rule, template);
     const results = judge(steps, fields.results);
     const performedAt = happenedAt(rule, { instant: fields.performedAt });
@@ -117,6 +121,7 @@ export default defineEntity({
       nextDue: plusDays(performedOn, template.intervalDays),
     };
     rule.put("ProcedureRun", run);
+    if (order) await showRunOnOrder(rule, order);
 
     const plan = await rule.get("Plan", planIdOf(device.id, template.id));
     const next = afterRun(plan ?? newPlan(device, template), device, run);

@@ -51,6 +51,17 @@ function withStepVersion({ payload }, template) {
   return { ...template, stepVersions: [...new Set([...(template.stepVersions ?? []), version])] };
 }
 
+/** The template that a run names. One deleted as unused has been used after all, and returns archived. */
+export async function templateToRun(rule, id) {
+  const deleted =
+    !(await rule.get("ProcedureTemplate", id)) && (await rule.get("DeletedTemplate", id));
+  if (deleted) {
+    rule.put("ProcedureTemplate", { ...deleted, archived: true });
+    rule.remove("DeletedTemplate", id);
+  }
+  return rule.need("ProcedureTemplate", id, "templateId");
+}
+
 // Every run leaves a plan, so the plans tell whether a template has been used.
 const plansOf = async (rule) =>
   (await rule.find("Plan")).filter((plan) => plan.templateId === rule.id);
@@ -80,5 +91,6 @@ export default defineEntity({
     if ((await plansOf(rule)).length > 0)
       throw forbidden("This template is in use. Archive it instead.");
     rule.remove("ProcedureTemplate", rule.id);
+    rule.put("DeletedTemplate", rule.record);
   },
 });

@@ -7,11 +7,18 @@ import { validate } from "../change/validate.js";
 import { withComments } from "../cycle/comments.js";
 import { deviceLabel, takeOutOfService } from "../cycle/device.js";
 import { FIGURE_FIELDS } from "../cycle/figures.js";
-import { PRIORITIES, TICKET_STATUSES } from "../cycle/states.js";
+import { looseRepairsOf } from "../cycle/looseRepairs.js";
+import { reportedAgain } from "../cycle/reopening.js";
+import { isFrozen, PRIORITIES, TICKET_STATUSES } from "../cycle/states.js";
 import { plusHours } from "../cycle/targets.js";
-import { looseRepairsOf } from "../cycle/ticketFollowsOrder.js";
-import { moveTicket, passToOrder } from "../cycle/ticketMoves.js";
-import { logged, NO_ORDER, saveTicket, withDeadlines } from "../cycle/ticketRecord.js";
+import { cancelTicket, isRetired, moveTicket, passToOrder } from "../cycle/ticketMoves.js";
+import {
+  logged,
+  NO_ORDER,
+  saveTicket,
+  withDeadlines,
+  withPriority,
+} from "../cycle/ticketRecord.js";
 import { choice, flag, paragraph, photos, reference, shape } from "../fields.js";
 import { readableNumber } from "../ids.js";
 import { phrase } from "../text.js";
@@ -47,7 +54,7 @@ async function followsRecentRepair(rule, equipmentId) {
  * comment, it counts afresh, since the device may have been released or repaired in between.
  */
 async function withReport(rule, ticket, { usable, patientAffected }) {
-  const isAfresh = ticket.isLive && ticket.comments.length > rule.record?.comments.length;
+  const isAfresh = rule.record && ticket.comments[rule.record.comments.length]?.isReport;
   let next = ticket;
   if (usable === false && (isAfresh || ticket.usable !== false)) {
     await takeOutOfService(rule, ticket, "ticket");
@@ -57,9 +64,15 @@ async function withReport(rule, ticket, { usable, patientAffected }) {
     await takeOutOfService(rule, ticket, "incident");
     next = logged(rule, { ...next, patientAffected }, "incident");
   }
-  if (next === ticket || !ticket.isLive) return next;
+  if (next === ticket) return next;
   return { ...next, priority: "urgent", downSince: ticket.downSince ?? rule.at };
 }
+
+/** A comment that comes with the answers of a new ticket reports a fault. A whole record sent back does not. */
+const addsFault = ({ usable, patientAffected, id }) =>
+  id === undefined && (usable !== undefined || patientAffected !== undefined);
+
+const hasEnded = ({ isLive, orderStatus }) => !isLive || orderStatus === "awaiting_signature";
 
 function withEdits(rule) {
   const { actor, record, payload } = rule;
@@ -143,24 +156,39 @@ export default defineEntity({
     const isChosen = rule.payload.priority && !fields.patientAffected;
     const priority = isChosen ? fields.priority : startingPriority(device, fields);
     const ticket = await withReport(rule, logged(rule, blank, "opened"), fields);
-    saveTicket(rule, withDeadlines(rule, { ...ticket, priority }));
+    const opened = withDeadlines(rule, { ...ticket, priority });
+    if (device.status !== "retired") return saveTicket(rule, opened);
+    // A report written offline before the retirement stays on record.
+    const { at: retiredAt, byName } = device.retirement ?? {};
+    if (!(at < retiredAt)) throw isRetired();
+    await cancelTicket(rule, opened, {
+      kind: "retired",
+      stamp: { at: retiredAt, by: null, byName },
+    });
   },
 
   async update(rule) {
     const { record, payload } = rule;
     const status = wantedStatus(rule, TICKET_STATUSES);
-    let ticket = withComments(rule, withEdits(rule));
-    if (ticket.description !== record.description) {
-      ticket = logged(rule, ticket, "edited", { reason: record.description });
+    const edited = withComments(rule, withEdits(rule), addsFault(payload) && { isReport: true });
+    let ticket = await withReport(rule, edited, validate(reportSchema, payload));
+    const isDown = ticket !== edited;
+    const isReported = isDown || ticket.comments[record.comments.length]?.isReport;
+
+    const isReworded = ticket.description !== record.description;
+    const isReranked = ticket.priority !== record.priority;
+    if (isReworded) ticket = logged(rule, ticket, "edited", { reason: record.description });
+    if (isReranked) ticket = withPriority(rule, ticket, ticket.priority);
+    if (isReported)
+      ticket = { ...ticket, otherOrders: ticket.otherOrders.filter((order) => !isFrozen(order)) };
+    const isMoved = status && status !== record.status;
+    if (isReported && hasEnded(record) && !isMoved) {
+      // However early it was written, whoever ended the ticket's work has not seen this report.
+      return saveTicket(rule, await reportedAgain(rule, ticket, { at: rule.now, isDown }));
     }
-    ticket = await withReport(rule, ticket, validate(reportSchema, payload));
-    if (ticket.priority !== record.priority) {
-      ticket = withDeadlines(rule, logged(rule, ticket, "priority", { priority: ticket.priority }));
-    }
-    if (ticket.priority !== record.priority || ticket.description !== record.description) {
-      await passToOrder(rule, ticket);
-    }
-    if (status) await moveTicket(rule, ticket, status);
-    else saveTicket(rule, ticket);
+    saveTicket(rule, ticket);
+    if (isReworded || isReranked)
+      await passToOrder(rule, ticket, isReworded ? ticket.description : null);
+    if (status) await moveTicket(rule, await rule.get("Ticket", rule.id), status);
   },
 });

@@ -1,6 +1,7 @@
 import { ADMINS, ALL_STAFF, onlyUser, requireRole, ROLES } from "../access.js";
 import { defineEntity } from "../change/defineEntity.js";
 import { invalid } from "../change/rejection.js";
+import { settleAssignments } from "../cycle/openWork.js";
 import { choice, email, flag, line, list, reference, shape } from "../fields.js";
 import { phrase } from "../text.js";
 
@@ -31,5 +32,6 @@ export default defineEntity({
     if (isActiveAdmin(rule.record) && !(await rule.find("User")).some(isActiveAdmin)) {
       throw invalid("The organization needs at least one active admin", { field: "role" });
     }
+    await settleAssignments(rule, user);
   },
 });

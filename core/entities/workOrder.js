@@ -9,10 +9,12 @@ import {
 } from "../access.js";
 import { byValue, defineEntity } from "../change/defineEntity.js";
 import { edits, wantedStatus } from "../change/payload.js";
-import { forbidden, invalid } from "../change/rejection.js";
+import { forbidden, invalid, regression } from "../change/rejection.js";
 import { validate } from "../change/validate.js";
-import { withComments } from "../cycle/comments.js";
+import { shownTicketIds, withAnsweredTickets } from "../cycle/answeredTickets.js";
+import { stampOf, withComments } from "../cycle/comments.js";
 import { forgetLateWork, keepLateWork } from "../cycle/lateWork.js";
+import { isLooseRepair } from "../cycle/looseRepairs.js";
 import {
   pickFields,
   SIGNATURE_FIELDS,
@@ -21,8 +23,17 @@ import {
   workSchema,
 } from "../cycle/orderContent.js";
 import { movedTo, requireForward, wasCancelled, withLaterPhotos } from "../cycle/orderMoves.js";
-import { assignedTo, openOrder, orderPlanSchema, saveOrder } from "../cycle/orderRecord.js";
+import { PLAUSIBLE_LABOR, requireMet } from "../cycle/orderNeeds.js";
+import {
+  assignedTo,
+  openOrder,
+  orderPlanSchema,
+  requirePlausibleDueDate,
+  saveOrder,
+} from "../cycle/orderRecord.js";
+import { withReplacedWork } from "../cycle/replacedWork.js";
 import { FROZEN_STATUSES, isFrozen, ORDER_STATUSES } from "../cycle/states.js";
+import { reprioritized } from "../cycle/ticketRecord.js";
 import { file, instant, line, list, photos, reference } from "../fields.js";
 import { phrase } from "../text.js";
 
@@ -63,7 +74,13 @@ function requireSigner({ actor, record, payload }, status) {
     !payload.photoUrls?.some?.((url) => !record.photoUrls.includes(url));
   const onlyComments = Object.keys(payload).every((field) => field === "comments");
   if (onlyComments || (mayAct && onlySigns)) return;
-  if (record.status === "cancelled" && record.finishedAt) throw wasCancelled();
+  if (record.status === "cancelled" && record.finishedAt) {
+    throw payload.signatureUrl
+      ? regression(
+          "This work order was cancelled. Your signature is kept for a coordinator to review.",
+        )
+      : wasCancelled();
+  }
   throw forbidden("Your role cannot do this");
 }
 
@@ -96,9 +113,20 @@ function withFrozenEdits(rule, order) {
   return next;
 }
 
+/** The date that the change chooses, or else the one that a ticket's order owes to its new priority. */
+async function dueDateOf(rule, order, { dueDate, priority }) {
+  if (dueDate && dueDate !== order.dueDate) {
+    requirePlausibleDueDate(rule, dueDate);
+    return dueDate;
+  }
+  const ticket = await rule.get("Ticket", order.ticketId);
+  return ticket ? reprioritized(rule, order, ticket, priority).dueDate : order.dueDate;
+}
+
 async function withPlanEdits(rule, order) {
-  const { assigneeId, dueDate, ...rest } = rule.merged(PLAN_FIELDS, order);
-  const planned = { ...rest, assigneeId: order.assigneeId, dueDate: dueDate ?? order.dueDate };
+  const { assigneeId, ...rest } = rule.merged(PLAN_FIELDS, order);
+  const dueDate = await dueDateOf(rule, order, rest);
+  const planned = { ...rest, assigneeId: order.assigneeId, dueDate };
   if (assigneeId === order.assigneeId) return planned;
   requireRole(rule.actor, MANAGERS);
   return assignedTo(rule, planned, assigneeId);
@@ -111,7 +139,9 @@ function withWorkEdits(rule, order, status) {
   if (next.holdReason && (status ?? order.status) !== "in_progress" && status !== "cancelled") {
     throw invalid("Only a work order in progress can be put on hold", { field: "holdReason" });
   }
-  return next;
+  if (next.laborMinutes !== order.laborMinutes) requireMet(next, [PLAUSIBLE_LABOR]);
+  const isHeldNow = next.holdReason && next.holdReason !== order.holdReason;
+  return isHeldNow ? { ...next, holdStamp: stampOf(rule) } : next;
 }
 
 /** The first PDF of finished work is the one on file. */
@@ -126,8 +156,13 @@ async function moveAndSave(rule, before, edited, status) {
   const moved = status ? await movedTo(rule, edited, status) : edited;
   if (moved.signatureUrl && moved.signatureUrl !== before.signatureUrl)
     rule.requireFile(moved.signatureUrl);
-  if (isFrozen(moved) && !isFrozen(before)) await forgetLateWork(rule, moved);
-  await saveOrder(rule, withPdf(rule, withComments(rule, moved)));
+  let order = isFrozen(before) ? moved : withReplacedWork(rule, before, moved);
+  if (isFrozen(order) && !isFrozen(before)) {
+    await forgetLateWork(rule, order);
+    if (isLooseRepair(order))
+      order = await withAnsweredTickets(rule, order, shownTicketIds(rule.payload));
+  }
+  await saveOrder(rule, withPdf(rule, withComments(rule, order)));
 }
 
 export default defineEntity({
@@ -135,7 +170,7 @@ export default defineEntity({
   label: phrase("Work order"),
   schema: workOrderSchema,
   itemLists: { photoUrls: byValue },
-  indexes: ["equipmentId", "liveEquipmentId"],
+  indexes: ["equipmentId", "liveEquipmentId", "liveAssigneeId"],
   listIndexes: [
     ["isLive", "workKey", "assigneeId", "search", "type", "status", "siteId"],
     ["createdAt", "search", "type", "status", "assigneeId", "siteId"],

@@ -11,19 +11,48 @@ function settled(device) {
   return { ...device, status: device.repairIds.length > 0 ? "maintenance" : "active" };
 }
 
+export const causeKey = ({ kind, ref }) => `${kind}/${ref}`;
+
+const withCauses = (device, causes, ended) =>
+  settled({ ...device, causes, pastCauses: [...(device.pastCauses ?? []), ...ended] });
+
 /**
- * Takes a device out of service. `kind` is "ticket", "incident", "repair", "run", "alert" or
- * "manual"; `ref` is the id of the ticket, order, procedure template or alert behind it.
+ * Takes a device out of service for `{kind, ref, at, byName, note?}`. `kind` is "ticket",
+ * "incident", "repair", "check", "run", "alert" or "manual"; `ref` is the id of the ticket, order,
+ * procedure template or alert behind it. Of two with one kind and ref, the later stands.
  */
 export function withCause(device, cause) {
-  return settled({ ...device, causes: [...withoutCause(device, cause).causes, cause] });
+  const twin = device.causes.find((other) => causeKey(other) === causeKey(cause));
+  const others = device.causes.filter((other) => other !== twin);
+  if (!twin || twin.at === cause.at) return withCauses(device, [...others, cause], []);
+  const [earlier, later] = twin.at < cause.at ? [twin, cause] : [cause, twin];
+  return withCauses(device, [...others, later], [earlier]);
 }
 
-/** Clears the cause of this kind and ref, or every cause of the kind when no ref is given. */
-export function withoutCause(device, { kind, ref }) {
-  const stays = (cause) => cause.kind !== kind || (ref !== undefined && cause.ref !== ref);
-  return settled({ ...device, causes: device.causes.filter(stays) });
+/** Work done at `at` clears the causes that it `answers`, but never one that came after it. */
+export function withoutCauses(device, answers, { at, byName }) {
+  const ended = device.causes.filter((cause) => cause.at <= at && answers(cause));
+  if (ended.length === 0) return device;
+  return withCauses(
+    device,
+    device.causes.filter((cause) => !ended.includes(cause)),
+    ended.map((cause) => ({ ...cause, cleared: { at, byName } })),
+  );
 }
+
+/** The device with one cause, if it has it, passed to the record `ref`. */
+export function withCausePassedOn(device, from, ref) {
+  const cause = device.causes.find((other) => causeKey(other) === causeKey(from));
+  const causes = device.causes.filter((other) => other !== cause);
+  return cause ? withCause({ ...device, causes }, { ...cause, ref }) : device;
+}
+
+/** Every cause that the device has or has had. */
+export const everyCauseOf = ({ causes, pastCauses = [], releases = [] }) => [
+  ...pastCauses,
+  ...releases.flatMap((release) => release.causes),
+  ...causes,
+];
 
 export const withRepair = (device, orderId) =>
   settled({ ...device, repairIds: [...new Set([...device.repairIds, orderId])] });
@@ -34,25 +63,20 @@ export function withoutRepair(device, orderId, { finished = false } = {}) {
   return settled({ ...device, repairIds: device.repairIds.filter(stays) });
 }
 
-export const causeKey = ({ kind, ref }) => `${kind}/${ref}`;
-
 export const needsRelease = (device) =>
   device.causes.some(({ kind }) => NEEDS_RELEASE.includes(kind));
 
-/**
- * A status chosen by a person at time `at`. Returning a device to service clears only the causes
- * that existed by then, so a release written offline never clears a later failure. Where the change
- * says which causes the person had `seen`, it clears no others.
- */
-export function withChosenStatus(device, status, { at, actor, reason, seen }) {
-  if (status === "retired")
-    return { ...device, status, retirement: { at, byName: actor.name, reason } };
-  const { retirement: _, ...revived } = { ...device, status };
-  if (status === "out_of_service")
-    return withCause(revived, { kind: BY_HAND, ref: null, at, note: reason });
-  if (status === "maintenance")
-    return withRepair(withoutCause(revived, { kind: BY_HAND }), BY_HAND);
+/** A second hold by hand stands beside the first, so that neither reason hides the other. */
+export function heldByHand(device, { at, actor, reason }) {
+  const ref = device.causes.some(({ kind }) => kind === BY_HAND) ? at : null;
+  return withCause(device, { kind: BY_HAND, ref, at, byName: actor.name, note: reason });
+}
 
+/**
+ * A release clears only the causes that existed by then, so one written offline never clears a
+ * later failure. Where the change says which causes the person had `seen`, it clears no others.
+ */
+function released(device, { at, actor, reason, seen }) {
   const cleared = device.causes.filter(
     (cause) => cause.at <= at && (seen?.includes(causeKey(cause)) ?? true),
   );
@@ -60,10 +84,28 @@ export function withChosenStatus(device, status, { at, actor, reason, seen }) {
     throw invalid("Give a reason to release this device to service", { field: "releaseReason" });
   }
   const release = { at, by: actor.id, byName: actor.name, reason, causes: cleared };
-  return settled({
-    ...revived,
+  return {
+    ...device,
     causes: device.causes.filter((cause) => !cleared.includes(cause)),
-    repairIds: device.repairIds.filter((id) => id !== BY_HAND),
     releases: cleared.length > 0 ? [...device.releases, release] : device.releases,
-  });
+  };
+}
+
+const revived = ({ retirement, pastRetirements = [], ...device }, revival) => ({
+  ...device,
+  status: "active",
+  pastRetirements: [...pastRetirements, { ...retirement, revival }],
+});
+
+/** A status chosen by a person. Only a release lifts a hold: maintenance and a revival keep it. */
+export function withChosenStatus(device, status, choice) {
+  const stamp = { at: choice.at, byName: choice.actor.name, reason: choice.reason };
+  const wasRetired = device.status === "retired";
+  if (status === "retired") return wasRetired ? device : { ...device, status, retirement: stamp };
+  const inUse = wasRetired ? revived(device, stamp) : device;
+  if (status === "out_of_service") return heldByHand(inUse, choice);
+  if (status === "maintenance") return withRepair(inUse, BY_HAND);
+  if (wasRetired && needsRelease(device) && !choice.reason)
+    throw invalid("Give a reason to bring this device back", { field: "releaseReason" });
+  return withoutRepair(wasRetired ? inUse : released(inUse, choice), BY_HAND);
 }

@@ -16,7 +16,7 @@ const UNSIGNED = { signedAt: null, lat: null, lng: null, signatureUrl: null, sig
 
 export const hasSigned = (signer) => signer.signedAt !== null;
 
-const canSignAt = (user, siteId) => user.active && audienceTest(user)(everyoneAt(siteId));
+export const canSignAt = (user, siteId) => user.active && audienceTest(user)(everyoneAt(siteId));
 
 /** Binds a signature to the file, the person, the time, the place and the drawing. */
 export const signatureHashOf = ({ id, sha256 }, { userId, signedAt, lat, lng, signatureUrl }) =>

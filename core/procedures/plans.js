@@ -1,5 +1,5 @@
 // A plan is one device's standing with one procedure: its latest pass, latest failure and next date.
-import { withCause, withoutCause } from "../equipment/status.js";
+import { withCause, withoutCauses } from "../equipment/status.js";
 import { deriveId } from "../ids.js";
 
 export const planIdOf = (equipmentId, templateId) => deriveId("Plan", equipmentId, templateId);
@@ -38,11 +38,14 @@ const isAfter = (time, other) => !other || time > other;
 export const isFailing = (plan) =>
   Boolean(plan.lastFailAt) && !isAfter(plan.lastPassAt ?? "", plan.lastFailAt);
 
+const stampOfRun = (run) => ({ at: run.performedAt, byName: run.technicianName });
+
 function afterPass(plan, device, run) {
   if (!isAfter(run.performedAt, plan.lastPassAt)) return { plan, device };
   const next = { ...plan, lastPassAt: run.performedAt, nextDue: run.nextDue };
-  const cause = { kind: "run", ref: run.templateId };
-  return { plan: next, device: isFailing(next) ? device : withoutCause(device, cause) };
+  if (isFailing(next)) return { plan: next, device };
+  const isOwn = ({ kind, ref }) => kind === "run" && ref === run.templateId;
+  return { plan: next, device: withoutCauses(device, isOwn, stampOfRun(run)) };
 }
 
 function afterFailure(plan, device, run) {
@@ -51,7 +54,7 @@ function afterFailure(plan, device, run) {
   const dated = isFirst ? { ...plan, nextDue: run.performedOn } : plan;
   if (!isAfter(run.performedAt, plan.lastFailAt)) return { plan: dated, device };
   const next = { ...dated, lastFailAt: run.performedAt };
-  const cause = { kind: "run", ref: run.templateId, at: run.performedAt };
+  const cause = { kind: "run", ref: run.templateId, note: run.templateName, ...stampOfRun(run) };
   return { plan: next, device: isFailing(next) ? withCause(device, cause) : device };
 }
 

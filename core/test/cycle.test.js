@@ -3,7 +3,8 @@ import { test } from "node:test";
 import fc from "fast-check";
 import { applyChange } from "../change/applyChange.js";
 import { createWorkspace } from "../change/workspace.js";
-import { contentHashOf } from "../cycle/orderContent.js";
+import { ticketIdsOf } from "../cycle/reports.js";
+import { contentHashOf } from "../cycle/signedContent.js";
 import { ORDER_STATUSES, TICKET_STATUSES } from "../cycle/states.js";
 import { ticketAt } from "../cycle/ticketRecord.js";
 import { deriveId } from "../ids.js";
@@ -121,25 +122,32 @@ const TICKET_STATUSES_FOR = {
   draft: ["accepted"],
   assigned: ["accepted"],
   in_progress: ["in_progress"],
-  awaiting_signature: ["in_progress"],
+  awaiting_signature: ["in_progress", "open", "cancelled"],
   done: ["resolved", "closed", "open", "cancelled"],
   cancelled: ["open", "cancelled"],
 };
 
 function checkTicket(ticket, orders) {
-  const own = orders.filter(({ ticketId }) => ticketId === ticket.id);
-  const live = own.filter(({ status }) => status !== "done" && status !== "cancelled");
+  const own = orders.filter((order) => ticketIdsOf(order).includes(ticket.id));
+  const unfinished = own.filter(({ isLive, finishedAt }) => isLive && !finishedAt);
   assert.deepEqual(own.map(({ id }) => id).sort(), [...ticket.orderIds].sort());
   assert.equal(ticket.workOrderId, ticket.orderIds.at(-1) ?? null);
   assert.ok(
-    live.every(({ id }) => id === ticket.workOrderId),
-    "only the latest order is live",
+    unfinished.every(({ id }) => id === ticket.workOrderId),
+    "only the latest order is still to be done",
   );
 
-  const status = own.find(({ id }) => id === ticket.workOrderId)?.status ?? "none";
+  const { status = "none", finishedAt } = own.find(({ id }) => id === ticket.workOrderId) ?? {};
   assert.ok(TICKET_STATUSES_FOR[status].includes(ticket.status), `${ticket.status} with ${status}`);
-  if (status === "done" && ["open", "cancelled"].includes(ticket.status)) {
-    assert.ok(ticket.timeline.some(({ kind }) => kind === "reopened"));
+  if (finishedAt && status !== "cancelled" && ["open", "cancelled"].includes(ticket.status)) {
+    assert.ok(ticket.timeline.some(({ kind }) => ["reopened", "reported_again"].includes(kind)));
+  }
+  if (["resolved", "closed"].includes(ticket.status)) {
+    const reportedAt = [ticket.createdAt, ...ticket.comments.map(({ at }) => at)];
+    assert.ok(
+      reportedAt.every((at) => at <= finishedAt),
+      "work resolves no later report",
+    );
   }
 }
 
@@ -240,6 +248,8 @@ test("whatever every role does, a ticket agrees with its one live order and done
     "order_cancelled",
     "awaiting_signature",
     "other_order",
+    "answered",
+    "reported_again",
   ];
   assert.deepEqual(
     rare.filter((kind) => !reached.has(kind)),

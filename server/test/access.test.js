@@ -30,6 +30,7 @@ const TABLE = {
   AlertMatch:                                 [false,   "TCA",  null,    "",     "CA",   ""],
   AlertCoverage:                              [true,    "TCA",  null,    "",     "",     ""],
   ProcedureTemplate:                          [true,    "TCA",  null,    "A",    "A",    "A"],
+  DeletedTemplate:                            [true,    "A",    null,    "",     "",     ""],
   ProcedureRun:                               [false,   "TCA",  null,    "TCA",  "",     ""],
   Plan:                                       [false,   "TCA",  null,    "CA",   "CA",   ""],
   ThermalReport:                              [false,   "TCA",  "TCA",   "TCA",  "",     ""],

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { after, test } from "node:test";
+import { statusEventsOf } from "../../core/equipment/statusHistory.js";
 import { uniquePng } from "./support/files.js";
 import { createHospital } from "./support/hospital.js";
 import { startTestServer } from "./support/server.js";
@@ -99,6 +100,44 @@ test("neither maintenance nor retirement is a way round a release", async () => 
   assert.equal((await deviceOf(id)).status, "out_of_service");
   await coordinator.update("Equipment", id, { status: "retired" });
   assert.equal((await edit(coordinator, id, { status: "active" })).reason, "validation");
+});
+
+test("only a release lifts a hold, and every step stays in the history with its reason", async () => {
+  const id = await addDevice();
+  const steps = [
+    ["out_of_service", "Shocked a nurse", "out_of_service"],
+    ["maintenance", "", "out_of_service"],
+    ["retired", "Too old", "retired"],
+    ["active", "Needed again", "out_of_service"],
+    ["active", "Cord replaced", "active"],
+  ];
+  for (const [status, releaseReason, expected] of steps) {
+    await coordinator.update("Equipment", id, { status, releaseReason });
+    assert.equal((await deviceOf(id)).status, expected);
+  }
+  const events = statusEventsOf(await deviceOf(id)).sort((a, b) => (a.at < b.at ? -1 : 1));
+  assert.deepEqual(
+    events.map(({ kind, reason }) => `${kind}: ${reason}`),
+    [
+      "held: Shocked a nurse",
+      "retired: Too old",
+      "revived: Needed again",
+      "released: Cord replaced",
+    ],
+  );
+  assert.ok(events.every(({ byName }) => byName === "Carla Coordinator"));
+});
+
+test("a hold written offline counts although a later status got there first", async () => {
+  const id = await addDevice();
+  await admin.update("Equipment", id, { status: "maintenance" });
+  await coordinator.update(
+    "Equipment",
+    id,
+    { status: "out_of_service" },
+    { createdAt: daysAgo(1) },
+  );
+  assert.equal((await deviceOf(id)).status, "out_of_service");
 });
 
 test("values of the wrong kind are rejected as invalid", async () => {

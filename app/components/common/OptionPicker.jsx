@@ -1,9 +1,14 @@
 import { Picker } from "@react-native-picker/picker";
+import useWording from "../../hooks/useWording.js";
 
 /** The platform's own picker. `placeholder` names the choice of nothing, which is null. */
 export default function OptionPicker({ label, options, value, placeholder, onChange, ...props }) {
-  const items =
+  const { t } = useWording();
+  const offered =
     placeholder === undefined ? options : [{ value: "", label: placeholder }, ...options];
+  // With no item for its value, a picker would show its first item as if that were chosen.
+  const isOffered = offered.some((item) => String(item.value) === String(value ?? ""));
+  const items = isOffered ? offered : [{ value: value ?? "", label: t("Choose") }, ...offered];
   return (
     <Picker
       aria-label={label}

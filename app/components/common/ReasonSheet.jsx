@@ -9,12 +9,20 @@ import Text from "./Text";
 const SCHEMA = shape({ reason: line().required() });
 
 /** Asks why, then calls `onSubmit(reason)`. `suggestions` are reasons that one tap fills in. */
-export default function ReasonSheet({ label, message, suggestions = [], onSubmit, ...sheet }) {
+export default function ReasonSheet({
+  label,
+  message,
+  suggestions = [],
+  onSubmit,
+  children,
+  ...sheet
+}) {
   const { t } = useWording();
   return (
     <FormSheet {...sheet} schema={SCHEMA} onSubmit={({ reason }) => onSubmit(reason)}>
       {(form) => (
         <>
+          {children}
           {message ? <Text kind="small">{message}</Text> : null}
           {suggestions.length > 0 && (
             <Row>

@@ -1,27 +1,11 @@
+import { statusEventsOf } from "../../../core/equipment/statusHistory.js";
 import useLive from "../../hooks/useLive.js";
 import useRouteSlots from "../../hooks/useRouteSlots.js";
 import useWording from "../../hooks/useWording.js";
 import EmptyState from "../common/EmptyState";
 import FirstFew from "../common/FirstFew";
-import ListRow from "../common/ListRow";
 import Loading from "../common/Loading";
-import { CAUSES } from "./causes.js";
-
-function ReleaseRow({ record }) {
-  const { t, format } = useWording();
-  return (
-    <ListRow
-      icon="shield-checkmark-outline"
-      tone="success"
-      title={t("Released to service")}
-      lines={[
-        `${format.dateTime(record.at)} · ${record.byName}`,
-        record.causes.map(({ kind }) => t(CAUSES[kind].label)).join("; "),
-        record.reason,
-      ]}
-    />
-  );
-}
+import StatusEventRow from "./StatusEventRow";
 
 async function readEntries(store, sources, equipmentId) {
   const lists = await Promise.all(
@@ -37,7 +21,7 @@ async function readEntries(store, sources, equipmentId) {
   return lists.flat();
 }
 
-/** What the routes offer under `deviceHistory`, and the device's releases, newest first. */
+/** What the routes offer under `deviceHistory`, and the device's changes of status, newest first. */
 export default function DeviceHistory({ device }) {
   const { t } = useWording();
   const sources = useRouteSlots("deviceHistory");
@@ -49,13 +33,13 @@ export default function DeviceHistory({ device }) {
   if (error) return <EmptyState title={t("This list could not be read")} />;
   if (!data) return <Loading />;
 
-  const releases = device.releases.map((record, key) => ({
+  const events = statusEventsOf(device).map((record, key) => ({
     key,
     at: record.at,
-    Row: ReleaseRow,
+    Row: StatusEventRow,
     record,
   }));
-  const entries = [...data, ...releases].sort((a, b) => (a.at < b.at ? 1 : -1));
+  const entries = [...data, ...events].sort((a, b) => (a.at < b.at ? 1 : -1));
   if (entries.length === 0)
     return (
       <EmptyState

@@ -1,8 +1,21 @@
 import { causeKey } from "../../../core/equipment/status.js";
+import { CAUSES, causeText } from "../../constants/causes.js";
+import { useRecord } from "../../hooks/useLive.js";
 import useWording from "../../hooks/useWording.js";
 import Notice from "../common/Notice";
 import Text from "../common/Text";
-import { CAUSES } from "./causes.js";
+
+function CauseLine({ cause }) {
+  const { t, format } = useWording();
+  // No repair is coming for a ticket that has ended.
+  const ticket = useRecord("Ticket", cause.kind === "ticket" && cause.ref);
+  const { remedy } = CAUSES[ticket?.isLive === false ? "manual" : cause.kind];
+  return (
+    <Text kind="small" tone="danger">
+      {causeText(cause, t)} ({format.day(cause.at)}). {t(remedy)}
+    </Text>
+  );
+}
 
 /** Why a device is not in use. A requester's card has no causes, so it shows the warning alone. */
 export default function StatusNotice({ device: { status, causes = [], retirement } }) {
@@ -18,10 +31,7 @@ export default function StatusNotice({ device: { status, causes = [], retirement
   return (
     <Notice tone="danger" title={t("Do not use this device")}>
       {causes.map((cause) => (
-        <Text key={causeKey(cause)} kind="small" tone="danger">
-          {[t(CAUSES[cause.kind].label), cause.note].filter(Boolean).join(": ")} (
-          {format.day(cause.at)}). {t(CAUSES[cause.kind].remedy)}
-        </Text>
+        <CauseLine key={causeKey(cause)} cause={cause} />
       ))}
     </Notice>
   );

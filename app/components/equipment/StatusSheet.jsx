@@ -4,6 +4,7 @@ import { invalid } from "../../../core/change/rejection.js";
 import { openWorkOf } from "../../../core/cycle/openWork.js";
 import { statusChoiceSchema } from "../../../core/entities/equipment.js";
 import { causeKey, needsRelease } from "../../../core/equipment/status.js";
+import { causeText } from "../../constants/causes.js";
 import { EQUIPMENT_STATUS } from "../../constants/labels.js";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useLive from "../../hooks/useLive.js";
@@ -12,28 +13,22 @@ import Notice from "../common/Notice";
 import ChipsField from "../form/ChipsField";
 import FormSheet from "../form/FormSheet";
 import TextField from "../form/TextField";
-import { CAUSES } from "./causes.js";
 
 /** What will follow from the chosen status, where that is not plain. */
 function Consequence({ device, status }) {
   const { t } = useWording();
-  const listed = (causes) => causes.map(({ kind }) => t(CAUSES[kind].label)).join("; ");
-  const lasting = device.causes.filter(({ kind }) => kind !== "manual");
+  const causes = device.causes.map((cause) => causeText(cause, t)).join("; ");
+  const keepsCauses =
+    status === "maintenance" || (status === "active" && device.status === "retired");
   if (status === "retired")
     return <Notice message={t("It keeps its history, and can get no new work orders.")} />;
-  if (status === "maintenance" && lasting.length > 0)
-    return (
-      <Notice tone="warning" title={t("It stays out of service for:")} message={listed(lasting)} />
-    );
+  if (keepsCauses && causes)
+    return <Notice tone="warning" title={t("It stays out of service for:")} message={causes} />;
   if (status !== "active") return null;
   return (
     <>
       {device.causes.length > 0 && (
-        <Notice
-          tone="warning"
-          title={t("You vouch that it is safe despite:")}
-          message={listed(device.causes)}
-        />
+        <Notice tone="warning" title={t("You vouch that it is safe despite:")} message={causes} />
       )}
       {device.repairIds.some((id) => id !== "manual") && (
         <Notice message={t("It stays in maintenance until its repair ends.")} />
@@ -68,7 +63,7 @@ function Fields({ form, device, isRelease, work }) {
           ]}
         />
       )}
-      {status !== "maintenance" && (
+      {(status !== "maintenance" || device.status === "retired") && (
         <TextField
           form={form}
           name="releaseReason"

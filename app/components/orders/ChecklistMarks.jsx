@@ -1,7 +1,13 @@
 import { useState } from "react";
 import { useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
-import { checklistSchema, isMarked, markOf, withMark } from "../../../core/cycle/orderContent.js";
+import {
+  checklistSchema,
+  isMarked,
+  itemsMarked,
+  markOf,
+  withMark,
+} from "../../../core/cycle/orderContent.js";
 import { MARK } from "../../constants/orderLabels.js";
 import useGo from "../../hooks/useGo.js";
 import useWording from "../../hooks/useWording.js";
@@ -27,7 +33,7 @@ export default function ChecklistMarks({ form, order, showsGaps }) {
   const [isAdding, setAdding] = useState(false);
   const marked = lines.filter(isMarked).length;
   const plannedItems = new Set(order.checklist.map(({ item }) => item));
-  const failed = lines.filter((line) => markOf(line) === "failed").map(({ item }) => item);
+  const failed = itemsMarked(lines, "failed");
 
   const report = () =>
     go("TicketNew", {
@@ -89,7 +95,7 @@ export default function ChecklistMarks({ form, order, showsGaps }) {
       {order.type !== "corrective" && failed.length > 0 && (
         <Notice
           tone="warning"
-          message={t("A failed item does not take the device out of service. A ticket can.")}
+          message={t("This order repairs nothing. A ticket puts the fault in the queue.")}
         >
           <Button label={t("Report the fault")} kind="outline" onPress={report} />
         </Notice>

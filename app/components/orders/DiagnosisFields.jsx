@@ -1,18 +1,25 @@
 import { useWatch } from "react-hook-form";
 import { FAILURE_CODE, OUTCOME } from "../../constants/orderLabels.js";
 import useWording from "../../hooks/useWording.js";
+import { hasFailedCheck, outcomeOf, returnsDespiteFailure } from "../../utils/orders/finishing.js";
 import { labelIn } from "../../utils/orders/orderWording.js";
-import { USUAL_OUTCOME } from "../../utils/orders/workDraft.js";
 import Button from "../common/Button";
 import Card from "../common/Card";
 import Chips from "../common/Chips";
+import ChipsField from "../form/ChipsField";
 import Field from "../form/Field";
 import TextField from "../form/TextField";
 
 /** One tap words the diagnosis, unless the technician has written their own. */
-export default function DiagnosisFields({ form, isRepair }) {
+export default function DiagnosisFields({ form, order }) {
   const { t, optionsOf } = useWording();
-  const outcome = useWatch({ control: form.control, name: "outcome" }) ?? USUAL_OUTCOME;
+  const [chosen, checklist, isReturned] = useWatch({
+    control: form.control,
+    name: ["outcome", "checklist", "isReturned"],
+  });
+  const work = { ...order, outcome: chosen, checklist, isReturned };
+  const outcome = outcomeOf(work);
+  const isRepair = order.type === "corrective";
   const asPlanned = t("Carried out as planned");
   const stock = [
     "",
@@ -28,7 +35,7 @@ export default function DiagnosisFields({ form, isRepair }) {
     const next = code === form.getValues("failureCode") ? null : code;
     set("failureCode", next);
     propose(next === "other" ? "" : labelIn(FAILURE_CODE, next, t));
-    if (next && outcome === "no_fault_found") set("outcome", USUAL_OUTCOME);
+    if (next && outcome === "no_fault_found") set("outcome", null);
   }
 
   function chooseOutcome(value) {
@@ -55,21 +62,37 @@ export default function DiagnosisFields({ form, isRepair }) {
       )}
     </Field>
   );
+  const outcomeHint = outcome
+    ? outcome === "not_repaired" && t("The device will be out of service.")
+    : t("Nothing is preset after a failure.");
 
   return (
     <Card title={t("Findings")}>
       {isRepair && chips("failureCode", t("Failure code"), FAILURE_CODE, chooseCode)}
       <TextField form={form} name="diagnosis" type="paragraph" label={t("Diagnosis")} />
       {isRepair ? (
-        chips(
-          "outcome",
-          t("Outcome"),
-          OUTCOME,
-          chooseOutcome,
-          outcome === "not_repaired" && t("The device will be out of service."),
-        )
+        chips("outcome", t("Outcome"), OUTCOME, chooseOutcome, outcomeHint)
       ) : (
         <Button label={asPlanned} kind="outline" onPress={() => propose(asPlanned)} />
+      )}
+      {!isRepair && hasFailedCheck(work) && (
+        <ChipsField
+          form={form}
+          name="isReturned"
+          label={t("A check failed. What becomes of the device?")}
+          options={[
+            { value: false, label: t("Take it out of service"), tone: "danger" },
+            { value: true, label: t("Return it to service") },
+          ]}
+        />
+      )}
+      {returnsDespiteFailure(work) && (
+        <TextField
+          form={form}
+          name="returnReason"
+          label={t("Why is it safe despite the failed check?")}
+          hint={t("The signer reads this, and the PDF prints it.")}
+        />
       )}
     </Card>
   );

@@ -12,7 +12,7 @@ export default function HoldSheet({ order, onHeld, onClose }) {
     const name = workDraftName(order.id);
     const progress = progressOf(order, await store.drafts.read(name));
     const payload = { ...progress, ...stoppedTimer(order, store.now()), holdReason };
-    await store.update("WorkOrder", order.id, payload, { draft: progress && name });
+    await store.update("WorkOrder", order.id, payload, { draft: name });
     onHeld?.();
   }
 

@@ -1,6 +1,8 @@
 import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { laborMinutesAt, workSchema } from "../../../core/cycle/orderContent.js";
+import { shape } from "../../../core/fields.js";
+import { LIMITS } from "../../../core/limits.js";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useWording from "../../hooks/useWording.js";
 import { runningTimer, stoppedTimer } from "../../utils/orders/workDraft.js";
@@ -10,7 +12,9 @@ import Text from "../common/Text";
 import FormSheet from "../form/FormSheet";
 import TextField from "../form/TextField";
 
-const LABOR_SCHEMA = workSchema.pick(["laborMinutes"]);
+const LABOR_SCHEMA = shape({
+  laborMinutes: workSchema.fields.laborMinutes.max(LIMITS.laborMinutes),
+});
 
 const twoDigits = (value) => String(Math.floor(value)).padStart(2, "0");
 

@@ -6,6 +6,7 @@ import useWording from "../../hooks/useWording.js";
 import Button from "../common/Button";
 import ReasonSheet from "../common/ReasonSheet";
 import Row from "../common/Row";
+import CancelWarning from "./CancelWarning";
 import HoldSheet from "./HoldSheet";
 import OrderPlanSheet from "./OrderPlanSheet";
 
@@ -46,7 +47,9 @@ export default function OrderActions({ order }) {
             store.update("WorkOrder", order.id, { status: "cancelled", reason })
           }
           onClose={close}
-        />
+        >
+          <CancelWarning status={order.status} />
+        </ReasonSheet>
       )}
     </>
   );

@@ -1,3 +1,4 @@
+import { faultLeftBy } from "../../../core/cycle/deviceFollowsOrder.js";
 import { ORDER_STATUS, PRIORITY } from "../../constants/labels.js";
 import { OUTCOME } from "../../constants/orderLabels.js";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
@@ -7,6 +8,7 @@ import Pill from "../common/Pill";
 export default function OrderPills({ order }) {
   const { t } = useWording();
   const { today } = useWorkplace();
+  const fault = faultLeftBy(order);
   return (
     <>
       {order.holdReason ? (
@@ -17,7 +19,11 @@ export default function OrderPills({ order }) {
       {order.isLive && order.priority === "urgent" && <Pill of={PRIORITY.urgent} />}
       {order.isLive && order.dueDate < today && <Pill label={t("Overdue")} tone="danger" />}
       {order.timerStartedAt && <Pill label={t("Timer running")} icon="stopwatch-outline" />}
-      {order.finishedAt && order.outcome === "not_repaired" && <Pill of={OUTCOME.not_repaired} />}
+      {order.assigneeLeft && <Pill label={t("Needs reassigning")} tone="danger" />}
+      {fault?.kind === "repair" && <Pill of={OUTCOME.not_repaired} />}
+      {(fault?.kind === "check" || order.hasFailedRun) && (
+        <Pill label={t("Device failed")} tone="danger" icon="close-circle" />
+      )}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { hasRole, MANAGERS } from "../../../core/access.js";
 import { diffFields } from "../../../core/change/mergeFields.js";
+import { requireAssignable } from "../../../core/cycle/orderRecord.js";
 import workOrder, { PLAN_FIELDS } from "../../../core/entities/workOrder.js";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useWording from "../../hooks/useWording.js";
@@ -18,6 +19,8 @@ export default function OrderPlanSheet({ order, onClose }) {
   const [before] = useState(() => PLAN_SCHEMA.cast(order, { stripUnknown: true }));
 
   async function save(plan) {
+    const assignee = await store.get("User", plan.assigneeId);
+    if (assignee) requireAssignable(assignee, order.siteId);
     const payload = diffFields(workOrder, before, plan);
     if (Object.keys(payload).length > 0) await store.update("WorkOrder", order.id, payload);
   }

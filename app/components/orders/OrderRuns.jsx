@@ -1,6 +1,8 @@
+import { workedOrderId } from "../../../core/cycle/signedContent.js";
 import useGo from "../../hooks/useGo.js";
 import { useRecords } from "../../hooks/useLive.js";
 import useWording from "../../hooks/useWording.js";
+import { unsignedRuns } from "../../utils/orders/failures.js";
 import Button from "../common/Button";
 import Card from "../common/Card";
 import Text from "../common/Text";
@@ -9,17 +11,25 @@ import RunRow from "../procedures/RunRow";
 const HAS_PROCEDURE = ["calibration", "preventive"];
 
 /** The procedure runs of an order, and with `canRun`, the way to a new one. */
-export default function OrderRuns({ order, canRun }) {
+export default function OrderRuns({ order, canRun, children }) {
   const { t } = useWording();
   const go = useGo();
   const { id: workOrderId, equipmentId, templateId } = order;
-  const runs = useRecords("ProcedureRun", { where: { equipmentId, workOrderId } });
-  const offersRun = canRun && HAS_PROCEDURE.includes(order.type);
+  const runs = useRecords("ProcedureRun", {
+    where: { equipmentId, workOrderId: workedOrderId(order) },
+    orderBy: ["performedAt"],
+  });
+  const unsigned = order.finishedAt ? unsignedRuns(order, runs) : [];
+  const offersRun = canRun && (Boolean(templateId) || HAS_PROCEDURE.includes(order.type));
   if (runs.length === 0 && !offersRun) return null;
   return (
     <Card title={t("Procedure")}>
       {runs.map((run) => (
-        <RunRow key={run.id} record={run} />
+        <RunRow
+          key={run.id}
+          record={run}
+          note={unsigned.includes(run) && t("Outside the signed content")}
+        />
       ))}
       {runs.length === 0 && (
         <Text kind="small" muted>
@@ -36,6 +46,7 @@ export default function OrderRuns({ order, canRun }) {
           }
         />
       )}
+      {children}
     </Card>
   );
 }

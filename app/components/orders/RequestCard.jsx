@@ -1,5 +1,6 @@
+import { ticketIdsOf, ticketsBehind } from "../../../core/cycle/reports.js";
 import useGo from "../../hooks/useGo.js";
-import { useRecord } from "../../hooks/useLive.js";
+import useLive from "../../hooks/useLive.js";
 import useWording from "../../hooks/useWording.js";
 import Button from "../common/Button";
 import Card from "../common/Card";
@@ -9,51 +10,60 @@ import PhotoStrip from "../media/PhotoStrip";
 import Comment from "../records/Comment";
 import ReopeningNotice from "../tickets/ReopeningNotice";
 
-/** What was asked for: the order's own text, and its ticket's text, photos and comments. */
-export default function RequestCard({ order }) {
+function TicketRequest({ ticket, orderText }) {
   const { t, format } = useWording();
   const go = useGo();
-  const ticket = useRecord("Ticket", order.ticketId);
-  const texts = [...new Set([ticket?.description, order.description])].filter(Boolean);
-  if (texts.length === 0) return null;
-
+  const texts = [...new Set([ticket.description, orderText])].filter(Boolean);
   return (
     <Card
-      title={t("Request")}
+      title={ticket.duplicateOf ? t("Also reported") : t("Request")}
       accessory={
-        ticket && (
-          <Button
-            label={ticket.number}
-            kind="plain"
-            onPress={() => go("Ticket", { id: ticket.id })}
-          />
-        )
+        <Button
+          label={ticket.number}
+          kind="plain"
+          onPress={() => go("Ticket", { id: ticket.id })}
+        />
       }
     >
-      {ticket?.patientAffected && (
+      {ticket.patientAffected && !ticket.duplicateOf && (
         <Notice
           tone="danger"
           title={t("A patient was affected")}
           message={t("Only a coordinator can release this device to service.")}
         />
       )}
-      {ticket && <ReopeningNotice ticket={ticket} />}
+      <ReopeningNotice ticket={ticket} />
       {texts.map((text) => (
         <Text key={text} selectable>
           {text}
         </Text>
       ))}
-      {ticket && (
-        <>
-          <PhotoStrip urls={ticket.photoUrls} />
-          <Text kind="small" muted>
-            {`${ticket.openedByName} · ${format.dateTime(ticket.createdAt)}`}
-          </Text>
-          {ticket.comments.map((comment) => (
-            <Comment key={comment.id} comment={comment} />
-          ))}
-        </>
-      )}
+      <PhotoStrip urls={ticket.photoUrls} />
+      <Text kind="small" muted>
+        {`${ticket.openedByName} · ${format.dateTime(ticket.createdAt)}`}
+      </Text>
+      {ticket.comments.map((comment) => (
+        <Comment key={comment.id} comment={comment} />
+      ))}
     </Card>
   );
+}
+
+/** What was asked for: the order's own text, and the text, photos and comments of its tickets and their duplicates. */
+export default function RequestCard({ order }) {
+  const { t } = useWording();
+  const { data: tickets = [] } = useLive(
+    ["Ticket"],
+    (store) => ticketsBehind(store, order),
+    ticketIdsOf(order),
+  );
+  if (tickets.length > 0)
+    return tickets.map((ticket, index) => (
+      <TicketRequest key={ticket.id} ticket={ticket} orderText={index === 0 && order.description} />
+    ));
+  return order.description ? (
+    <Card title={t("Request")}>
+      <Text selectable>{order.description}</Text>
+    </Card>
+  ) : null;
 }

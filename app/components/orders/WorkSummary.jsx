@@ -7,6 +7,7 @@ import Facts from "../common/Facts";
 import Pill from "../common/Pill";
 import Text from "../common/Text";
 import PhotoStrip from "../media/PhotoStrip";
+import RunSummary from "../procedures/RunSummary";
 import StoredImage from "../records/StoredImage";
 
 function Part({ label, children }) {
@@ -23,7 +24,15 @@ function Part({ label, children }) {
 /** Everything that a signer vouches for, from an order, late work or a draft. */
 export default function WorkSummary({ work }) {
   const { t, format } = useWording();
-  const { diagnosis, outcome, failureCode, checklist, parts, notes, photoUrls } = work;
+  const {
+    diagnosis,
+    outcome,
+    failureCode,
+    checklist = [],
+    parts = [],
+    notes,
+    photoUrls = [],
+  } = work;
   const facts = [
     outcome && [t("Outcome"), <Pill key="outcome" of={OUTCOME[outcome]} />],
     failureCode && [t("Failure code"), labelIn(FAILURE_CODE, failureCode, t)],
@@ -32,6 +41,9 @@ export default function WorkSummary({ work }) {
   const quantity = (qty) => (typeof qty === "number" ? format.number(qty) : qty);
   return (
     <>
+      {work.runs?.map((run) => (
+        <RunSummary key={run.id} run={run} />
+      ))}
       {diagnosis ? <Part label={t("Diagnosis")}>{diagnosis}</Part> : null}
       {facts.some(Boolean) && <Facts items={facts} />}
       {checklist.length > 0 && (

@@ -1,9 +1,12 @@
 import { useWatch } from "react-hook-form";
 import { runFormSchema } from "../../../core/entities/procedureRun.js";
 import { overallVerdict } from "../../../core/procedures/verdict.js";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useGo from "../../hooks/useGo.js";
 import useWording from "../../hooks/useWording.js";
+import { onCurrentSteps, orderAwaiting } from "../../utils/procedures/runDraft.js";
 import Card from "../common/Card";
+import Notice from "../common/Notice";
 import TextField from "../form/TextField";
 import RecordForm from "../records/RecordForm";
 import DeviceLink from "./DeviceLink";
@@ -25,10 +28,16 @@ function LiveResult({ form, steps }) {
 
 function RunFields({ form, device }) {
   const { t } = useWording();
-  // From the form, so that a draft keeps the steps that it answered even if the template changes.
-  const steps = form.getValues("steps");
+  const [steps, isRevised] = form.getValues(["steps", "isRevised"]);
   return (
     <>
+      {isRevised && (
+        <Notice
+          tone="warning"
+          title={t("This procedure has changed since you began")}
+          message={t("These are its current steps and limits. Check what you had entered.")}
+        />
+      )}
       <DeviceLink device={device} />
       {steps.map((step, index) => (
         <StepCard key={index} form={form} step={step} index={index} />
@@ -50,16 +59,25 @@ function RunFields({ form, device }) {
 export default function RunForm({ device, template, workOrderId = null }) {
   const { t } = useWording();
   const go = useGo();
+  const { store } = useWorkplace();
   const { steps } = template;
-  const results = steps.map(({ type }, stepIndex) => ({ stepIndex, type, ok: null, measured: "" }));
   return (
     <RecordForm
+      key={JSON.stringify(steps)}
       entity="ProcedureRun"
       schema={runFormSchema}
       title={template.name}
       action={t("Save run")}
       draftName={`ProcedureRun/${device.id}/${template.id}/${workOrderId}`}
-      initial={{ equipmentId: device.id, templateId: template.id, workOrderId, steps, results }}
+      initial={onCurrentSteps(
+        { equipmentId: device.id, templateId: template.id, workOrderId },
+        steps,
+      )}
+      restore={(typed) => onCurrentSteps(typed, steps)}
+      prepare={async (run) => ({
+        ...run,
+        workOrderId: workOrderId ?? (await orderAwaiting(store, run)),
+      })}
       onSaved={(id) => go.replace("Run", { id })}
     >
       {(form) => <RunFields form={form} device={device} />}

@@ -4,14 +4,14 @@ import { PROCEDURE_KIND } from "../../utils/procedures/wording.js";
 import ListRow from "../common/ListRow";
 import PassPill from "./PassPill";
 
-export default function RunRow({ record: run }) {
+export default function RunRow({ record: run, note }) {
   const { format } = useWording();
   const go = useGo();
   return (
     <ListRow
       icon={PROCEDURE_KIND[run.kind].icon}
       title={run.templateName}
-      lines={[`${format.dateTime(run.performedAt)} · ${run.technicianName}`]}
+      lines={[`${format.dateTime(run.performedAt)} · ${run.technicianName}`, note]}
       onPress={() => go("Run", { id: run.id })}
     >
       <PassPill pass={run.overallPass} />

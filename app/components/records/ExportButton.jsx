@@ -5,13 +5,13 @@ import Button from "../common/Button";
 
 /** Shares every record of a list's `query` as `<name>.csv`, in the rows that `toRows(records, context)` gives. */
 export default function ExportButton({ name, entity, query, toRows }) {
-  const { t } = useWording();
+  const { t, format } = useWording();
   const { store, organization } = useWorkplace();
 
   async function share() {
     const [records, sites] = await Promise.all([store.list(entity, query), store.list("Site")]);
-    const context = { t, sites, timeZone: organization?.timeZone, now: store.now() };
-    await shareCsv(name, toRows(records, context));
+    const context = { t, format, store, sites, timeZone: organization?.timeZone, now: store.now() };
+    await shareCsv(name, await toRows(records, context));
   }
 
   return (

@@ -26,6 +26,7 @@ function Editor({
   actions,
   action,
   prepare,
+  restore = (values) => values,
   onSaved,
   children,
 }) {
@@ -40,7 +41,7 @@ function Editor({
   const [isRestored] = useState(Boolean(draft));
 
   const form = useSchemaForm(schema, {
-    initial: draft?.values ?? { ...before, ...initial },
+    initial: draft ? restore(draft.values) : { ...before, ...initial },
     async onSubmit(values) {
       const changed = record ? diffFields(ENTITIES[entity], before, values) : values;
       const payload = prepare ? await prepare(changed, values) : changed;
@@ -81,7 +82,7 @@ function Editor({
  * A screen that creates a record, or edits the one with `id`, as one pending change. What is typed
  * is kept as a draft. `children(form, record)` draws the fields. `prepare(payload, values)` may
  * alter the payload, or return nothing to stop. `onSaved(id)` replaces going back.
- * `newId` gives a created record its id.
+ * `newId` gives a created record its id. `restore(values)` brings a draft's values up to date.
  */
 export default function RecordForm({ id, ...props }) {
   const { entity, newId, initial = {}, title } = props;

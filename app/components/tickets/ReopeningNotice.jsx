@@ -1,11 +1,25 @@
 import useWording from "../../hooks/useWording.js";
 import Notice from "../common/Notice";
 
+const latestAddition = ({ comments, timeline }) =>
+  [
+    ...comments.filter(({ isReport }) => isReport),
+    ...timeline.filter(({ kind }) => kind === "merged"),
+  ]
+    .sort((a, b) => Date.parse(a.at) - Date.parse(b.at))
+    .map(({ text, reason }) => text ?? reason)
+    .at(-1);
+
 /** Why a ticket came back after its last repair, while that is still to be put right. */
 export default function ReopeningNotice({ ticket }) {
   const { t } = useWording();
-  const reopening = ticket.isLive && ticket.timeline.findLast(({ kind }) => kind === "reopened");
-  return reopening ? (
-    <Notice tone="warning" title={t("Still broken")} message={reopening.reason} />
-  ) : null;
+  const step =
+    ticket.isLive &&
+    ticket.timeline.findLast(({ kind }) => ["reopened", "reported_again"].includes(kind));
+  if (!step) return null;
+  return step.kind === "reopened" ? (
+    <Notice tone="warning" title={t("Still broken")} message={step.reason} />
+  ) : (
+    <Notice tone="warning" title={t("Reported again")} message={latestAddition(ticket)} />
+  );
 }

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { mayConfirm } from "../../../core/cycle/ticketMoves.js";
 import { ticketSchema } from "../../../core/entities/ticket.js";
+import { maySignOrder } from "../../../core/entities/workOrder.js";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useGo from "../../hooks/useGo.js";
 import useTask from "../../hooks/useTask.js";
@@ -12,6 +13,7 @@ import Row from "../common/Row";
 import Sheet from "../common/Sheet";
 import Text from "../common/Text";
 import FormSheet from "../form/FormSheet";
+import CancelWarning from "../orders/CancelWarning";
 import PriorityField from "../orders/PriorityField";
 import { useLiveTickets } from "./DeviceTickets";
 
@@ -54,35 +56,37 @@ function Confirmation({ ticket }) {
   );
 }
 
-function SignButton({ ticket }) {
+function SignButton({ order }) {
   const { t } = useWording();
   const go = useGo();
   return (
     <Button
       label={t("Read and sign")}
       icon="pencil"
-      onPress={() => go("OrderSignature", { id: ticket.workOrderId })}
+      onPress={() => go("OrderSignature", { id: order.id })}
     />
   );
 }
 
 /** The one thing that the ticket waits for from this user, if anything, for the screen's footer. */
-export function mainAction({ ticket, user, acceptance, t }) {
+export function mainAction({ ticket, orders, user, acceptance, t }) {
   if (acceptance)
     return <Button label={t("Accept")} icon="checkmark" onPress={acceptance.accept} />;
   if (ticket.status === "resolved" && mayConfirm(user, ticket))
     return <Confirmation ticket={ticket} />;
-  return (
-    ticket.orderStatus === "awaiting_signature" &&
-    user.role === "requester" && <SignButton ticket={ticket} />
-  );
+  const unsigned = user.role === "requester" && orders.find((order) => maySignOrder(user, order));
+  return unsigned && <SignButton order={unsigned} />;
 }
 
-function DuplicateSheet({ others, onChoose, onClose }) {
+/** One tap on the ticket that stays, unless that would cancel work which has begun. */
+function DuplicateSheet({ ticket, others, onChoose, onClose }) {
   const { t } = useWording();
-  const [choose] = useTask((id) => onChoose(id).then(onClose));
+  const [chosenId, setChosenId] = useState(null);
+  const [merge] = useTask((id) => onChoose(id).then(onClose));
+  const hasWork = ticket.status === "in_progress";
   return (
     <Sheet title={t("Mark as duplicate")} onClose={onClose}>
+      <CancelWarning status={ticket.orderStatus} />
       <Text muted>
         {t("Choose the ticket that stays open. This one is cancelled and points to it.")}
       </Text>
@@ -91,9 +95,13 @@ function DuplicateSheet({ others, onChoose, onClose }) {
           key={id}
           title={number}
           lines={[description, openedByName]}
-          onPress={() => choose(id)}
+          selected={id === chosenId}
+          onPress={() => (hasWork ? setChosenId(id) : merge(id))}
         />
       ))}
+      {chosenId && (
+        <Button label={t("Cancel the work and merge")} danger onPress={() => merge(chosenId)} />
+      )}
     </Sheet>
   );
 }
@@ -136,6 +144,7 @@ export default function TicketActions({ ticket }) {
       )}
       {sheet === "duplicate" && (
         <DuplicateSheet
+          ticket={ticket}
           others={others}
           onChoose={(duplicateOf) => move("cancelled", { duplicateOf })}
           onClose={onClose}
@@ -153,7 +162,9 @@ export default function TicketActions({ ticket }) {
           }
           onSubmit={(reason) => move("cancelled", { reason })}
           onClose={onClose}
-        />
+        >
+          <CancelWarning status={ticket.orderStatus} />
+        </ReasonSheet>
       )}
     </>
   );

@@ -1,27 +1,23 @@
 import { hasRole, MANAGERS } from "../../../core/access.js";
 import { equipmentTitle } from "../../../core/entities/equipment.js";
-import { EQUIPMENT_STATUS, ORDER_STATUS } from "../../constants/labels.js";
+import { EQUIPMENT_STATUS } from "../../constants/labels.js";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useGo from "../../hooks/useGo.js";
-import { useRecord, useRecords } from "../../hooks/useLive.js";
+import { useRecord } from "../../hooks/useLive.js";
 import useWording from "../../hooks/useWording.js";
 import { dotted } from "../../utils/dotted.js";
 import { deviceOf } from "../../utils/orders/orderWording.js";
 import ListRow from "../common/ListRow";
 import Pill from "../common/Pill";
+import OrderPills from "../orders/OrderPills";
 
 /** The ticket's device with its status, and the work orders that this user can open, latest first. */
-export default function TicketLinks({ ticket, device }) {
+export default function TicketLinks({ ticket, device, orders }) {
   const { t } = useWording();
   const go = useGo();
   const { user } = useWorkplace();
   const site = useRecord("Site", ticket.siteId);
-  const otherIds = ticket.otherOrders.map(({ id }) => id);
-  const ids = [...ticket.orderIds, ...otherIds];
-  // The query stays the same on accepting, so the new order is drawn together with its ticket.
-  const orders = useRecords("WorkOrder", {
-    where: { equipmentId: ticket.equipmentId, anyOf: [{ ticketId: ticket.id }, { id: otherIds }] },
-  });
+  const ids = [...ticket.orderIds, ...ticket.otherOrders.map(({ id }) => id)];
   const mayRelease =
     hasRole(user, MANAGERS) && device?.status === "out_of_service" && !ticket.isLive;
 
@@ -49,7 +45,7 @@ export default function TicketLinks({ ticket, device }) {
             lines={[order.assigneeName, order.finishedAt && order.diagnosis]}
             onPress={() => go("WorkOrder", { id: order.id })}
           >
-            <Pill of={ORDER_STATUS[order.status]} />
+            <OrderPills order={order} />
           </ListRow>
         ))}
     </>

@@ -59,6 +59,15 @@ export default function TicketNotices({ ticket, device }) {
           )}
         />
       )}
+      {ticket.status === "open" && device?.status === "retired" && (
+        <Notice
+          tone="warning"
+          title={t("This device is retired")}
+          message={t(
+            "A coordinator can decline the ticket, or bring the device back to have it repaired.",
+          )}
+        />
+      )}
       {isUnattended && ticket.priority === "urgent" && !isManager && (
         <NobodyAlerted siteId={ticket.siteId} />
       )}

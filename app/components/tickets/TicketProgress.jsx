@@ -1,4 +1,7 @@
+import { isFrozen } from "../../../core/cycle/states.js";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useGo from "../../hooks/useGo.js";
+import useLive from "../../hooks/useLive.js";
 import useWording from "../../hooks/useWording.js";
 import Button from "../common/Button";
 import Card from "../common/Card";
@@ -7,34 +10,44 @@ import Text from "../common/Text";
 
 const STEP_OF = { open: 0, accepted: 1, in_progress: 2, resolved: 3, closed: 4 };
 
-function whileOpen({ otherOrders, unsent, respondBy }, { t, format }) {
+function whileOpen({ otherOrders, unsent, respondBy }, { t, format, now }) {
   if (unsent === "ticket") return [t("Waiting for a connection")];
   const repair = otherOrders.find(({ assigneeName }) => assigneeName);
   const params = { name: repair?.assigneeName, number: repair?.number };
   return [
     t("Waiting for a coordinator"),
-    !repair && t("Answer expected by {{time}}", { time: format.dateTime(respondBy) }),
+    !repair &&
+      (respondBy < now
+        ? t("An answer is overdue.")
+        : t("Answer expected by {{time}}", { time: format.dateTime(respondBy) })),
     repair &&
-      repair.status !== "done" &&
+      !isFrozen(repair) &&
       t("{{name}} is already on this device, with work order {{number}}.", params),
-    repair?.status === "done" &&
+    repair &&
+      isFrozen(repair) &&
       t("{{name}} has finished work order {{number}} on this device.", params),
   ];
 }
 
-function whileWorking(
-  { status, orderStatus, assigneeName: name, holdReason, dueDate },
-  { t, format },
-) {
+function whileWorking(ticket, { t, format, today }) {
+  const { orderStatus, assigneeName, holdReason, dueDate, timeline } = ticket;
+  const last = (...kinds) => timeline.findLast(({ kind }) => kinds.includes(kind));
+  const by = (step) => ({ name: step?.byName || assigneeName });
   if (orderStatus === "awaiting_signature")
-    return [t("{{name}} has finished", { name }), t("The work order is waiting for a signature.")];
-  const expected = t("Expected by {{day}}", { day: format.day(dueDate) });
-  if (!name) return [t("Waiting for a technician to be assigned"), expected];
-  if (holdReason) return [t("{{name}} has put it on hold", { name }), holdReason, expected];
+    return [
+      t("{{name}} has finished", by(last("awaiting_signature"))),
+      t("The work order is waiting for a signature."),
+    ];
+  const day = format.day(dueDate);
+  const expected =
+    dueDate < today ? t("It was expected by {{day}}", { day }) : t("Expected by {{day}}", { day });
+  if (!assigneeName) return [t("Waiting for a technician to be assigned"), expected];
+  if (holdReason) return [t("{{name}} has put it on hold", by(last("held"))), holdReason, expected];
+  const step = last("assigned", "started", "resumed");
   return [
-    status === "accepted"
-      ? t("{{name}} will take care of it", { name })
-      : t("{{name}} is working on it", { name }),
+    step?.kind === "assigned"
+      ? t("{{name}} will take care of it", { name: assigneeName })
+      : t("{{name}} is working on it", by(step)),
     expected,
   ];
 }
@@ -54,17 +67,44 @@ const STANDINGS = {
     t("Closed on {{day}}", { day: format.day(closedAt) }),
     outcome === "not_repaired" && t("It could not be repaired"),
   ],
-  cancelled: ({ duplicateOf, cancelReason }, { t }) => [
-    duplicateOf ? t("Followed up in another ticket") : t("This ticket was cancelled"),
+  cancelled: ({ duplicateOf, cancelReason }, context) => [
+    duplicateOf
+      ? context.t("Followed up in another ticket")
+      : context.t("This ticket was cancelled"),
     cancelReason,
+    duplicateOf && context.original && standingOfOriginal(context.original, context),
   ],
 };
+
+function standingOfOriginal(original, context) {
+  if (original.resolvedAt && original.outcome !== "not_repaired")
+    return context.t("It was resolved on {{day}}.", {
+      day: context.format.day(original.resolvedAt),
+    });
+  if (original.resolvedAt) return context.t("It could not be repaired");
+  if (original.status === "cancelled") return context.t("That ticket was cancelled too.");
+  return STANDINGS[original.status](original, context)[0];
+}
+
+/** The ticket that a duplicate ended up in, through however many others. */
+async function readOriginal(store, id) {
+  const ticket = await store.get("Ticket", id);
+  return ticket?.duplicateOf ? readOriginal(store, ticket.duplicateOf) : ticket;
+}
 
 export default function TicketProgress({ ticket }) {
   const wording = useWording();
   const { t } = wording;
   const go = useGo();
-  const [headline, ...details] = STANDINGS[ticket.status](ticket, wording).filter(Boolean);
+  const { store, today } = useWorkplace();
+  const { duplicateOf } = ticket;
+  const { data: original } = useLive(
+    ["Ticket"],
+    duplicateOf && (() => readOriginal(store, duplicateOf)),
+    duplicateOf,
+  );
+  const context = { ...wording, original, today, now: store.now() };
+  const [headline, ...details] = STANDINGS[ticket.status](ticket, context).filter(Boolean);
   return (
     <Card style={{ gap: 4 }}>
       {ticket.status !== "cancelled" && (

@@ -19,6 +19,9 @@ const STEPS = {
   other_order: [phrase("Repair {{number}} ordered from the device"), "construct-outline", "info"],
   merged: [phrase("Also reported in {{number}}"), "git-merge-outline"],
   accepted: [phrase("Accepted as work order {{number}}"), "checkmark", "info"],
+  answered: [phrase("Answered by repair {{number}}"), "construct-outline", "info"],
+  adopted: [phrase("Late work adopted as work order {{number}}"), "checkmark", "info"],
+  unassigned: [phrase("Its technician is no longer available"), "person-outline", "warning"],
   assigned: [phrase("Assigned to {{assigneeName}}"), "person-outline", "info"],
   rescheduled: [phrase("Now expected by {{day}}"), "calendar-outline"],
   started: [phrase("Work started"), "construct-outline", "info"],
@@ -31,6 +34,16 @@ const STEPS = {
     "arrow-undo",
     "warning",
   ],
+  order_replaced: [
+    phrase("Work order {{number}} cancelled: another did its job"),
+    "swap-horizontal",
+  ],
+  reported_again: [
+    phrase("Back in the queue: a report came after the work or decision"),
+    "refresh",
+    "danger",
+  ],
+  original_resolved: [phrase("The work on {{number}} is finished"), "checkmark-done", "success"],
   reopened: [phrase("Reported as still broken"), "refresh", "danger"],
   closed: [phrase("Ticket closed"), "lock-closed-outline"],
   auto_closed: [phrase("Closed automatically after 7 days"), "lock-closed-outline"],
@@ -66,7 +79,10 @@ export default function Timeline({ ticket }) {
       priority: step.priority && t(PRIORITY[step.priority].label),
       day: format.day(step.dueDate),
     };
-    return { ...step, title: t(text, { replace }), text: step.reason, icon, tone };
+    const entry = { ...step, title: t(text, { replace }), text: step.reason, icon, tone };
+    return step.outcome === "not_repaired"
+      ? { ...entry, text: t("It could not be repaired"), tone: "danger" }
+      : entry;
   }
 
   const entries = [...ticket.timeline.map(described), ...ticket.comments].sort(

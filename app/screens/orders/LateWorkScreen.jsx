@@ -1,6 +1,5 @@
 import { useState } from "react";
-import { supersededOrder } from "../../../core/cycle/lateWork.js";
-import { missingFor } from "../../../core/cycle/orderContent.js";
+import { missingFor } from "../../../core/cycle/orderNeeds.js";
 import Button from "../../components/common/Button";
 import Card from "../../components/common/Card";
 import Facts from "../../components/common/Facts";
@@ -9,6 +8,7 @@ import Pill from "../../components/common/Pill";
 import ReasonSheet from "../../components/common/ReasonSheet";
 import Row from "../../components/common/Row";
 import Screen from "../../components/common/Screen";
+import FailureNotice from "../../components/orders/FailureNotice";
 import OrderRow from "../../components/orders/OrderRow";
 import WorkSummary from "../../components/orders/WorkSummary";
 import WithRecord from "../../components/records/WithRecord";
@@ -18,29 +18,20 @@ import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useGo from "../../hooks/useGo.js";
 import { useRecord } from "../../hooks/useLive.js";
 import useWording from "../../hooks/useWording.js";
+import { describeAdoption } from "../../utils/orders/describeAdoption.js";
 import { deviceOf, labelIn } from "../../utils/orders/orderWording.js";
 
 function Review({ late }) {
   const { t, format } = useWording();
   const { confirm } = useFeedback();
-  const { store } = useWorkplace();
+  const { store, user } = useWorkplace();
   const go = useGo();
   const [isDismissing, setDismissing] = useState(false);
   const order = useRecord("WorkOrder", late.adoptedOrderId ?? late.workOrderId);
   const missing = missingFor(late, "awaiting_signature");
 
   async function adopt() {
-    const superseded = await supersededOrder(store, late);
-    const effects = [
-      missingFor(late).length === 0
-        ? t("It becomes a done work order, with its signature and photos.")
-        : t("It becomes a work order that awaits its signature."),
-      superseded &&
-        t("Work order {{number}}, which is still open, is cancelled.", {
-          number: superseded.number,
-        }),
-    ];
-    const message = effects.filter(Boolean).join(" ");
+    const message = await describeAdoption(store, user, late, t);
     if (!(await confirm({ title: t("Adopt this work?"), message, action: t("Adopt") }))) return;
     await store.update("LateWork", late.id, { status: "adopted" });
     go.replace("WorkOrder", { id: (await store.get("LateWork", late.id)).adoptedOrderId });
@@ -57,6 +48,7 @@ function Review({ late }) {
 
   return (
     <Screen footer={late.status !== "adopted" && decisions}>
+      {missing.length === 0 && <FailureNotice work={late} />}
       {missing.length > 0 && (
         <Notice
           tone="warning"

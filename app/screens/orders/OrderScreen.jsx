@@ -10,14 +10,17 @@ import Pill from "../../components/common/Pill";
 import Row from "../../components/common/Row";
 import Screen from "../../components/common/Screen";
 import Text from "../../components/common/Text";
+import StatusNotice from "../../components/equipment/StatusNotice";
 import PhotoStrip from "../../components/media/PhotoStrip";
 import DeviceWarnings from "../../components/orders/DeviceWarnings";
+import FailureNotice from "../../components/orders/FailureNotice";
 import LateWorkNotice from "../../components/orders/LateWorkNotice";
 import NextStepButton, { hasNextStep } from "../../components/orders/NextStepButton";
 import OrderActions from "../../components/orders/OrderActions";
 import OrderPills from "../../components/orders/OrderPills";
 import OrderRuns from "../../components/orders/OrderRuns";
 import RecentFaults from "../../components/orders/RecentFaults";
+import ReplacedWork from "../../components/orders/ReplacedWork";
 import RequestCard from "../../components/orders/RequestCard";
 import UnsentWork from "../../components/orders/UnsentWork";
 import WorkSummary from "../../components/orders/WorkSummary";
@@ -28,6 +31,7 @@ import { EQUIPMENT_STATUS, ORDER_TYPE } from "../../constants/labels.js";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useGo from "../../hooks/useGo.js";
 import { useRecord } from "../../hooks/useLive.js";
+import useOrderRuns from "../../hooks/useOrderRuns.js";
 import useWording from "../../hooks/useWording.js";
 import { dotted } from "../../utils/dotted.js";
 import { deviceOf, labelIn } from "../../utils/orders/orderWording.js";
@@ -51,7 +55,7 @@ function Standing({ order }) {
       <Notice
         tone="neutral"
         title={t("This work order was cancelled")}
-        message={order.replacedBy ? t("Late work was adopted in its place.") : order.cancelReason}
+        message={order.replacedBy ? t("Another work order did its job.") : order.cancelReason}
       >
         {link(order.replacedBy)}
       </Notice>
@@ -70,7 +74,21 @@ function Standing({ order }) {
       />
     );
   return order.adoptedFrom ? (
-    <Notice message={t("Adopted from late work.")}>{link(order.adoptedFrom)}</Notice>
+    <Notice message={t("Adopted from late work.")}>
+      {link(order.adoptedFrom)}
+      {order.latePdfUrl && (
+        <Button
+          label={t("PDF made at the signing")}
+          kind="plain"
+          onPress={() =>
+            go("PdfPreview", {
+              url: order.latePdfUrl,
+              name: readableNumber("OS", order.adoptedFrom),
+            })
+          }
+        />
+      )}
+    </Notice>
   ) : null;
 }
 
@@ -90,6 +108,7 @@ function Overview({ order, isStaff }) {
       >
         {device && <Pill of={EQUIPMENT_STATUS[device.status]} />}
       </ListRow>
+      {device && order.status === "done" && <StatusNotice device={device} />}
       {isStaff && (
         <DeviceWarnings equipmentId={order.equipmentId} except={order.ticketId && "Ticket"} />
       )}
@@ -117,6 +136,7 @@ export function OrderDetail({ order }) {
   const { user } = useWorkplace();
   const isStaff = hasRole(user, STAFF);
   const canWork = isWorkable(user, order);
+  const runs = useOrderRuns(order);
   const showsWork = order.finishedAt || order.diagnosis || order.holdReason || !order.startedAt;
 
   return (
@@ -124,6 +144,7 @@ export function OrderDetail({ order }) {
       title={order.number}
       footer={hasNextStep(user, order) && <NextStepButton order={order} />}
     >
+      {order.finishedAt && <FailureNotice work={order} runs={runs} />}
       <Standing order={order} />
       {isStaff && order.isLive && !mayEditOrder(user, order) && (
         <Notice
@@ -146,6 +167,7 @@ export function OrderDetail({ order }) {
           )}
         </Card>
       ) : null}
+      <ReplacedWork order={order} />
       {order.laterPhotoUrls.length > 0 && (
         <Card title={t("Photos outside the signed content")}>
           <PhotoStrip urls={order.laterPhotoUrls} />

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { markOf, missingFor, signatureSchema } from "../../../core/cycle/orderContent.js";
+import { signatureSchema } from "../../../core/cycle/orderContent.js";
 import { isFrozen } from "../../../core/cycle/states.js";
 import { isWorkable, maySignOrder } from "../../../core/entities/workOrder.js";
 import { phrase } from "../../../core/text.js";
@@ -12,6 +12,7 @@ import Text from "../../components/common/Text";
 import SubmitButton from "../../components/form/SubmitButton";
 import TextField from "../../components/form/TextField";
 import SignatureBox from "../../components/media/SignatureBox";
+import FailureNotice from "../../components/orders/FailureNotice";
 import WorkStepper, { STEP } from "../../components/orders/WorkStepper";
 import WorkSummary from "../../components/orders/WorkSummary";
 import WithRecord from "../../components/records/WithRecord";
@@ -20,12 +21,15 @@ import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useGo from "../../hooks/useGo.js";
 import useLive from "../../hooks/useLive.js";
 import useOrderPdf from "../../hooks/useOrderPdf.js";
+import useOrderRuns from "../../hooks/useOrderRuns.js";
 import useSchemaForm from "../../hooks/useSchemaForm.js";
 import useWording from "../../hooks/useWording.js";
 import { dotted } from "../../utils/dotted.js";
 import { describeError } from "../../utils/language.js";
+import { missingBeforeSigning, orderToSign, wholeWork } from "../../utils/orders/finishing.js";
 import { deviceOf } from "../../utils/orders/orderWording.js";
-import { orderToSign, wholeWork, workDraftName } from "../../utils/orders/workDraft.js";
+import { workDraftName } from "../../utils/orders/workDraft.js";
+import { ticketLine } from "../../utils/tickets/reportsIn.js";
 import { OrderDetail } from "./OrderScreen";
 
 const SIGNER_SCHEMA = signatureSchema.pick(["signerName"]).shape({
@@ -42,7 +46,7 @@ function Signing({ shown, proposedName }) {
   const [signature, setSignature] = useState(null);
   const { id } = shown;
   const isWaiting = isFrozen(shown);
-  const hasFailures = shown.checklist.some((line) => markOf(line) === "failed");
+  const runs = useOrderRuns(shown);
 
   async function send(fields) {
     const work = isWaiting ? { contentHash: shown.contentHash } : wholeWork(shown);
@@ -75,6 +79,7 @@ function Signing({ shown, proposedName }) {
         </>
       }
     >
+      <FailureNotice work={shown} runs={runs} />
       {!isWaiting && (
         <WorkStepper
           current={STEP.signature}
@@ -100,8 +105,12 @@ function Signing({ shown, proposedName }) {
         )}
       </Card>
       <Card title={deviceOf(shown)}>
-        {hasFailures && <Notice tone="warning" message={t("The checklist has failed items.")} />}
         <WorkSummary work={shown} />
+        {shown.tickets?.map((ticket) => (
+          <Text key={ticket.id} kind="small">
+            {t("Answers {{ticket}}", { ticket: ticketLine(ticket) })}
+          </Text>
+        ))}
         <Text kind="small" muted>
           {dotted(shown.number, shown.assigneeName, shown.description)}
         </Text>
@@ -111,9 +120,9 @@ function Signing({ shown, proposedName }) {
 }
 
 async function readSigning(store, order, user) {
-  const ticket = await store.get("Ticket", order.ticketId);
   const draft = await store.drafts.read(workDraftName(order.id));
-  const shown = isFrozen(order) ? order : orderToSign(order, draft, store.now());
+  const shown = isFrozen(order) ? order : await orderToSign(store, order, draft, store.now());
+  const ticket = shown.tickets?.[0] ?? (await store.get("Ticket", order.ticketId));
   const requester = ticket?.openedBy === order.assigneeId ? "" : ticket?.openedByName;
   return { shown, proposedName: user.role === "requester" ? user.name : requester };
 }
@@ -123,7 +132,7 @@ function SigningLoader({ order }) {
   const { user } = useWorkplace();
   const go = useGo();
   const { data, error } = useLive([], (store) => readSigning(store, order, user), order.id);
-  const missing = data ? missingFor(data.shown, "awaiting_signature") : [];
+  const missing = data && !isFrozen(data.shown) ? missingBeforeSigning(data.shown) : [];
   if (data && missing.length === 0) return <Signing key={data.shown.contentHash} {...data} />;
   const faults = error ? [describeError(error)] : missing.map(({ text }) => t(text));
   if (faults.length === 0) return <LoadingScreen />;

@@ -1,7 +1,8 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { useFormState, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
-import { missingFor } from "../../../core/cycle/orderContent.js";
+import { laborMinutesAt } from "../../../core/cycle/orderContent.js";
+import { lacksRun } from "../../../core/cycle/orderNeeds.js";
 import { isWorkable } from "../../../core/entities/workOrder.js";
 import Button from "../../components/common/Button";
 import LoadingScreen from "../../components/common/LoadingScreen";
@@ -9,6 +10,8 @@ import Notice from "../../components/common/Notice";
 import Row from "../../components/common/Row";
 import Screen from "../../components/common/Screen";
 import Text from "../../components/common/Text";
+import TextField from "../../components/form/TextField";
+import AnsweredTickets from "../../components/orders/AnsweredTickets";
 import ChecklistMarks from "../../components/orders/ChecklistMarks";
 import DiagnosisFields from "../../components/orders/DiagnosisFields";
 import HoldSheet from "../../components/orders/HoldSheet";
@@ -20,24 +23,28 @@ import WithRecord from "../../components/records/WithRecord";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import { useDraftSaving, useStoredDraft } from "../../hooks/useDraft.js";
 import useGo from "../../hooks/useGo.js";
+import useOrderRuns from "../../hooks/useOrderRuns.js";
 import useSchemaForm from "../../hooks/useSchemaForm.js";
 import useWording from "../../hooks/useWording.js";
+import { missingBeforeSigning } from "../../utils/orders/finishing.js";
 import { deviceOf } from "../../utils/orders/orderWording.js";
-import { draftedWork, draftSchema, workDraftName } from "../../utils/orders/workDraft.js";
+import {
+  draftedWork,
+  draftOf,
+  draftSchema,
+  namedParts,
+  recordedWork,
+  workDraftName,
+} from "../../utils/orders/workDraft.js";
 import { OrderDetail } from "./OrderScreen";
 
-const missingBeforeSigning = (work) => missingFor(work, "awaiting_signature");
-
 /** Follows the form by itself, so that typing does not redraw the whole screen. */
-function StillMissing({ form }) {
+function StillMissing({ form, missingIn }) {
   const { t } = useWording();
-  const [checklist, diagnosis] = useWatch({
-    control: form.control,
-    name: ["checklist", "diagnosis"],
-  });
+  const values = useWatch({ control: form.control });
   const { errors } = useFormState({ control: form.control });
   const needs = [
-    ...missingBeforeSigning({ checklist, diagnosis }).map(({ text }) => t(text)),
+    ...missingIn(values).map(({ text }) => t(text)),
     ...(Object.keys(errors).some((name) => name !== "photoUrls")
       ? [t("Check the marked fields")]
       : []),
@@ -54,19 +61,30 @@ function Execution({ order, draft }) {
   const [step, setStep] = useState(STEP.work);
   const [hasTried, setTried] = useState(false);
   const [isHolding, setHolding] = useState(false);
+  const runs = useOrderRuns(order);
+  const missingIn = (values) =>
+    missingBeforeSigning({
+      ...order,
+      ...values,
+      runs,
+      laborMinutes: laborMinutesAt(order, store.now()),
+    });
+  const toDraft = useCallback((values) => draftOf(order, values), [order]);
   const form = useSchemaForm(draftSchema, {
     initial: draftedWork(order, draft),
     async onSubmit(values) {
-      if (missingBeforeSigning(values).length > 0) return setStep(STEP.work);
-      await store.drafts.write(workDraftName(order.id), values);
+      if (missingIn(values).length > 0) return setStep(STEP.work);
+      await store.drafts.write(workDraftName(order.id), toDraft(values));
       go("OrderSignature", { id: order.id });
     },
   });
-  useDraftSaving(form, workDraftName(order.id));
+  useDraftSaving(form, workDraftName(order.id), toDraft);
 
   function finish() {
     setTried(true);
-    if (!draftSchema.pick(["parts", "notes"]).isValidSync(form.getValues())) setStep(STEP.extras);
+    form.setValue("parts", namedParts(form.getValues("parts")));
+    if (!draftSchema.pick(["parts", "photoUrls", "notes"]).isValidSync(form.getValues()))
+      setStep(STEP.extras);
     return form.submit();
   }
 
@@ -79,7 +97,7 @@ function Execution({ order, draft }) {
       title={order.number}
       footer={
         <>
-          {hasTried && <StillMissing form={form} />}
+          {hasTried && <StillMissing form={form} missingIn={missingIn} />}
           <Row fill={130} align="stretch">
             <Button
               label={otherLabel}
@@ -108,9 +126,19 @@ function Execution({ order, draft }) {
       <LaborTimer order={order} />
       {step === STEP.work ? (
         <>
-          <OrderRuns order={order} canRun />
+          <AnsweredTickets form={form} order={order} />
+          <OrderRuns order={order} canRun>
+            {lacksRun({ ...order, runs }) && (
+              <TextField
+                form={form}
+                name="noRunReason"
+                label={t("If it cannot be run, say why")}
+                hint={t("The signer reads this, and the PDF prints it.")}
+              />
+            )}
+          </OrderRuns>
           <ChecklistMarks form={form} order={order} showsGaps={hasTried} />
-          <DiagnosisFields form={form} isRepair={order.type === "corrective"} />
+          <DiagnosisFields form={form} order={order} />
         </>
       ) : (
         <PartsAndPhotos form={form} />
@@ -149,7 +177,7 @@ export default function OrderWorkScreen({ id }) {
     <WithRecord entity="WorkOrder" id={id}>
       {(order) =>
         isWorkable(user, order) ? (
-          <DraftLoader key={order.checklist.map(({ item }) => item).join("\n")} order={order} />
+          <DraftLoader key={JSON.stringify(recordedWork(order))} order={order} />
         ) : (
           <OrderDetail order={order} />
         )

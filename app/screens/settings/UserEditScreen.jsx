@@ -2,22 +2,58 @@ import { useState } from "react";
 import Button from "../../components/common/Button";
 import Card from "../../components/common/Card";
 import Facts from "../../components/common/Facts";
+import Notice from "../../components/common/Notice";
 import Text from "../../components/common/Text";
 import CheckboxField from "../../components/form/CheckboxField";
 import TextField from "../../components/form/TextField";
 import RecordForm from "../../components/records/RecordForm";
 import AccessFields from "../../components/settings/AccessFields";
+import HandOverSheet from "../../components/settings/HandOverSheet";
 import LinkSheet from "../../components/settings/LinkSheet";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useGo from "../../hooks/useGo.js";
+import useLive from "../../hooks/useLive.js";
 import useWording from "../../hooks/useWording.js";
 import { makeResetLink } from "../../utils/api/userService.js";
+import { DUTY_ENTITIES, readDuties, strandedOf } from "../../utils/settings/duties.js";
 
 export default function UserEditScreen({ id }) {
   const { t } = useWording();
   const [link, setLink] = useState(null);
+  const { store } = useWorkplace();
+  const go = useGo();
+  const [handing, setHanding] = useState(null);
+  const { data: duties = [] } = useLive(DUTY_ENTITIES, () => readDuties(store, id), id);
+  const draftName = `User/${id}`;
+
+  /** An edit that leaves work with someone who can no longer do it waits for the admin's word. */
+  async function prepare(edit, edited) {
+    const stranded = strandedOf(await readDuties(store, id), edited);
+    if (stranded.length === 0 || Object.keys(edit).length === 0) return edit;
+    setHanding({ duties: stranded, edit });
+  }
+
+  async function save(changes) {
+    const { edit: payload } = handing;
+    const edits = payload ? [{ entity: "User", op: "update", entityId: id, payload }] : [];
+    await store.submitAll([...changes, ...edits], { draft: payload && draftName });
+    setHanding(null);
+    if (payload) go.back();
+  }
+
   return (
-    <RecordForm entity="User" id={id}>
+    <RecordForm entity="User" id={id} draftName={draftName} prepare={prepare}>
       {(form, user) => (
         <>
+          {strandedOf(duties, user).length > 0 && (
+            <Notice tone="warning" title={t("They have open work that they can no longer do")}>
+              <Button
+                label={t("Hand it over")}
+                kind="outline"
+                onPress={() => setHanding({ duties: strandedOf(duties, user) })}
+              />
+            </Notice>
+          )}
           <Card>
             <Facts items={[[t("E-mail"), user.email]]} />
             <TextField form={form} name="name" label={t("Name")} />
@@ -37,6 +73,14 @@ export default function UserEditScreen({ id }) {
               />
             )}
           </Card>
+          {handing && (
+            <HandOverSheet
+              user={user}
+              duties={handing.duties}
+              onSubmit={save}
+              onClose={() => setHanding(null)}
+            />
+          )}
           {link && <LinkSheet link={link} onClose={() => setLink(null)} />}
         </>
       )}

@@ -18,7 +18,7 @@ import Timeline from "../../components/tickets/Timeline";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useAcceptance from "../../hooks/useAcceptance.js";
 import { useRecord } from "../../hooks/useLive.js";
-import { useTicket } from "../../hooks/useTickets.js";
+import { useTicket, useTicketOrders } from "../../hooks/useTickets.js";
 import useWording from "../../hooks/useWording.js";
 import { deviceOf } from "../../utils/orders/orderWording.js";
 
@@ -26,13 +26,14 @@ function Detail({ ticket }) {
   const { t, format } = useWording();
   const { user } = useWorkplace();
   const device = useRecord("Equipment", ticket.equipmentId);
+  const orders = useTicketOrders(ticket);
   const isManager = hasRole(user, MANAGERS);
   const canBeRepaired = device?.status !== "retired" || ticket.otherOrders.length > 0;
   const isToAccept = isManager && ticket.status === "open" && canBeRepaired;
   const acceptance = useAcceptance(ticket, isToAccept);
 
   return (
-    <Screen title={ticket.number} footer={mainAction({ ticket, user, acceptance, t })}>
+    <Screen title={ticket.number} footer={mainAction({ ticket, orders, user, acceptance, t })}>
       <TicketNotices ticket={ticket} device={device} />
       <Card title={deviceOf(ticket)} style={{ gap: 8 }}>
         <Row gap={6}>
@@ -48,7 +49,7 @@ function Detail({ ticket }) {
       {acceptance && <AcceptCard ticket={ticket} acceptance={acceptance} />}
       {!isToAccept && <TicketProgress ticket={ticket} />}
       {isManager && ticket.isLive && <TicketActions ticket={ticket} />}
-      <TicketLinks ticket={ticket} device={device} />
+      <TicketLinks ticket={ticket} device={device} orders={orders} />
       <Timeline ticket={ticket} />
     </Screen>
   );

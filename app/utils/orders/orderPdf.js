@@ -1,15 +1,35 @@
 import { invalid } from "../../../core/change/rejection.js";
+import { runsOf } from "../../../core/cycle/orderRuns.js";
+import { ticketsBehind } from "../../../core/cycle/reports.js";
 import { mayFilePdf } from "../../../core/entities/workOrder.js";
 import { toJpeg } from "../device/jpeg";
 import { htmlToPdf } from "../device/pdf";
 import { orderReport } from "../reports/orderReport.js";
+import { reportsIn } from "../tickets/reportsIn.js";
+import { unsignedRuns } from "./failures.js";
 
 /** Sharp at the size printed, and it keeps ten photos well under the limit on a file. */
 const PRINTED_EDGE = 1024;
 
-async function readPictures(files, order) {
+/** What had been reported by the time that the work ended, on the order's tickets and their duplicates. */
+async function readRequest(store, order) {
+  const isEarlier = ({ at }) => at <= order.finishedAt;
+  const tickets = await ticketsBehind(store, order);
+  const reports = tickets
+    .flatMap((ticket) => reportsIn(ticket).map((report) => ({ ...report, number: ticket.number })))
+    .filter(isEarlier);
+  return {
+    reports,
+    photoUrls: [...new Set(reports.flatMap(({ photoUrls }) => photoUrls))],
+    patientAffected: tickets.some(({ timeline }) =>
+      timeline.some((step) => step.kind === "incident" && isEarlier(step)),
+    ),
+  };
+}
+
+async function readPictures(files, urls) {
   const pictures = new Map();
-  for (const url of [order.signatureUrl, ...order.photoUrls]) {
+  for (const url of urls) {
     const bytes = await files
       .displayUri(url)
       .then((uri) => toJpeg(uri, PRINTED_EDGE))
@@ -36,16 +56,29 @@ export async function orderPdfUrl(
   allowGaps,
 ) {
   const order = await store.get("WorkOrder", orderId);
-  if (order.pdfUrl && (await isAtHand(files, order.pdfUrl))) return order.pdfUrl;
+  // The PDF on file may be older than these runs, and must not stand in for a failure among them.
+  const otherRuns = unsignedRuns(order, await runsOf(store, order));
+  if (order.pdfUrl && otherRuns.length === 0 && (await isAtHand(files, order.pdfUrl)))
+    return order.pdfUrl;
 
-  const pictures = await readPictures(files, order);
+  const request = await readRequest(store, order);
+  const photoUrls = [...new Set([...order.photoUrls, ...request.photoUrls])];
+  const pictures = await readPictures(files, [order.signatureUrl, ...photoUrls]);
   if (!pictures.has(order.signatureUrl))
     throw invalid("The signature is not on this device yet. Connect and try again.");
-  const gaps = order.photoUrls.filter((url) => !pictures.has(url)).length;
+  const gaps = photoUrls.filter((url) => !pictures.has(url)).length;
   if (gaps > 0 && !(await allowGaps(gaps))) return null;
 
   const site = await store.get("Site", order.siteId);
-  const report = orderReport({ order, organization, site, pictures, ...wording });
+  const report = orderReport({
+    order,
+    request,
+    otherRuns,
+    organization,
+    site,
+    pictures,
+    ...wording,
+  });
   const pdfUrl = await files.add(await htmlToPdf(report));
   if (gaps === 0 && !order.pdfUrl && mayFilePdf(user, order))
     await store.update("WorkOrder", order.id, { pdfUrl });

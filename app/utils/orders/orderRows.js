@@ -1,11 +1,32 @@
 import { wallTime } from "../../../core/calendar.js";
+import { runsOf } from "../../../core/cycle/orderRuns.js";
+import { workedOrderId } from "../../../core/cycle/signedContent.js";
 import { ORDER_STATUS, ORDER_TYPE, PRIORITY } from "../../constants/labels.js";
 import { FAILURE_CODE, OUTCOME } from "../../constants/orderLabels.js";
 import { tableOf } from "../files/tableOf.js";
+import { failuresOf } from "./failures.js";
 import { labelIn } from "./orderWording.js";
 
+/** By order id, what failed. Runs are read only for an order whose signed content lacks some of them. */
+async function readFailures(orders, { store, t, format }) {
+  const totals = await store.countBy("ProcedureRun", "workOrderId", {
+    where: { workOrderId: { gt: "" } },
+  });
+  const failures = new Map();
+  for (const order of orders.filter(({ finishedAt }) => finishedAt)) {
+    const hasOthers = totals[workedOrderId(order)] > (order.runs?.length ?? 0);
+    failures.set(
+      order.id,
+      failuresOf(order, hasOthers ? await runsOf(store, order) : [], { t, format }),
+    );
+  }
+  return failures;
+}
+
 /** Orders as the rows of a spreadsheet, header first. Times are in the organization's zone. */
-export function orderRows(orders, { t, sites, timeZone }) {
+export async function orderRows(orders, context) {
+  const { t, sites, timeZone } = context;
+  const failures = await readFailures(orders, context);
   const siteNames = new Map(sites.map(({ id, name }) => [id, name]));
   const time = (instant) => instant && wallTime(instant, timeZone).replace("T", " ");
   return tableOf(orders, [
@@ -29,5 +50,10 @@ export function orderRows(orders, { t, sites, timeZone }) {
     [t("Outcome"), (order) => labelIn(OUTCOME, order.outcome, t)],
     [t("Parts"), (order) => order.parts.map(({ name, qty }) => `${qty} × ${name}`).join("; ")],
     [t("Signer's name"), (order) => order.signerName],
+    [
+      t("Failures and exceptions"),
+      ({ id }) =>
+        failures.get(id) && [failures.get(id).title, ...failures.get(id).lines].join("\n"),
+    ],
   ]);
 }

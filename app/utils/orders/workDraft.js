@@ -1,42 +1,54 @@
 // What a technician types stays in a draft on their device until a hold or a finish sends it.
 import { diffFields } from "../../../core/change/mergeFields.js";
+import { invalid } from "../../../core/change/rejection.js";
+import { validate } from "../../../core/change/validate.js";
 import {
-  contentHashOf,
-  finishedWork,
   laborMinutesAt,
   pickFields,
   WORK_FIELDS,
   workSchema,
 } from "../../../core/cycle/orderContent.js";
+import { workVersionOf } from "../../../core/cycle/replacedWork.js";
 import workOrder from "../../../core/entities/workOrder.js";
+import { flag, list, reference, shape } from "../../../core/fields.js";
+import { mergedField } from "./mergeDraft.js";
 
 /** Labor is not typed into the draft: the timer keeps it on the order. */
 const DRAFT_FIELDS = WORK_FIELDS.filter((field) => field !== "laborMinutes");
+const typedSchema = workSchema.pick(DRAFT_FIELDS);
 
-export const draftSchema = workSchema.pick(DRAFT_FIELDS);
+/** Whether the device returns after a failed check, and the tickets that a repair does not answer. */
+const choicesSchema = shape({
+  isReturned: flag().nullable().default(null),
+  unansweredIds: list(reference()),
+});
 
-/** A repair's outcome until the technician chooses another. */
-export const USUAL_OUTCOME = "repaired";
+export const draftSchema = typedSchema.concat(choicesSchema);
 
 export const workDraftName = (orderId) => `work/${orderId}`;
 
-/** The order's work with the draft over it. Checklist items that were planned since are kept. */
+export const recordedWork = (order) => ({
+  ...typedSchema.getDefault(),
+  ...pickFields(order, DRAFT_FIELDS),
+});
+
+export const draftOf = (order, values) => ({ ...values, base: recordedWork(order) });
+
+/** The order's work with what the draft changed over it. */
 export function draftedWork(order, draft) {
-  const work = pickFields({ ...order, ...draft }, DRAFT_FIELDS);
-  const listed = new Set(work.checklist.map(({ item }) => item));
-  const planned = order.checklist.filter(({ item }) => !listed.has(item));
-  return { ...work, checklist: [...work.checklist, ...planned] };
+  const [base, recorded] = [draft?.base ?? {}, order].map(recordedWork);
+  const merged = (field) => [
+    field,
+    mergedField(field, base[field], draft?.[field], recorded[field]),
+  ];
+  return {
+    ...choicesSchema.cast(draft ?? {}, { stripUnknown: true }),
+    ...Object.fromEntries(DRAFT_FIELDS.map(merged)),
+  };
 }
 
-/** The order as it would be frozen at `now`, with the hash that its signer vouches for. */
-export function orderToSign(order, draft, now) {
-  const work = { ...draftedWork(order, draft), laborMinutes: laborMinutesAt(order, now) };
-  const outcome = work.outcome ?? (order.type === "corrective" ? USUAL_OUTCOME : null);
-  const signed = { ...order, ...finishedWork(order, { ...work, outcome }) };
-  return { ...signed, contentHash: contentHashOf(signed) };
-}
-
-export const wholeWork = (order) => pickFields(order, [...WORK_FIELDS, "contentHash"]);
+/** A row that was added and left empty is no part. */
+export const namedParts = (parts) => parts.filter(({ name }) => name.trim());
 
 export const runningTimer = (now) => ({
   status: "in_progress",
@@ -49,9 +61,16 @@ export const stoppedTimer = (order, now) => ({
   timerStartedAt: null,
 });
 
-/** What a draft changes in its order, as a payload. Null when it is empty or holds a half-typed part. */
+/** What a draft changes in its order, as a payload. Throws if some of it cannot be sent as typed. */
 export function progressOf(order, draft) {
-  const work = draft && draftedWork(order, draft);
-  if (!work || !draftSchema.isValidSync(work)) return null;
-  return diffFields(workOrder, order, draftSchema.cast(work));
+  const work = draftedWork(order, draft);
+  const parts = namedParts(work.parts);
+  const unclear = parts.find((part) => !workSchema.fields.parts.innerType.isValidSync(part));
+  if (unclear) throw invalid("Check the part {{name}} and its quantity first", { params: unclear });
+  const changes = diffFields(
+    workOrder,
+    recordedWork(order),
+    validate(typedSchema, { ...work, parts }),
+  );
+  return { ...changes, seenWork: workVersionOf(order) };
 }

@@ -1,3 +1,4 @@
+import { copyOfRun } from "../../../core/cycle/orderRuns.js";
 import { deviationOf } from "../../../core/procedures/verdict.js";
 import { phrase } from "../../../core/text.js";
 
@@ -25,19 +26,30 @@ export function deviationText(step, measured, format) {
   return withUnit((deviation.gt(0) ? "+" : "") + format.number(deviation.toFixed()), step.unit);
 }
 
+export const readingOf = ({ measured, unit }, format) => withUnit(format.number(measured), unit);
+
+/** The first failed steps of a run as an order keeps it, each with its value and limits. */
+export const failedStepsOf = ({ steps }, format) =>
+  steps
+    .filter(({ pass }) => !pass)
+    .slice(0, 10)
+    .map((step) =>
+      step.type === "check"
+        ? step.label
+        : `${step.label}: ${readingOf(step, format)} (${targetOf(step, format)})`,
+    );
+
 /** What a failed run found, to start a ticket or a non-conformity with. */
 export function failureText(run, { t, format }) {
-  const failures = run.results
-    .filter(({ pass }) => !pass)
-    .map(({ stepIndex, measured }) => {
-      const step = run.steps[stepIndex];
-      if (step.type === "check") return step.label;
-      const value = withUnit(format.number(measured), step.unit);
-      return `${step.label}: ${value} (${targetOf(step, format)})`;
-    });
   const params = { procedure: run.templateName, day: format.day(run.performedOn) };
-  return [t("{{procedure}} failed on {{day}}.", params), ...failures.slice(0, 10)].join("\n");
+  return [
+    t("{{procedure}} failed on {{day}}.", params),
+    ...failedStepsOf(copyOfRun(run), format),
+  ].join("\n");
 }
+
+export const nextDueText = (run, { t, format }) =>
+  run.overallPass ? format.day(run.nextDue) : t("Not moved until it passes");
 
 export const templateLine = ({ kind, intervalDays }, t) =>
   `${t(PROCEDURE_KIND[kind].label)} · ${t("Every {{days}} days", { days: intervalDays })}`;

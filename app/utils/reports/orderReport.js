@@ -1,10 +1,14 @@
 import { wallTime } from "../../../core/calendar.js";
+import { ticketIdsOf } from "../../../core/cycle/reports.js";
 import { readableNumber } from "../../../core/ids.js";
 import { mediaHash } from "../../../core/media.js";
 import { ORDER_TYPE, PRIORITY } from "../../constants/labels.js";
 import { FAILURE_CODE, OUTCOME } from "../../constants/orderLabels.js";
+import { dotted } from "../dotted.js";
+import { failuresOf } from "../orders/failures.js";
 import { labelIn, laborText, markLabel } from "../orders/orderWording.js";
 import {
+  banner,
   columns,
   facts,
   html,
@@ -17,10 +21,16 @@ import {
   table,
   together,
   toned,
+  verdict,
 } from "./reportShell.js";
+import { runSection } from "./runSection.js";
 
-const verdict = (label, t) =>
-  label && toned(label.tone === "neutral" ? "muted" : label.tone, t(label.label));
+function failuresPart({ order, otherRuns, t, format }) {
+  const failures = failuresOf(order, otherRuns, { t, format });
+  return (
+    failures && banner(failures.isUnfit ? "danger" : "warning", failures.title, failures.lines)
+  );
+}
 
 const equipmentPart = ({ order, site, t }) =>
   section(
@@ -44,7 +54,12 @@ const servicePart = ({ order, t, format, time }) =>
       [t("Type"), labelIn(ORDER_TYPE, order.type, t)],
       [t("Priority"), labelIn(PRIORITY, order.priority, t)],
       [t("Technician"), order.assigneeName],
-      [t("Ticket"), order.ticketId && readableNumber("T", order.ticketId)],
+      [
+        t("Ticket"),
+        ticketIdsOf(order)
+          .map((id) => readableNumber("T", id))
+          .join(", "),
+      ],
       [t("Opened"), time(order.createdAt)],
       [t("Due date"), format.day(order.dueDate)],
       [t("Started"), time(order.startedAt)],
@@ -56,8 +71,25 @@ const servicePart = ({ order, t, format, time }) =>
     ]),
   );
 
+function requestPart({ order: { description }, request: { reports, patientAffected }, t, time }) {
+  if (!description && reports.length === 0) return null;
+  return section(
+    t("Request"),
+    patientAffected && paragraph(toned("danger", t("A patient was affected"))),
+    reports.map(({ number, byName, at, text }) => [
+      smallPrint(dotted(number, t("Reported by {{name}}", { name: byName }), time(at))),
+      paragraph(text),
+    ]),
+    description && !reports.some(({ text }) => text === description) && paragraph(description),
+  );
+}
+
+const runParts = (report) => [
+  report.order.runs?.map((run) => runSection(report.t("Procedure"), run, report)),
+  report.otherRuns.map((run) => runSection(report.t("Outside the signed content"), run, report)),
+];
+
 const workParts = ({ order, t, format }) => [
-  order.description && section(t("Request"), paragraph(order.description)),
   section(
     t("Diagnosis"),
     order.failureCode &&
@@ -90,25 +122,49 @@ const workParts = ({ order, t, format }) => [
   order.notes && section(t("Notes"), paragraph(order.notes)),
 ];
 
-function photosPart({ order, pictures, t }) {
-  const photos = order.photoUrls.map((url, index) => ({
-    url,
-    bytes: pictures.get(url),
-    caption: t("Photo {{number}} of {{total}}", {
-      number: index + 1,
-      total: order.photoUrls.length,
-    }),
-  }));
-  if (photos.length === 0) return null;
-  const [first, ...rest] = photoLines(photos.filter(({ bytes }) => bytes));
-  const gaps = photos
-    .filter(({ bytes }) => !bytes)
-    .map(({ url, caption }) => [
-      paragraph(toned("danger", `${caption}: ${t("Missing from this copy")}`)),
-      smallPrint(`SHA-256: ${mediaHash(url)}`),
-    ]);
-  return [together(section(t("Photos"), first)), rest, gaps];
-}
+const replacedPart = ({ order: { replacedWork = [] }, t, format, time }) =>
+  replacedWork.length > 0 &&
+  section(
+    t("Recorded, then replaced"),
+    paragraph(
+      t("Another edit took the place of this work. It is kept outside the signed content."),
+    ),
+    replacedWork.map(({ checklist = [], parts = [], ...work }) => [
+      smallPrint(dotted(work.byName, time(work.at))),
+      [
+        work.diagnosis,
+        dotted(labelIn(FAILURE_CODE, work.failureCode, t), labelIn(OUTCOME, work.outcome, t)),
+        work.laborMinutes && `${t("Labor")}: ${laborText(work.laborMinutes)}`,
+        ...checklist.map((line) => html`${line.item}: ${verdict(markLabel(line), t)}`),
+        ...parts.map(({ name, qty }) => `${format.number(qty)} × ${name}`),
+        work.notes,
+      ]
+        .filter(Boolean)
+        .map(paragraph),
+    ]),
+  );
+
+const photosPart =
+  (title, urls) =>
+  ({ pictures, t }) => {
+    const photos = urls.map((url, index) => ({
+      url,
+      bytes: pictures.get(url),
+      caption: t("Photo {{number}} of {{total}}", {
+        number: index + 1,
+        total: urls.length,
+      }),
+    }));
+    if (photos.length === 0) return null;
+    const [first, ...rest] = photoLines(photos.filter(({ bytes }) => bytes));
+    const gaps = photos
+      .filter(({ bytes }) => !bytes)
+      .map(({ url, caption }) => [
+        paragraph(toned("danger", `${caption}: ${t("Missing from this copy")}`)),
+        smallPrint(`SHA-256: ${mediaHash(url)}`),
+      ]);
+    return [together(section(title, first)), rest, gaps];
+  };
 
 const signaturePart = ({ order, pictures, t, time, timeZone }) =>
   together(
@@ -132,18 +188,31 @@ const signaturePart = ({ order, pictures, t, time, timeZone }) =>
     ),
   );
 
-/** A done order as a document. `pictures` maps its files' URLs to their bytes; a photo not there is named as missing. */
-export function orderReport({ order, organization, site, pictures, t, format }) {
+/**
+ * A done order as a document, with the `request` behind it and any `otherRuns` than those signed.
+ * `pictures` maps files' URLs to their bytes; a photo not there is named as missing.
+ */
+export function orderReport({ organization, ...content }) {
+  const { order, request, t, format } = content;
   const { timeZone, name, taxId } = organization;
   const time = (instant) => instant && format.dateTime(wallTime(instant, timeZone));
-  const report = { order, site, pictures, t, format, time, timeZone };
+  const parts = [
+    failuresPart,
+    equipmentPart,
+    servicePart,
+    requestPart,
+    runParts,
+    workParts,
+    replacedPart,
+    photosPart(t("Photos from the request"), request.photoUrls),
+    photosPart(t("Photos"), order.photoUrls),
+    signaturePart,
+  ];
   return reportShell({
     organization: name,
-    details: [t("Clinical engineering"), taxId].filter(Boolean).join(" · "),
+    details: dotted(t("Clinical engineering"), taxId),
     title: t("Work order"),
     number: order.number,
-    body: [equipmentPart, servicePart, workParts, photosPart, signaturePart].map((part) =>
-      part(report),
-    ),
+    body: parts.map((part) => part({ ...content, time, timeZone })),
   });
 }

@@ -48,6 +48,10 @@ function typed(value) {
 /** `tone` is "success", "danger" or "muted". */
 export const toned = (tone, text) => html`<b style="color: ${INK[tone]}">${text}</b>`;
 
+/** An entry of a label table, in its tone. */
+export const verdict = (label, t) =>
+  label && toned(label.tone === "neutral" ? "muted" : label.tone, t(label.label));
+
 export const paragraph = (text) => html`<p style="margin: 0 0 4pt 0">${typed(text)}</p>`;
 
 export const smallPrint = (text) =>
@@ -96,6 +100,24 @@ const row = (cells) =>
   html`<tr>
     ${cells}
   </tr>`;
+
+const BANNER = {
+  danger: { ink: INK.danger, ground: "#FEE2E2" },
+  warning: { ink: "#92400E", ground: "#FEF3C7" },
+};
+
+/** A tinted box that no reader can miss. `tone` is "danger" or "warning". */
+export function banner(tone, title, lines) {
+  const { ink, ground } = BANNER[tone];
+  const heading = html`<p
+    style="margin: 2pt 0 4pt 0; font-size: 13pt; font-weight: bold; color: ${ink}"
+  >
+    ${title}
+  </p>`;
+  return html`<div style="margin: 10pt 0 0 0">
+    ${ruled(row(cell(100, `${CELL}; background-color: ${ground}`, [heading, lines.map(paragraph)])))}
+  </div>`;
+}
 
 const inPairs = (items) =>
   items.flatMap((item, index) => (index % 2 === 0 ? [[item, items[index + 1]]] : []));

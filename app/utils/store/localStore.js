@@ -1,3 +1,4 @@
+import { standsAlone } from "../../../core/change/holdBack.js";
 import { timeOrdered } from "../../../core/ids.js";
 import { mediaUrlsIn } from "../../../core/media.js";
 import { changeQueue } from "./changeQueue.js";
@@ -30,6 +31,13 @@ async function resetCopy(tx, userId) {
   return copy;
 }
 
+/** A measurement that an earlier server held back is offered again, since it may count by itself. */
+async function resendHeldMeasurements(queue) {
+  const refused = await queue.inStates(["rejected"]);
+  const held = refused.filter((change) => change.rejection.heldBy && standsAlone(change));
+  if (held.length > 0) await queue.requeue(held.map(({ id }) => id));
+}
+
 /** The signed-in user's records, queue and drafts. Screens read and write only through this. */
 export async function openLocalStore({ db, user, newId, clock = Date.now }) {
   await migrate(db);
@@ -37,6 +45,7 @@ export async function openLocalStore({ db, user, newId, clock = Date.now }) {
   const opened = await db.transaction(async (tx) => {
     const deviceId = (await readFact(tx, "deviceId")) ?? newId();
     await writeFact(tx, "deviceId", deviceId);
+    await resendHeldMeasurements(changeQueue(tx, user.id));
     const copy = await readFact(tx, "copy");
     return { deviceId, copy: copy?.userId === user.id ? copy : await resetCopy(tx, user.id) };
   });

@@ -1,5 +1,5 @@
 // What a user can do about a change that the server rejected.
-import { createHoldBack } from "../../../core/change/holdBack.js";
+import { createHoldBack, standsAlone } from "../../../core/change/holdBack.js";
 import { mediaUrlsIn } from "../../../core/media.js";
 import { changeQueue } from "../store/changeQueue.js";
 import { fileQueue } from "../store/fileQueue.js";
@@ -12,7 +12,8 @@ export function changesHeldBy(changes, id) {
   const holdBack = createHoldBack();
   holdBack.hold(changes[start]);
   return changes.slice(start + 1).filter((change) => {
-    const isHeld = holdBack.holderOf(change) && (!change.rejection || change.rejection.heldBy);
+    const waits = change.rejection ? change.rejection.heldBy : !standsAlone(change);
+    const isHeld = waits && holdBack.holderOf(change);
     if (isHeld) holdBack.hold(change);
     return isHeld;
   });

@@ -1,3 +1,5 @@
+import { ticketsToAnswer } from "../../../core/cycle/looseRepairs.js";
+import { ticketsBehind } from "../../../core/cycle/reports.js";
 import { mediaUrl, mediaUrlsIn } from "../../../core/media.js";
 
 const KEEP_MS = 30 * 24 * 3600_000;
@@ -9,9 +11,9 @@ async function workInHand(store) {
   const { id, role } = store.user;
   const mine = role === "requester" ? { status: "awaiting_signature" } : { assigneeId: id };
   const orders = await store.list("WorkOrder", { where: { isLive: true, ...mine } });
-  const tickets = await store.list("Ticket", {
-    where: { id: orders.map((order) => order.ticketId).filter(Boolean) },
-  });
+  const tickets = await Promise.all(
+    orders.map((order) => (order.ticketId ? ticketsBehind : ticketsToAnswer)(store, order)),
+  );
   const documents = await store.list("Document", { where: { status: { not: "signed" } } });
   const awaitsMe = ({ signers }) =>
     signers.some(({ userId, signedAt }) => userId === id && !signedAt);

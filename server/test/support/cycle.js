@@ -60,6 +60,12 @@ export const ticketChecks = ({ admin, requester }) => ({
   deviceStatus: async (id) => (await admin.get("Equipment", id)).status,
   ordersOf: async (id) =>
     (await admin.all("WorkOrder")).filter(({ equipmentId }) => equipmentId === id),
+  /** Adopts the late work of an order, and returns the order that it becomes. */
+  async adopt(orderId) {
+    const { id } = (await admin.all("LateWork")).find(({ workOrderId }) => workOrderId === orderId);
+    await admin.update("LateWork", id, { status: "adopted" });
+    return admin.get("WorkOrder", (await admin.get("LateWork", id)).adoptedOrderId);
+  },
   refusal: async (user, id, payload) =>
     (await user.attempt("Ticket", "update", id, payload)).reason,
 });

@@ -8,6 +8,26 @@ export const FLOW_TEMPLATE = {
   ],
 };
 
+/** Opens a calibration order with that template for a `createHospital` hospital's technician. */
+export async function calibrationOrder({ admin, technician, addDevice }, fields) {
+  const templateId = await admin.create("ProcedureTemplate", FLOW_TEMPLATE);
+  const equipmentId = await addDevice();
+  const ids = { equipmentId, templateId };
+  const workOrderId = await admin.create("WorkOrder", {
+    ...ids,
+    type: "calibration",
+    assigneeId: technician.id,
+    ...fields,
+  });
+  const runOf = (measured) => ({
+    ...ids,
+    workOrderId,
+    results: flowResults(measured),
+    standard: "Analyser AN-07",
+  });
+  return { ...ids, orderId: workOrderId, runOf };
+}
+
 /** Results for that template, with its check passed. */
 export const flowResults = (measured) => [
   { stepIndex: 0, ok: true },

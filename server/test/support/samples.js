@@ -164,6 +164,12 @@ export const SAMPLES = {
     }),
     update: () => ({ intervalDays: 60 }),
   },
+  DeletedTemplate: {
+    seed: async (place) =>
+      place.maker.apply("ProcedureTemplate", "delete", await place.idOf("ProcedureTemplate")),
+    create: () => ({ name: "Invented" }),
+    update: () => ({ name: "Invented" }),
+  },
   ProcedureRun: {
     create: async (place) => ({
       templateId: await place.idOf("ProcedureTemplate"),

@@ -1,4 +1,4 @@
-import { phrase } from "../../../core/text.js";
+import { phrase } from "../../core/text.js";
 
 /** Why a device is out of service, by the kind of cause, and what returns it to service. */
 export const CAUSES = {
@@ -14,6 +14,10 @@ export const CAUSES = {
     label: phrase("A repair did not fix it"),
     remedy: phrase("Clears when the repair is done."),
   },
+  check: {
+    label: phrase("Failed a check"),
+    remedy: phrase("Clears when it is repaired, or passes that check."),
+  },
   run: {
     label: phrase("Failed a calibration or preventive procedure"),
     remedy: phrase("Clears when the same procedure passes."),
@@ -27,3 +31,6 @@ export const CAUSES = {
     remedy: phrase("Needs a coordinator's release."),
   },
 };
+
+export const causeText = ({ kind, note }, t) =>
+  [t(CAUSES[kind].label), note].filter(Boolean).join(": ");

@@ -1,0 +1,37 @@
+import { phrase } from "../../../core/text.js";
+import { CAUSES } from "../../constants/causes.js";
+import useWording from "../../hooks/useWording.js";
+import { dotted } from "../../utils/dotted.js";
+import ListRow from "../common/ListRow";
+import Text from "../common/Text";
+
+const EVENTS = {
+  held: [phrase("Taken out of service"), "ban-outline", "danger"],
+  cleared: [phrase("Cleared by later work"), "checkmark-done", "success"],
+  released: [phrase("Released to service"), "shield-checkmark-outline", "success"],
+  retired: [phrase("Retired from use"), "archive-outline", "neutral"],
+  revived: [phrase("Brought back from retirement"), "refresh", "info"],
+};
+
+/** One of `statusEventsOf` a device. Its reason is never cut short, since it has no screen of its own. */
+export default function StatusEventRow({ record: { kind, at, byName, causes, reason } }) {
+  const { t, format } = useWording();
+  const [title, icon, tone] = EVENTS[kind];
+  return (
+    <ListRow
+      icon={icon}
+      tone={tone}
+      title={t(title)}
+      lines={[
+        dotted(format.dateTime(at), byName),
+        causes.map((cause) => t(CAUSES[cause.kind].label)).join("; "),
+      ]}
+    >
+      {reason ? (
+        <Text kind="small" selectable style={{ flexShrink: 1 }}>
+          {reason}
+        </Text>
+      ) : null}
+    </ListRow>
+  );
+}

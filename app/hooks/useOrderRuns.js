@@ -1,0 +1,8 @@
+import { runsOf } from "../../core/cycle/orderRuns.js";
+import useLive from "./useLive.js";
+
+const NONE = [];
+
+export default function useOrderRuns(order) {
+  return useLive(["ProcedureRun"], (store) => runsOf(store, order), order.id).data ?? NONE;
+}

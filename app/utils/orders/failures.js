@@ -1,0 +1,49 @@
+// What went wrong in an order, in the same words on every screen, in its PDF and in the export.
+import { faultLeftBy, overlookedChecks } from "../../../core/cycle/deviceFollowsOrder.js";
+import { itemsMarked } from "../../../core/cycle/orderContent.js";
+import { lacksRun } from "../../../core/cycle/orderNeeds.js";
+import { standsFailed } from "../../../core/cycle/orderRuns.js";
+import { failedStepsOf } from "../procedures/wording.js";
+
+/** Those of an order's runs that its signature does not cover. */
+export const unsignedRuns = (order, runs) =>
+  runs.filter(({ id }) => !order.runs?.some((signed) => signed.id === id));
+
+function runLine(run, runs, { t, format }) {
+  const params = { procedure: run.templateName, steps: failedStepsOf(run, format).join("; ") };
+  return standsFailed(run, runs)
+    ? t("{{procedure}} failed. {{steps}}", params)
+    : t("{{procedure}} failed, and passed when repeated. At first: {{steps}}", params);
+}
+
+/** `{isUnfit, title, lines}` of finished work and any `otherRuns` of its order. Null when all went as planned. */
+export function failuresOf(work, otherRuns, wording) {
+  const { t } = wording;
+  const runs = [...(work.runs ?? []), ...unsignedRuns(work, otherRuns)];
+  const listed = (items, line) => items.length > 0 && line({ items: items.join("; ") });
+  const failed = itemsMarked(work.checklist, "failed");
+  const isUnfit =
+    Boolean(faultLeftBy({ ...work, finishedAt: true })) ||
+    runs.some((run) => standsFailed(run, runs));
+  const lines = [
+    ...runs.filter((run) => !run.overallPass).map((run) => runLine(run, runs, wording)),
+    listed(failed, (params) => t("Failed checks: {{items}}", params)),
+    listed(overlookedChecks(work), (params) =>
+      t("Recorded as failed, unseen by whoever finished: {{items}}", params),
+    ),
+    work.outcome === "not_repaired" && t("It could not be repaired"),
+    !isUnfit &&
+      failed.length > 0 &&
+      t("Returned to service because: {{reason}}", { reason: work.returnReason }),
+    lacksRun(work.noRunReason ? work : { ...work, runs }) &&
+      t("The procedure was not run: {{reason}}", {
+        reason: work.noRunReason || t("no reason was recorded"),
+      }),
+  ].filter(Boolean);
+  if (lines.length === 0) return null;
+  return {
+    isUnfit,
+    lines,
+    title: isUnfit ? t("Failed: not fit for use") : t("Finished with exceptions"),
+  };
+}

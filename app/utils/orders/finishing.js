@@ -1,0 +1,74 @@
+// From a technician's draft to what the signer is shown, and the change that carries it.
+import { validate } from "../../../core/change/validate.js";
+import { ticketsToAnswer } from "../../../core/cycle/looseRepairs.js";
+import {
+  finishedWork,
+  itemsMarked,
+  laborMinutesAt,
+  pickFields,
+  WORK_FIELDS,
+} from "../../../core/cycle/orderContent.js";
+import { BEFORE_FREEZING, lacksRun, needsOf, unmet } from "../../../core/cycle/orderNeeds.js";
+import { runsOf, shownRunsSchema } from "../../../core/cycle/orderRuns.js";
+import { workVersionOf } from "../../../core/cycle/replacedWork.js";
+import { sealed } from "../../../core/cycle/signedContent.js";
+import { phrase } from "../../../core/text.js";
+import { draftedWork, namedParts } from "./workDraft.js";
+
+const isRepair = ({ type }) => type === "corrective";
+
+export const hasFailedCheck = ({ checklist }) => itemsMarked(checklist, "failed").length > 0;
+
+/** A repair is taken to have worked, until something fails or the technician says otherwise. */
+export const outcomeOf = (work) =>
+  work.outcome ??
+  (isRepair(work) && !hasFailedCheck(work) && !work.hasFailedRun ? "repaired" : null);
+
+export const returnsDespiteFailure = (work) =>
+  hasFailedCheck(work) &&
+  (isRepair(work) ? ![null, "not_repaired"].includes(work.outcome) : work.isReturned === true);
+
+/** The app asks for these. The rule does not: without them, it keeps the device out of service. */
+const AFTER_FAILURE = [
+  {
+    field: "outcome",
+    text: phrase("A check failed: choose what becomes of the device"),
+    isMet: (work) =>
+      isRepair(work) ? outcomeOf(work) : !hasFailedCheck(work) || work.isReturned !== null,
+  },
+  {
+    field: "returnReason",
+    text: phrase("Say why the device can return to service"),
+    isMet: (work) => !returnsDespiteFailure(work) || work.returnReason.trim(),
+  },
+];
+
+/** `work` is an order with its draft and its runs. */
+export const missingBeforeSigning = (work) =>
+  unmet(work, [...needsOf("awaiting_signature"), ...BEFORE_FREEZING, ...AFTER_FAILURE]);
+
+/** The order as it would be frozen at `now`, with the hash that its signer vouches for and the `tickets` that it answers. */
+export async function orderToSign(reader, order, draft, now) {
+  const runs = await runsOf(reader, order);
+  const work = { ...order, ...draftedWork(order, draft), runs };
+  const finished = finishedWork(work, {
+    laborMinutes: laborMinutesAt(order, now),
+    parts: namedParts(work.parts),
+    outcome: outcomeOf(work),
+    noRunReason: lacksRun(work) ? work.noRunReason : "",
+    returnReason: returnsDespiteFailure(work) ? work.returnReason : "",
+  });
+  const tickets = await ticketsToAnswer(reader, order);
+  return {
+    ...sealed({ ...work, ...finished }, runs),
+    seenWork: workVersionOf(order),
+    tickets: tickets.filter(({ id }) => !work.unansweredIds.includes(id)),
+  };
+}
+
+/** The payload that freezes an `orderToSign` as it was shown. */
+export const wholeWork = (shown) => ({
+  ...pickFields(shown, [...WORK_FIELDS, "contentHash", "seenWork"]),
+  runs: validate(shownRunsSchema, shown.runs),
+  ticketIds: shown.tickets.map(({ id }) => id),
+});

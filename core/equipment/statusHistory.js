@@ -1,0 +1,21 @@
+import { everyCauseOf } from "./status.js";
+
+const causeEvents = ({ cleared, ...cause }) => [
+  { kind: "held", at: cause.at, byName: cause.byName, reason: cause.note, causes: [cause] },
+  cleared && { kind: "cleared", ...cleared, causes: [cause] },
+];
+
+const retirementEvents = ({ revival, ...retirement }) => [
+  { kind: "retired", ...retirement, causes: [] },
+  revival && { kind: "revived", ...revival, causes: [] },
+];
+
+/** Every hold and its end, retirement and revival, as `{kind, at, byName, reason, causes}`. */
+export const statusEventsOf = (device) =>
+  [
+    ...everyCauseOf(device).flatMap(causeEvents),
+    ...device.releases.map((release) => ({ kind: "released", ...release })),
+    ...[...(device.pastRetirements ?? []), device.retirement]
+      .filter(Boolean)
+      .flatMap(retirementEvents),
+  ].filter(Boolean);
