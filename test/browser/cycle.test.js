@@ -83,7 +83,11 @@ test("field cases 12 and 17: three people take a ticket to a signed order, done 
   assert.equal((await hospital.requester.request("GET", done.pdfUrl)).status, 200);
 
   const pdf = await readPdf(bytes);
-  assert.equal(pdf.images.length, 3);
+  assert.equal(
+    pdf.images.length,
+    5,
+    "two photos of the request, two of the work, and the signature",
+  );
   assert.match(pdf.pages.at(-1).text, /João Conceição/);
   for (const text of [
     DIAGNOSIS,
@@ -187,8 +191,16 @@ test("work signed offline on a cancelled order reaches the coordinator, who adop
   await carla.sees("Adopt this work?");
   await carla.tap("Adopt");
   await carla.tap("Open PDF");
-  assert.deepEqual(await previewedPdf(carla), bytes);
+  const { text } = await readPdf(await previewedPdf(carla));
   await reaches(hospital, "Ticket", ticketId, "resolved");
+  const numbers = (await hospital.coordinator.all("WorkOrder")).map(({ number }) => number);
+  assert.deepEqual(
+    numbers.map((number) => text.includes(number)),
+    [true, true],
+  );
+  await carla.tap("Back");
+  await carla.tap("PDF made at the signing");
+  assert.deepEqual(await previewedPdf(carla), bytes);
   await Promise.all([tiago.leave(), carla.leave()]);
 });
 

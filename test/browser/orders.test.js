@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { readFile } from "node:fs/promises";
 import { test } from "node:test";
 import { until } from "../../app/test/support/until.js";
+import { dayOf, plusDays } from "../../core/calendar.js";
 import { cycleOf } from "../../server/test/support/cycle.js";
 import { urlOf } from "../../server/test/support/files.js";
 import { createHospital } from "../../server/test/support/hospital.js";
@@ -134,6 +135,10 @@ test("a coordinator plans, exports, reassigns and cancels an order", async () =>
   await carla.tap("Installation", "radio");
   await carla.fill("Due date", "2020-01-31");
   await carla.tap("Save");
+  await carla.sees("This due date is too far in the past. Check the year.");
+  const dueDate = plusDays(dayOf(server.clock()), -3);
+  await carla.fill("Due date", dueDate);
+  await carla.tap("Save");
   await carla.tap("Assign");
   await carla.choose("Assignee", "Nuno (0 open)");
   await carla.tap("Save");
@@ -146,7 +151,7 @@ test("a coordinator plans, exports, reassigns and cancels an order", async () =>
   await carla.tap("Export CSV");
   assert.match(
     await readFile(await (await download).path(), "utf8"),
-    /Installation,Assigned.*'=BM-9.*Nuno,2020-01-31/,
+    new RegExp(`Installation,Assigned.*'=BM-9.*Nuno,${dueDate}`),
   );
 
   await carla.tap(/BM-9/);

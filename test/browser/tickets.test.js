@@ -114,7 +114,7 @@ test("a ticket is accepted into the repair already under way, and leads the requ
   const { technician, coordinator, requester } = hospital;
   const { ticketId, equipmentId } = await cycleOf(hospital).opened();
   const work = await signedWork(technician, { status: "awaiting_signature", signatureUrl: null });
-  const orderId = await technician.create("WorkOrder", { equipmentId, ...work });
+  const orderId = await technician.create("WorkOrder", { equipmentId, status: "in_progress" });
   const [rita, carla] = await Promise.all(
     [requester, coordinator].map((user) => browser.signedIn(user)),
   );
@@ -122,6 +122,8 @@ test("a ticket is accepted into the repair already under way, and leads the requ
   await rita.sees(/Tiago Technician is already on this device/);
   await carla.tap(/Does not turn on/);
   await carla.tap("Accept");
+  await rita.sees("Tiago Technician is working on it");
+  await technician.update("WorkOrder", orderId, work);
   await rita.tap("Read and sign");
   await rita.control("Sign here", "img").waitFor();
   assert.deepEqual((await coordinator.get("Ticket", ticketId)).orderIds, [orderId]);
