@@ -27,14 +27,20 @@ function share() {
     worker.on("message", ({ failure, ...tally }) => {
       if (failure) console.error(failure);
       totals[failure ? "failed" : "passed"] += 1;
-      for (const [name, count] of Object.entries(tally)) totals[name] += count;
+      for (const [name, count] of Object.entries(tally)) totals[name] = (totals[name] ?? 0) + count;
     });
   }
   process.once("beforeExit", () => {
+    const { passed, failed, applied, rejected, finished, ...met } = totals;
     console.log(
-      `${totals.applied} changes applied, ${totals.rejected} listed as rejected, ${totals.finished} orders signed`,
+      `${applied} changes applied, ${rejected} listed as rejected, ${finished} orders signed`,
     );
-    console.log(`${totals.passed} passed, ${totals.failed} failed`);
+    console.log(
+      Object.entries(met)
+        .map(([name, count]) => `${count} ${name}`)
+        .join(", "),
+    );
+    console.log(`${passed} passed, ${failed} failed`);
     process.exitCode = totals.failed > 0 ? 1 : 0;
   });
 }

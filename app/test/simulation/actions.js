@@ -1,9 +1,14 @@
 // What people do on their phones. Each looks only at what its phone shows, as a screen would.
+import { seenOf } from "../../../core/entities/alertMatch.js";
+import { causeKey } from "../../../core/equipment/status.js";
 import { uniquePng } from "../../../server/test/support/files.js";
+import { workActions } from "./workActions.js";
 
 const ROLES = ["requester", "technician", "coordinator"];
 
-export function actionsFor({ dice, hospital, templateId, users }, { store, files }) {
+export function actionsFor(world, phone) {
+  const { dice, hospital, templateId, users } = world;
+  const { store, files } = phone;
   const one = async (entity, where) =>
     dice.pick(await store.list(entity, { where, orderBy: ["id"] }));
   const update = (entity, record, payload) =>
@@ -17,16 +22,22 @@ export function actionsFor({ dice, hospital, templateId, users }, { store, files
   const tag = () => `BM-${dice.below(8)}`;
   const assigneeId = () =>
     dice.pick([hospital.technician.id, hospital.technician.id, dice.pick(users).id]);
-  const myOrder = (status) => one("WorkOrder", { assigneeId: store.user.id, status });
+  const answers = () => ({ usable: dice.chance(0.6), patientAffected: dice.chance(0.1) });
 
   const openTicket = async () =>
     onDevice("Ticket", {
       description: "It stopped",
       priority: "normal",
+      ...answers(),
       photoUrls: dice.chance(0.3) ? [await photo()] : [],
     });
   const comment = async () =>
     update("Ticket", await one("Ticket"), { comments: [{ id: dice.id(), text: "Any news?" }] });
+  const addFault = async () =>
+    update("Ticket", await one("Ticket", { isLive: true }), {
+      ...answers(),
+      comments: [{ id: dice.id(), text: "Another fault" }],
+    });
   const close = async () =>
     update("Ticket", await one("Ticket", { status: "resolved" }), { status: "closed" });
   const reopen = async () =>
@@ -34,25 +45,6 @@ export function actionsFor({ dice, hospital, templateId, users }, { store, files
       status: "open",
       reason: "Still broken",
     });
-
-  const start = async () =>
-    update("WorkOrder", await myOrder("assigned"), { status: "in_progress" });
-  const finish = async () => {
-    const order = await myOrder("in_progress");
-    return (
-      order &&
-      update("WorkOrder", order, {
-        status: "done",
-        checklist: [{ item: "Tested", ok: true }],
-        diagnosis: "Loose cable",
-        signerName: "Rita",
-        signatureUrl: await photo(),
-        photoUrls: [await photo()],
-      })
-    );
-  };
-  const run = () =>
-    onDevice("ProcedureRun", { templateId, results: [{ stepIndex: 0, ok: dice.chance(0.6) }] });
 
   const accept = async () => {
     const ticket = await one("Ticket", { status: "open" });
@@ -62,7 +54,7 @@ export function actionsFor({ dice, hospital, templateId, users }, { store, files
       orderCount: ticket?.orderIds.length,
     });
   };
-  const liveOrder = () => one("WorkOrder", { status: ["assigned", "in_progress"] });
+  const liveOrder = () => one("WorkOrder", { isLive: true });
   const cancel = async () =>
     update("WorkOrder", await liveOrder(), { status: "cancelled", reason: "Not needed" });
   const reassign = async () => update("WorkOrder", await liveOrder(), { assigneeId: assigneeId() });
@@ -90,25 +82,63 @@ export function actionsFor({ dice, hospital, templateId, users }, { store, files
       ]),
     );
 
-  const workOn = async () => (await finish()) ?? start();
+  const deactivate = async () =>
+    update("User", await one("User", { active: false }), { active: true }) ??
+    update("User", dice.pick(users), { active: false });
+  const duplicate = async () => {
+    const ticket = await one("Ticket", { isLive: true });
+    const original =
+      ticket &&
+      (await one("Ticket", {
+        isLive: true,
+        equipmentId: ticket.equipmentId,
+        id: { not: ticket.id },
+      }));
+    return (
+      original &&
+      update("Ticket", ticket, {
+        status: "cancelled",
+        duplicateOf: dice.chance(0.8) ? original.id : null,
+      })
+    );
+  };
+  const plan = () =>
+    onDevice("WorkOrder", { type: "preventive", templateId, assigneeId: assigneeId() });
+  const adopt = async () =>
+    update("LateWork", await one("LateWork", { status: "pending" }), { status: "adopted" });
+  const chooseStatus = async () => {
+    const device = await one("Equipment");
+    return update("Equipment", device, {
+      status: dice.pick(["active", "active", "active", "out_of_service", "maintenance", "retired"]),
+      releaseReason: "Checked",
+      seenCauses: device?.causes?.map(causeKey),
+    });
+  };
+  const decide = async () => {
+    const match = await one("AlertMatch", { state: "review" });
+    const decision = dice.pick(["out_of_use", "out_of_use", "work_order"]);
+    return (
+      match &&
+      update("AlertMatch", match, {
+        ...seenOf(match),
+        decision,
+        takeOutOfUse: true,
+        assigneeId: assigneeId(),
+      })
+    );
+  };
+
+  const { workOn, sign, run } = workActions(world, phone, { one, update, onDevice });
+  const triage = async () => (await adopt()) ?? (await accept()) ?? openTicket();
   const coordinating = [
-    accept,
-    accept,
-    accept,
-    cancel,
-    reassign,
-    register,
-    edit,
-    move,
-    openTicket,
-    comment,
-    accept,
-    workOn,
+    ...Array(6).fill(triage),
+    ...[duplicate, duplicate, cancel, reassign, reassign, plan, decide, chooseStatus],
+    ...[register, edit, move, addFault, comment, workOn, workOn, run],
   ];
   return {
-    requester: [openTicket, openTicket, comment, close, reopen],
-    technician: [workOn, workOn, workOn, workOn, workOn, run, comment, openTicket],
+    requester: [openTicket, openTicket, addFault, addFault, sign, sign, comment, close, reopen],
+    technician: [...Array(8).fill(workOn), sign, run, comment, openTicket],
     coordinator: coordinating,
-    admin: [...coordinating, move, changeAccess, changeAccess],
+    admin: [...coordinating, move, changeAccess, changeAccess, deactivate, deactivate],
   };
 }

@@ -42,7 +42,7 @@ export async function checkOutcome({ server, hospital: { admin }, people }) {
   const appliedIds = new Set(events.map((event) => event.change_id));
   const records = byKey((await admin.pull()).records);
   const applied = [];
-  let rejected = 0;
+  const changes = [];
 
   for (const person of people) {
     await checkCopy(person);
@@ -65,7 +65,7 @@ export async function checkOutcome({ server, hospital: { admin }, people }) {
         );
     }
     applied.push(...kept.filter(({ state }) => state === "done"));
-    rejected += kept.filter(({ state }) => state === "rejected").length;
+    changes.push(...kept.map((change) => ({ ...change, by: person.client.id })));
   }
 
   for (const change of applied) await checkEffect(admin, records, change);
@@ -75,17 +75,21 @@ export async function checkOutcome({ server, hospital: { admin }, people }) {
     .where("org_id", "=", admin.user.orgId)
     .where("entity", "=", "Ticket")
     .execute();
-  const orders = Object.keys(records).filter(
-    (key) => key.startsWith("WorkOrder/") && records[key].ticketId,
+  const orders = await admin.all("WorkOrder");
+  const fromDevices = new Set(
+    applied.filter(({ op }) => op === "create").map(({ entityId }) => entityId),
   );
   assert.equal(
-    orders.length,
+    orders.filter(
+      ({ id, ticketId, adoptedFrom }) => ticketId && !adoptedFrom && !fromDevices.has(id),
+    ).length,
     acceptances.filter(({ payload }) => JSON.parse(payload).status === "accepted").length,
     "orders do not match acceptances",
   );
   return {
+    changes,
     applied: applied.length,
-    rejected,
-    finished: orders.filter((key) => records[key].status === "done").length,
+    rejected: changes.length - applied.length,
+    finished: orders.filter(({ status }) => status === "done").length,
   };
 }

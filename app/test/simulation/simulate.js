@@ -1,6 +1,8 @@
 // Several phones, running the app's own store and engine, against the real server over a bad network.
 import { Rejection } from "../../../core/change/rejection.js";
-import { createHospital } from "../../../server/test/support/hospital.js";
+import { archiveRecord, loadAlerts } from "../../../server/test/support/alerts.js";
+import { call } from "../../../server/test/support/client.js";
+import { createHospital, PASSWORD } from "../../../server/test/support/hospital.js";
 import { ApiError } from "../../utils/api/apiClient.js";
 import { changesHeldBy, discardChange, retryChange } from "../../utils/sync/resolve.js";
 import { FAULTS, faultyNetwork } from "../support/network.js";
@@ -8,8 +10,10 @@ import { openPhone } from "../support/phone.js";
 import { actionsFor } from "./actions.js";
 import { checkOutcome } from "./checks.js";
 import { createDice } from "./dice.js";
+import { checkStory } from "./story.js";
 
-const STEPS = 120;
+const STEPS = 200;
+const RECALLED = "89999990001";
 const HOUR = 3600_000;
 
 const unless = (Expected) => (error) => {
@@ -22,7 +26,7 @@ async function act(world, person) {
   const choices = actionsFor(world, person.phone)[role];
   const action = await world.dice.pick(choices)();
   if (!action) return;
-  await store.submit(action).catch(unless(Rejection));
+  await store.submit(action, { draft: action.draft }).catch(unless(Rejection));
   for (const { id } of await store.changes.inStates(["queued"])) person.changeIds.add(id);
 }
 
@@ -81,9 +85,34 @@ async function join(world, client) {
   return person;
 }
 
+/** Someone who was signed out by a deactivation signs in again once they are active. */
+async function signInAgain({ server, hospital: { admin } }, { phone, client }) {
+  if (phone.session || !(await admin.get("User", client.id)).active) return;
+  const body = { email: client.user.email, password: PASSWORD };
+  phone.session = (await call(server.url, "POST", "/auth/login", { body })).body;
+}
+
+async function heal(world) {
+  const { admin } = world.hospital;
+  world.isHealed = true;
+  for (const send of world.lateRequests) await send().catch(() => {});
+  for (let round = 0; round < 3; round++) {
+    for (const person of world.people) {
+      person.network.isOffline = false;
+      await signInAgain(world, person);
+      await person.phone.sync();
+      if (person.client !== admin) continue;
+      for (const { id, active } of await admin.all("User"))
+        if (!active) await admin.update("User", id, { active: true });
+    }
+  }
+}
+
 async function step(world) {
   const { dice, people, lateRequests } = world;
   const person = dice.pick(people);
+  await signInAgain(world, person);
+  if (!person.phone.session) return;
   const roll = dice.below(100);
   if (roll < 12) person.network.isOffline = !person.network.isOffline && dice.chance(0.5);
   else if (roll < 15) await person.restart();
@@ -117,7 +146,9 @@ export async function simulate(server, seed) {
     intervalDays: 30,
     steps: [{ label: "Earth", type: "check" }],
   });
-  for (const siteId of [siteA, siteA, siteB]) await hospital.addDevice({ siteId });
+  await loadAlerts(server.services, [archiveRecord({ registrations: [RECALLED] })]);
+  for (const siteId of [siteA, siteA, siteB])
+    await hospital.addDevice({ siteId, regRegistration: RECALLED });
 
   const world = {
     server,
@@ -133,15 +164,9 @@ export async function simulate(server, seed) {
   for (const client of [admin, technician, ...users]) world.people.push(await join(world, client));
   for (let count = 0; count < STEPS; count++) await step(world);
 
-  world.isHealed = true;
-  for (const send of world.lateRequests) await send().catch(() => {});
-  for (let round = 0; round < 3; round++) {
-    for (const { network, phone } of world.people) {
-      network.isOffline = false;
-      await phone.sync();
-    }
-  }
-  const tally = await checkOutcome(world);
+  await heal(world);
+  const { changes, ...tally } = await checkOutcome(world);
+  const met = await checkStory(admin, changes);
   for (const { phone } of world.people) await phone.store.db.close();
-  return tally;
+  return { ...tally, ...met };
 }
