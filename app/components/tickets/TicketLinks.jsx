@@ -19,7 +19,10 @@ export default function TicketLinks({ ticket, device, orders }) {
   const site = useRecord("Site", ticket.siteId);
   const ids = [...ticket.orderIds, ...ticket.otherOrders.map(({ id }) => id)];
   const mayRelease =
-    hasRole(user, MANAGERS) && device?.status === "out_of_service" && !ticket.isLive;
+    hasRole(user, MANAGERS) &&
+    device?.status === "out_of_service" &&
+    !ticket.isLive &&
+    !ticket.duplicateOf;
 
   return (
     <>

@@ -77,10 +77,11 @@ export const columns = (widths, cells) =>
     </tbody>
   </table>`;
 
-const ruled = (rows, header) =>
+/** `gap` is the space above it, in points. */
+const ruled = (rows, header, gap = 0) =>
   html`<table
     class="ruled"
-    style="width: 100%"
+    style="width: 100%; margin: ${gap}pt 0 4pt 0"
     data-pdfmake='{"layout": "ruled", "headerRows": ${header ? 1 : 0}}'
   >
     ${
@@ -114,9 +115,8 @@ export function banner(tone, title, lines) {
   >
     ${title}
   </p>`;
-  return html`<div style="margin: 10pt 0 0 0">
-    ${ruled(row(cell(100, `${CELL}; background-color: ${ground}`, [heading, lines.map(paragraph)])))}
-  </div>`;
+  const box = cell(100, `${CELL}; background-color: ${ground}`, [heading, lines.map(paragraph)]);
+  return ruled(row(box), null, 10);
 }
 
 const inPairs = (items) =>
