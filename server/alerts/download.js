@@ -1,4 +1,5 @@
 import { invalid } from "../../core/change/rejection.js";
+import { fetchWithIntermediate } from "./fetchWithIntermediate.js";
 
 const SILENCE_MS = 60_000;
 const NOT_MODIFIED = 304;
@@ -12,7 +13,8 @@ const causeOf = (error) => error.cause?.message || error.cause?.code || error.me
  * Starts a GET, and returns `{etag, bytes}` with the body as a stream, or null when `etag` is still
  * current. It gives up when the server falls silent. A failure that may pass has `details.isPassing`.
  */
-export async function download(url, { etag, signal, silenceMs = SILENCE_MS } = {}) {
+export async function download(url, options = {}) {
+  const { etag, signal, silenceMs = SILENCE_MS, intermediateFile } = options;
   const stop = new AbortController();
   const timer = setTimeout(
     () => stop.abort(new Error("the server fell silent")),
@@ -26,8 +28,8 @@ export async function download(url, { etag, signal, silenceMs = SILENCE_MS } = {
     stop.abort();
   }
 
-  const headers = etag ? { "if-none-match": etag } : {};
-  const response = await fetch(url, { headers, signal: stop.signal }).catch((error) => {
+  const request = { headers: etag ? { "if-none-match": etag } : {}, signal: stop.signal };
+  const response = await fetchWithIntermediate(url, request, intermediateFile).catch((error) => {
     close();
     throw failure(causeOf(error), true);
   });
