@@ -1,5 +1,6 @@
 import { invalid } from "../change/rejection.js";
 import { fold } from "../text.js";
+import { alertId } from "./alertId.js";
 import { readCompanies } from "./companies.js";
 import { readDay } from "./dates.js";
 import { readDescription } from "./description.js";
@@ -12,7 +13,7 @@ export const ALERTS_PORTAL = "https://consultas.anvisa.gov.br/#/alertas-sanitari
 
 const OTHER_AREA = /(?:farmaco|cosmeto|hemo|nutri|bio)vigilancia/;
 
-export const alertId = (number) => `anvisa-${number}`;
+export { alertId };
 
 function readAttachments(listed) {
   return (Array.isArray(listed) ? listed : []).slice(0, 100).flatMap((item) => {
@@ -43,7 +44,13 @@ export function readAlertText(record, number) {
   };
   const product = readDescription(plainText(record.descricao_produto));
   const { title, action } = texts;
-  const companies = readCompanies({ title, action, companies: plainText(record.fabricante) });
+  const origin = plainText(record.motivacao);
+  const companies = readCompanies({
+    title,
+    action,
+    origin,
+    companies: plainText(record.fabricante),
+  });
   // Spreading this many fields takes a tenth of an import's time.
   return Object.assign({}, texts, product, companies, {
     registrationNumbers: registrationsOf(product.registrationNumbers, texts),
@@ -51,7 +58,7 @@ export function readAlertText(record, number) {
     revoked: isRevoked({
       number,
       headings: [texts.title, plainText(record.tipo_alerta)],
-      texts: [...Object.values(texts), product.description, plainText(record.motivacao)],
+      texts: [...Object.values(texts), product.description, origin],
     }),
   });
 }

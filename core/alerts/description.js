@@ -49,7 +49,10 @@ function sectionsOf(text) {
 }
 
 function registrationsIn(labelled, sections) {
-  const listed = findRegistrations(labelled, "registrations");
+  // One by one, since the lots that end one section say nothing of the next.
+  const listed = sections.flatMap(({ key, text }) =>
+    key === "registrations" ? findRegistrations(text, key) : [],
+  );
   if (listed.length === 0)
     listed.push(...findRegistrations(labelled.replaceAll(" ", ""), "registrations"));
   const elsewhere = sections.flatMap(({ key, text }) =>

@@ -1,7 +1,7 @@
 import { wordsOf } from "../text.js";
 import { nameBoth } from "./companies.js";
 import { removeContacts } from "./contacts.js";
-import { clip, trimEdges, unique } from "./plainText.js";
+import { clip, isPlaceholder, trimEdges, unique } from "./plainText.js";
 
 const PRODUCT_LENGTH = 200;
 const SUMMARY_LENGTH = 280;
@@ -25,14 +25,25 @@ function makeNotice(parts, registrations) {
   };
 }
 
+const NAME_LABEL = /^[# ]*(?:nome (?:comercial|t[ée]cnico)(?: do produto)? ?:)?/i;
+const AFTER_NAME =
+  /^(?:classe de risco|lotes?)\b|#(?! ?\d)|\/\/\/|\b(?:n\S{0,6} (?:d[eo] )?)?reg(?:istr(?:os?|ad[oa])\b|\.)(?=[^\d]{0,30}\d[\d.]{9})/i;
+
+/** Old alerts run a name on into its registration and other fields. */
+function nameAtStartOf(text) {
+  const name = trimEdges(text.replace(NAME_LABEL, "").split(AFTER_NAME, 1)[0].replace(/\($/, ""));
+  return isPlaceholder(name) ? "" : name;
+}
+
 function productOf({ productName, technicalName, title, description }) {
   const names = productName.replace(/ ?\(\d{10,11}\)/g, "").split(/[;\n]/);
   const headline = title.replace(
     /^alerta[^-–]{0,40}(?:[-–] |$)(?:comunicado da empresa .{1,200}? [-–] )?/i,
     "",
   );
-  const named = unique(names.map(trimEdges)).join("; ");
-  return clip(named || trimEdges(headline || technicalName || description), PRODUCT_LENGTH);
+  const named = unique(names.map(nameAtStartOf)).join("; ");
+  const product = named || [headline, description, technicalName].map(nameAtStartOf).find(Boolean);
+  return clip(product ?? "", PRODUCT_LENGTH);
 }
 
 /** Words that search should find although the eight fields and the models lack them. */

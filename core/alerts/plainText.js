@@ -32,6 +32,12 @@ export function trimEdges(text) {
   return text.slice(start, end);
 }
 
+const PLACEHOLDER =
+  /^(?:[^a-zà-ÿ]*|n[/.]?[ad]\.?|v[áa]rios|diversos|desconhecido|n[ãa]o (?:se aplica|aplic[áa]vel|informad[oa]|identificad[oa]|consta))$/i;
+
+/** Whether a field was filled only because it had to be: ".", "N/A". */
+export const isPlaceholder = (text) => PLACEHOLDER.test(text);
+
 /** One line of at most `length` characters, cut between words. */
 export function clip(text, length) {
   const line = text.replaceAll("\n", " ");

@@ -9,7 +9,7 @@ export const isWholeRegistration = (digits) => /^\d{10,11}$/.test(digits);
 
 const REGISTRATION_WORD = /\b(?:registr[oa]\w{0,4}|cadastr[oa]\w{0,4}|reg|anvisa|r?ms)(?![a-z])/;
 const OTHER_WORD =
-  /\b(?:lotes?|s[ée]ries?|seria(?:l|is)|s\/n|c[óo]digos?|refer[êe]ncias?|ref|cat[áa]logos?|udi|gtin|tel|telefones?|fones?|fax|celular|whatsapp|contato|ligue|cnpj|cpf|processo)(?![a-z])/;
+  /\b(?:lotes?|s[ée]ries?|seria(?:l|is)|s\/?ns?|c[óo]d(?:igos?)?|refer[êe]ncias?|ref|cat[áa]logos?|udi|gtin|tel|telefones?|fones?|fax|celular|whatsapp|contato|ligue|cnpj|cpf|processo)(?![a-z])/;
 const TOKEN = new RegExp(
   `(${REGISTRATION_WORD.source})|(${OTHER_WORD.source})|(\\d[\\d.-]*)|\\. (?=[a-zà-ú]{4})`,
   "gi",
@@ -23,7 +23,7 @@ function numbersOf(run) {
   const digits = cleanRegistration(run);
   const numbers =
     digits.length > REGISTRATION_DIGITS ? run.split("-").map(cleanRegistration) : [digits];
-  return numbers.filter((number) => isWholeRegistration(number) && !number.startsWith("0800"));
+  return numbers.filter((number) => isWholeRegistration(number) && !/^0(?:0|800)/.test(number));
 }
 
 const isPartOfCode = (text, start, end) =>

@@ -1,7 +1,24 @@
 import { fold } from "../text.js";
 
-const REMOVAL =
-  /\b(?:recolh\w+|devolu\w+|devolv\w+|destrui\w*|destrua\w*|inutiliza\w*)\b(?! (?:d?[oa]s? )?(?:formulario|carta|ficha|resposta|confirmacao|assinatura))/g;
+const REMOVES = [
+  /recolh\w+|devolu\w+|devolv\w+|destrui\w*|destrua\w*|inutiliz\w+|incinera\w+/,
+  /descart(?:e|em|ar|a|ad[oa]s?|ando|ara|arao|arem|ou)/,
+  /(?:retir|remo[cv])\w+ (?:[a-z]+ ){0,3}d[eo] (?:mercado|comercio)/,
+  /(?:iniciou|iniciando) (?:a|uma) (?:retirada|remocao)/,
+  /retorn(?:e|em|ar) (?:tod[oa]s )?[oa]s? (?:produtos?|unidades?|lotes?|estoque)(?! (?:ao?|para o) (?:uso|servico|operacao))/,
+];
+const NOT_THE_PRODUCT =
+  "(?:formulario|carta|cartao|ficha|resposta|confirmacao|assinatura|resultado|amostra|hipotese|possibilidade|manua[li]|versao|instruc(?:ao|oe))s?\\b";
+const REMOVAL = new RegExp(
+  `\\b(?:${REMOVES.map(({ source }) => source).join("|")})\\b(?! (?:d?[oa]s? |est[ea] )?${NOT_THE_PRODUCT}|(?: [a-z]+){0,2} apos (?:o |cada )?uso)`,
+  "g",
+);
+// "O formulário deve ser preenchido e devolvido", "instruções de descarte".
+const OF_SOMETHING_ELSE = new RegExp(
+  `\\b(?:(?:preench|assin)[a-z]{1,4} e|${NOT_THE_PRODUCT} (?:de|foi|foram|deve[a-z]{0,3} ser)) $`,
+);
+// "Preencha o cartão de resposta e devolva-o".
+const BEFORE_ITS_PRONOUN = new RegExp(`\\b${NOT_THE_PRODUCT}(?: anexo)? e $`);
 const DENIAL = /\b(?:nao|sem|nem|nenhum|nenhuma)\b(?: [a-z]+){0,5} $/;
 const DENIAL_AFTER = /^(?: [a-z]+){0,3} nao (?:e|sera|se faz) necessari/;
 
@@ -12,7 +29,9 @@ export function typeOfAction(action) {
     const before = text.slice(Math.max(0, index - 80), index);
     const after = text.slice(index + word.length, index + word.length + 80);
     const isDenied = DENIAL.test(before) && !/\bnao (?:us|utiliz|conform)/.test(before);
-    if (!isDenied && !DENIAL_AFTER.test(after)) return "recall";
+    const isOfAnother =
+      OF_SOMETHING_ELSE.test(before) || (after[0] === "-" && BEFORE_ITS_PRONOUN.test(before));
+    if (!isDenied && !DENIAL_AFTER.test(after) && !isOfAnother) return "recall";
   }
   return "alert";
 }

@@ -1,5 +1,5 @@
 import { distance } from "fastest-levenshtein";
-import { brandOf } from "../../../core/alerts/companies.js";
+import { brandOf } from "../../../core/alerts/companyNames.js";
 import { searchWords, squash } from "../../../core/alerts/query.js";
 import { wordsOf } from "../../../core/text.js";
 

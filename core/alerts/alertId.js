@@ -1,0 +1,1 @@
+export const alertId = (number) => `anvisa-${number}`;
