@@ -24,7 +24,15 @@ export function partsOf(key) {
 /** The number that remains when a key's letters are left off, if it is long enough to tell. */
 export function numberIn(key) {
   const number = withoutLeadingZeros(partsOf(key)?.digits ?? "");
-  return number.length >= 4 ? number : "-";
+  return number.length >= 2 ? number : "-";
+}
+
+/** How a code is written: its `kind`, and its length without and with its leading zeros. */
+export function formOf(code) {
+  const whole = compact(code);
+  const key = withoutLeadingZeros(whole);
+  const kind = /^\d*$/.test(key) ? "number" : /^\d/.test(key) ? "mixed" : "prefixed";
+  return { kind, shortest: key.length, longest: whole.length };
 }
 
 const OWN_LABEL =
@@ -49,7 +57,8 @@ export function readSerial(typed) {
     keys,
     likenesses: keys.map(likenessKey),
     numbers: keys.map(numberIn),
-    pieces: text.split(/[^A-Za-z0-9]+/).map(serialKey),
+    pieces: [...text.split(/[^A-Za-z0-9]+/), ...text.split(/\D+/)].map(serialKey),
+    forms: keys.length > 1 ? [formOf(text), formOf(bare)] : [formOf(text)],
     isUsable: /\d/.test(key) && !DAMAGED.test(text),
   };
 }

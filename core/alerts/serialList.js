@@ -1,17 +1,16 @@
-import { compact, likenessKey, numberIn, serialKey } from "./serialKeys.js";
+import { compact, formOf, likenessKey, numberIn, serialKey } from "./serialKeys.js";
 import { completeTail, rangeBetween, rangeFinder, readHyphenated } from "./serialRanges.js";
 import * as WORDS from "./serialWords.js";
 
 const QUANTITY = /\(\d{1,5} ?(?:un|und|unid|unidades?|p[çc]s?|pe[çc]as?|cxs?|caixas?|kits?)\.?\)/gi;
 const SEGMENT_END = /([;,:|\n()[\]•]|\.(?= |\n|$))/;
-const NOT_A_SERIAL =
-  /^v?\d\d?\.\d\d?(?:\.\d+)*[a-z]?$|^v?\d\.\d+\.\d|^v\d\d?$|^\d\d?[/.-](?:\d\d?[/.-])?(?:19|20)\d\d$|^\d\d\/\d\d\/\d\d$|^(?:19|20)\d\d-\d\d-\d\d$/i;
 const WILDCARD = /x{2,}|[*?#<>≤≥+…]|\.\.|-$|\dat[ée]\d|^\d{3,}a\d{3,}$/i;
 const WORDS_IN_A_SERIAL = 4;
 const WORDS_IN_A_LABEL = 12;
+const TELLING_PIECE = 3;
 
 const hasDigit = (word) => /\d/.test(word);
-const isCode = (word) => word !== undefined && hasDigit(word) && !NOT_A_SERIAL.test(word);
+const isCode = (word) => word !== undefined && hasDigit(word) && !WORDS.NOT_A_SERIAL.test(word);
 const isKnown = (word) =>
   [WORDS.FILLER, WORDS.JOINS_A_RANGE, WORDS.QUALIFIES, WORDS.NAMES_A_MODEL].some((kind) =>
     kind.test(compact(word)),
@@ -37,6 +36,7 @@ function addRuns(keys, words) {
     for (let end = at + 1; end <= Math.min(words.length, at + WORDS_IN_A_SERIAL); end++) {
       const run = words.slice(at, end).join("");
       if (hasDigit(run) || run === run.toUpperCase()) keys.add(serialKey(run));
+      if (/^sn\d/i.test(run)) keys.add(serialKey(run.slice(2)));
     }
   });
 }
@@ -165,31 +165,43 @@ function likenessesOf(keys) {
   return likenesses;
 }
 
+/** The forms of a list's codes, whether their spaces, slashes and hyphens join or part them. */
+function formsIn(segments, { codes, hyphenated }) {
+  const forms = new Map();
+  function add(code) {
+    const form = formOf(code);
+    forms.set(`${form.shortest}${form.kind}${form.longest}`, form);
+  }
+  codes.forEach(add);
+  for (const code of codes) if (code.includes("/")) code.split("/").forEach(add);
+  for (const { from } of hyphenated) add(from);
+  for (const { words } of segments)
+    if (words.length > 1 && words.every(hasDigit)) add(words.join(""));
+  return [...forms.values()];
+}
+
 /**
- * Reads one list of serials, once, into cheap questions about a unit's serial (see `readSerial`).
+ * Reads one list of codes, once, into cheap questions about a unit's serial (see `readSerial`).
  * `isComplete` says that every word was understood, so that a serial outside it is not listed.
  */
 export function readSerialList(text) {
-  const exception = text.search(WORDS.EXCEPTION);
-  const segments = segmentsOf(exception < 0 ? text : text.slice(0, exception));
+  const segments = segmentsOf(text);
   const { items, lookalikes, ranges, maybeRanges, ...found } = readSegments(segments);
-  const excepted = exception < 0 ? null : readSegments(segmentsOf(text.slice(exception))).items;
   const inRange = rangeFinder(ranges);
   const nearRange = rangeFinder([...ranges, ...maybeRanges], () => "");
   const lengths = new Set(found.codes.map((code) => code.length));
-  let alike;
+  const isComplete =
+    found.isClear &&
+    found.codes.length > found.lettered.length &&
+    found.lettered.every((word) => lengths.has(word.length)) &&
+    !segments.at(-1).isLabel;
+  let alike, listedForms;
 
   return {
     codes: found.codes,
-    isAll: !excepted && meansAll(segments),
-    isComplete:
-      !excepted &&
-      found.isClear &&
-      found.codes.length > found.lettered.length &&
-      found.lettered.every((word) => lengths.has(word.length)) &&
-      !segments.at(-1).isLabel,
+    isAll: meansAll(segments),
+    isComplete,
     lists: ({ keys }) => keys.some((key) => items.has(key) || inRange(key)),
-    excepts: ({ keys }) => keys.some((key) => excepted?.has(key)),
     /** Whether a slip in typing or reading the label would hide a listed serial. */
     resembles({ keys, likenesses, numbers, pieces }) {
       alike ??= likenessesOf([...items, ...lookalikes]);
@@ -197,8 +209,15 @@ export function readSerialList(text) {
         likenesses.some((likeness) => alike.has(likeness)) ||
         keys.some((key) => nearRange(key)) ||
         numbers.some((number) => items.has(number)) ||
-        pieces.some((piece) => piece.length >= 4 && items.has(piece))
+        pieces.some((piece) => piece.length >= TELLING_PIECE && items.has(piece))
       );
+    },
+    /** Whether some item is written like the serial, give or take `slack` characters. */
+    hasFormOf({ forms }, slack) {
+      listedForms ??= formsIn(segments, found);
+      const isNear = (a, b) =>
+        a.kind === b.kind && a.shortest <= b.longest + slack && b.shortest <= a.longest + slack;
+      return forms.some((form) => listedForms.some((listed) => isNear(form, listed)));
     },
   };
 }

@@ -12,6 +12,15 @@ export function rangeBetween(from, to) {
   return range.low <= range.high ? range : null;
 }
 
+/** The serials of a code's series that lie on one `side` of it, "above" or "below". */
+export function rangeBeyond(code, side) {
+  const range = rangeBetween(code);
+  if (!range) return null;
+  return side === "above"
+    ? { ...range, low: range.low + 1n }
+    : { ...range, low: 0n, high: range.low - 1n };
+}
+
 /** "12345/46" may stand for 12345 and 12346: the second code with the first one's beginning. */
 export function completeTail(first, tail) {
   const [whole, end] = [compact(first), compact(tail)];

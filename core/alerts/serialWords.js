@@ -31,8 +31,57 @@ export const BESIDE_ALL = anyOf(`
   aplicave(?:l|is) aplica se estao foram comercializad[oa]s distribuid[oa]s fabricad[oa]s
   importad[oa]s instalad[oa]s impactad[oa]s brasil mercado numbers? serials lots?`);
 
-export const EXCEPTION =
-  /\b(?:exceto|excetuando|excluindo|exce[çc][ãa]o|salvo|except|n[ãa]o (?:s[ãa]o |est[ãa]o |foram )?afetad)/i;
+/** Versions and dates. */
+export const NOT_A_SERIAL =
+  /^v?\d\d?\.\d\d?(?:\.\d+)*[a-z]?$|^v?\d\.\d+\.\d|^v\d\d?$|^\d\d?[/.-](?:\d\d?[/.-])?(?:19|20)\d\d$|^\d\d\/\d\d\/\d\d$|^(?:19|20)\d\d-\d\d-\d\d$/i;
+
 export const UPWARD_AFTER =
   /^(?:(?:e|ou) (?:acima|superior|posterior|maior|subsequente)|em diante)/;
 export const UPWARD_BEFORE = /\ba partir d[eoa](?: (?:numero|serie|de|n|no))*$/;
+
+/** Words after which a small number is a quantity. */
+export const MEASURES = anyOf(`
+  un und unid unidades pecas caixas kits testes frascos lotes digitos ultimos primeiros
+  ml mm cm mg kg horas dias meses anos minutos segundos`);
+
+/** The same for "bomba" and "bombas", and for "monitor" and "monitores". */
+export const singularOf = (word) => word.replace(/e?s?$/, "");
+
+/** What a word says of the codes near it. The first kind that fits counts. */
+export const WORD_KINDS = Object.entries({
+  serial: anyOf("(?:series?|lotes?){1,2} seria(?:l|ls|is) sns? ns lots? batch"),
+  unit: anyOf(`
+    unidades? equipamentos? aparelhos? dispositivos? maquinas? units? afeta afetam abrange
+    (?:inclu|acrescent|adicion)(?:[ai]|[ai]r|[ai]ndo|[ai]d[oa]s?|iu|ou|em)(?:se)?`),
+  name: anyOf(`
+    modelo model catalogo cat codigo cod code otcode ref referencia pn alerta rdc
+    janeiro fevereiro marco abril maio junho julho agosto setembro outubro novembro dezembro`),
+  names: anyOf(`
+    modelos models catalogos codigos codes referencias vers(?:ao|oes) versions? software firmware
+    udi udidi gtin ean`),
+  except: anyOf("exceto excetuando(?:se)? excecao excecoes excluindo(?:se)? exclui salvo except"),
+  spared: anyOf("excluid[oa]s? excetuad[oa]s? isent[oa]s?"),
+  rest: anyOf("demais outr[oa]s? restantes? mas porem"),
+  pattern: anyOf("comec\\w+ prefixos? sufixos?"),
+  phrase: anyOf(`
+    nao not ja menos fora acima abaixo antes depois apos before after above below prior
+    (?:anterior|posterior|superior|inferior|maior|menor)(?:es)? inici\\w+ termin\\w+ substitu\\w+ troc\\w+`),
+  filler: new RegExp(
+    `${FILLER.source}|${JOINS_A_RANGE.source}|^(?:[a-z]|partir|que|em|igua(?:l|is)|tambem|impactad[oa]s?|sob|risco)$`,
+  ),
+});
+
+/** The same for a word of the kind "phrase", which is marked with @ among its neighbours. */
+export const PHRASE_KINDS = Object.entries({
+  spared:
+    /@(?:nao|not) (?:(?:e|sao|estao?|foi|foram|serao?|faz|fazem|sendo) )?(?:(?:afetad|impactad|envolvid|incluid|abrangid|atingid)[oa]|affected|parte\b)|@ja (?:[a-z]+ )?(?:corrigid|reparad|atualizad)|@fora d\w+ (?:escopo|acao|alerta|recolh)/,
+  except:
+    /@nao (?:se )?(?:afet|inclu|abrang|aplica|envolv|impact|ating)|(?<!(?:pelo|ao|ou) )@menos (?!de\b|que\b)/,
+  filler: /igua(?:l|is) ou @|@\w+ ou igua|@(?:acima|abaixo)(?! d[aeo]s?\b)/,
+  above:
+    /@(?:apos|after|above)|@(?:acima|depois|posterior|superior|maior)\w* (?:aos?|as?|d[aeo]s?|que)\b/,
+  below:
+    /@(?:before|below|prior)|@(?:abaixo|antes|anterior|inferior|menor)\w* (?:aos?|as?|d[aeo]s?|que)\b/,
+  pattern: /@(?:inici|termin)\w+ (?:com|por|pel[oa]s?|em)\b/,
+  replacement: /@(?:substitu|troc)\w+ (?:por|pel[oa]s?)\b/,
+});

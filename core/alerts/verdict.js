@@ -1,22 +1,23 @@
+import { wordsOf } from "../text.js";
+import { once } from "./once.js";
 import { registrationKey } from "./registration.js";
 import { readSerial, serialKey } from "./serialKeys.js";
 import { readSerialList } from "./serialList.js";
+import { readSerialText } from "./serialText.js";
+import { singularOf } from "./serialWords.js";
 
 export const VERDICTS = ["affected", "check", "not_listed"];
 
 const MARKER =
   /(?:\bregistros?(?: anvisa)?(?: n\S{0,2})?:? ?)?\(?(?<![\w.])(\d[\d.]{8,14}\d)(?!\w)\)?:?/gi;
-const PROSE_PARTS = [
-  "title",
-  "productName",
-  "description",
-  "models",
-  "problem",
-  "action",
-  "recommendations",
-  "additional",
-];
-const TELLING_LENGTH = 5;
+const NAME_PARTS = ["title", "productName"];
+const PROSE_PARTS = ["description", "models", "problem", "action", "recommendations", "additional"];
+// Some lists run on into the risk class, or into the alert's link to itself.
+const AFTER_THE_LIST =
+  /classe d[eo] risco do produto: [IV]+\b|Acesse o conte[úu]do integral do Alerta \d+[^\d\n(]{0,80}(?:\(\S{1,200}\))?/gi;
+const SPEAKS_OF_LOTS = /\b(?:lotes?|acess[óo]rios?)\b/i;
+const HAS_A_WORD = /[a-z]{4}/i;
+const LENGTH_SLACK = 2;
 
 /**
  * Splits "(registration) serials; (registration) serials" into a text for each registration. When
@@ -46,7 +47,7 @@ function textsByRegistration(text, registrations) {
   return markers.length > 0 ? texts : new Map([...registrations, ""].map((key) => [key, text]));
 }
 
-/** The codes that the rest of the notice mentions: updates add serials there. */
+/** Every code that a text mentions, whatever it stands for. */
 function codesInProse(text) {
   const codes = new Set();
   for (const { 0: tail, index } of text.matchAll(/\d[\w./-]*/g)) {
@@ -57,11 +58,6 @@ function codesInProse(text) {
   }
   return codes;
 }
-
-const once = (make) => {
-  let value;
-  return () => (value ??= make());
-};
 
 /** A unit is judged by several alerts in a row, so the last one read is kept. */
 let lastUnit = null;
@@ -77,30 +73,68 @@ function readUnit({ registration, serial: typed }) {
   return lastUnit;
 }
 
+/** What tells this alert's models and product from its serials. See `sortCodes`. */
+function contextOf({ alert, notice }, isList) {
+  const names = `${alert.product};${notice?.technicalName ?? ""}`.split(";");
+  return {
+    isList,
+    models: codesInProse(`${notice?.models ?? ""}\n${notice?.productName ?? ""}`),
+    productWords: new Set(names.map((name) => singularOf(wordsOf(name)[0] ?? ""))),
+  };
+}
+
+function readList(written, context) {
+  const text = written.replace(AFTER_THE_LIST, "");
+  const { codes, isAll, isComplete, lists, resembles, hasFormOf } = readSerialList(text);
+  // Most lists are bare codes, whose roles matter only to a serial that is among them.
+  const roles = once(() => readSerialText(text, context));
+  const hasException = HAS_A_WORD.test(text) && roles().hasException;
+  // Some alerts repeat their models or catalogue numbers, or put a zero, where the serials belong.
+  const isSerial = (key) => key && !context.models.has(key);
+  return {
+    isAll: isAll && !hasException,
+    isComplete: isComplete && !hasException && codes.some((code) => isSerial(serialKey(code))),
+    names: (serial) => lists(serial) && roles().names(serial),
+    excepts: (serial) => hasException && roles().excepts(serial),
+    mentions: lists,
+    resembles,
+    hasFormOf,
+  };
+}
+
+/** The rest of the notice, where updates add serials and except others. */
+function readProse({ alert, notice }, context) {
+  const textOf = (parts) => parts.map((part) => notice?.[part]).join(" .\n");
+  const text = notice ? textOf(PROSE_PARTS) : alert.summary;
+  const { names, excepts, hasOpenEnd } = readSerialText(text, { ...context, isList: false });
+  const codes = once(() => codesInProse(`${textOf(NAME_PARTS)}\n${text}`));
+  return {
+    names,
+    excepts,
+    // A device's own serial says nothing of its accessory's.
+    leavesListOpen: hasOpenEnd || /acess[óo]rio/i.test(notice?.models),
+    mentions: ({ keys }) => keys.some((code) => code.length >= 3 && codes().has(code)),
+    // Lots, and the codes of accessories, are often published under the label of serials.
+    slack: SPEAKS_OF_LOTS.test(text) ? 0 : LENGTH_SLACK,
+  };
+}
+
 /**
  * Reads an alert once and returns a function from `{registration, serial}` to `{verdict, reason}`.
- * It errs toward "check": "not_listed" needs a usable serial and a list understood in full.
+ * It errs toward "check": "not_listed" needs a usable serial and a list understood in full, whose
+ * items are written like that serial.
  */
-export function prepareJudgement({ alert, notice }) {
+export function prepareJudgement(entry) {
+  const { alert, notice } = entry;
   const registrations = new Set(alert.registrationNumbers.map(registrationKey));
   const hasList = Boolean(notice?.serials);
+  const context = contextOf(entry, hasList);
   const texts = textsByRegistration(notice?.serials || notice?.description || "", registrations);
-  const read = new Map([...new Set(texts.values())].map((text) => [text, readSerialList(text)]));
+  const read = new Map([...new Set(texts.values())].map((text) => [text, readList(text, context)]));
   const everyList = [...read.values()];
   const listOf = new Map([...texts].map(([key, text]) => [key, [read.get(text)]]));
   const coversAll = everyList.length > 0 && [...registrations].every((key) => texts.has(key));
-  const mentioned = once(() =>
-    codesInProse(notice ? PROSE_PARTS.map((part) => notice[part]).join("\n") : alert.summary),
-  );
-  // Some alerts repeat their models or catalogue numbers where the serials belong.
-  const complete = once(() => {
-    const models = codesInProse(notice.models);
-    return new Set(
-      everyList.filter(
-        (list) => list.isComplete && !list.codes.every((code) => models.has(serialKey(code))),
-      ),
-    );
-  });
+  const prose = readProse(entry, context);
   const answer = (verdict, reason) => ({ verdict, reason });
 
   return (unit) => {
@@ -109,19 +143,20 @@ export function prepareJudgement({ alert, notice }) {
       return answer("check", "other_registration");
     const own = listOf.get(key) ?? (key && registrations.size > 0 ? [] : everyList);
     const isKnown = hasList && (listOf.has(key) || (own.length > 0 && coversAll));
+    if (serial && (prose.excepts(serial) || own.some((list) => list.excepts(serial))))
+      return answer("check", "excepted");
     if (isKnown && own.every((list) => list.isAll)) return answer("affected", "all");
 
     if (!serial) return answer("check", "no_serial");
-    if (own.some((list) => list.lists(serial))) return answer("affected", "listed");
-    if (everyList.some((list) => list.lists(serial) || list.excepts(serial)))
-      return answer("check", "mentioned");
-    const mention = serial.keys.find((code) => code.length >= 3 && mentioned().has(code));
-    if (mention?.length >= TELLING_LENGTH) return answer("affected", "listed");
-    if (mention) return answer("check", "mentioned");
-    if (!isKnown || !own.every((list) => complete().has(list)))
+    if (own.some((list) => list.names(serial))) return answer("affected", "listed");
+    if (everyList.some((list) => list.mentions(serial))) return answer("check", "mentioned");
+    if (serial.isUsable && prose.names(serial)) return answer("affected", "listed");
+    if (prose.mentions(serial)) return answer("check", "mentioned");
+    if (!isKnown || prose.leavesListOpen || !own.every((list) => list.isComplete))
       return answer("check", "unclear_list");
     if (!serial.isUsable) return answer("check", "no_serial");
     if (own.some((list) => list.resembles(serial))) return answer("check", "similar");
+    if (!own.some((list) => list.hasFormOf(serial, prose.slack))) return answer("check", "unlike");
     return answer("not_listed", "not_listed");
   };
 }

@@ -52,6 +52,26 @@ realDataTest(
 );
 
 realDataTest(
+  "in the real alerts, a limit, a model or an unlike serial needs a check",
+  async (t) => {
+    const { get } = await serverWith(t, "anvisa-alerts.json");
+    for (const [number, serial, expected] of [
+      [4316, "154585", "mentioned"],
+      [4394, "34134", "mentioned"],
+      [4319, "RX4040", "mentioned"],
+      [4343, "1810MSK", "mentioned"],
+      [4369, "MAJ-2315", "mentioned"],
+      [4321, "19B00123456", "unlike"],
+      [4349, "MS-463", "similar"],
+    ]) {
+      const { verdict, reason } = await get(`alerts/anvisa-${number}`, { serial });
+      assert.deepEqual([verdict, reason], ["check", expected], `${serial} in ${number}`);
+    }
+    assert.equal((await get("alerts/anvisa-4396", { serial: "2031EC" })).verdict, "affected");
+  },
+);
+
+realDataTest(
   "the enforcement sample gives four records, and names no private person",
   async (t) => {
     const { summary, get } = await serverWith(t, "enforcement-invented.cp1252.csv");

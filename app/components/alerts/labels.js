@@ -32,7 +32,11 @@ export const VERDICT_REASON = {
   ),
   similar: phrase("The list has a very similar serial. Read the nameplate again."),
   mentioned: phrase(
-    "The alert mentions this serial, but not clearly for this product. Read it in full.",
+    "The alert mentions this code, but not clearly as an affected unit of this product. Read it in full.",
+  ),
+  excepted: phrase("The alert seems to make an exception for this serial. Read it in full."),
+  unlike: phrase(
+    "The alert's list is not written like this serial. It may hold lots, or the codes of an accessory.",
   ),
   unclear_list: phrase(
     "The alert has no complete list of serials. Read its words and annexes, or ask the company.",
