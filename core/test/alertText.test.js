@@ -253,6 +253,37 @@ test("the search box drops dots and spaces before the 11-digit limit", () => {
   );
 });
 
+test("the search box reads a number through its label", () => {
+  for (const typed of [
+    `Reg. ANVISA ${A}`,
+    `MS ${A}`,
+    `M.S.: 8.9999.990.001`,
+    `RMS${A}`,
+    `Registro na Anvisa nº 8 9999 990 001`,
+    `${A} (ANVISA)`,
+    `Aurora 200, reg. ${A}, lote 12`,
+    `Alerta ${A}`,
+  ])
+    assert.deepEqual(readSearchBox(typed), { kind: "registration", text: A }, typed);
+  for (const typed of [
+    "ANVISA 9120",
+    "anvisa-9120",
+    "Alerta 9120",
+    "alert #9120",
+    "nº 9120",
+    "Alerta de Tecnovigilância nº 9.120/2026",
+    "Alerta 9120 (Tecnovigilância) - Monitor M5",
+  ])
+    assert.deepEqual(
+      readSearchBox(typed),
+      { kind: "alert", text: "alert 9120", number: 9120 },
+      typed,
+    );
+  assert.deepEqual(readSearchBox("Registro 8999"), { kind: "registration", text: "8999" });
+  for (const text of ["MS-463", "N-595", "S 100", "Regius 110", `${A} e ${B}`])
+    assert.deepEqual(readSearchBox(text), { kind: "text", text });
+});
+
 test("coverage warns of no data, gaps, and technovigilance alerts more than 14 days old", () => {
   const importedAt = {
     technovigilance: "2024-05-03T10:00:00.000Z",
@@ -314,6 +345,11 @@ const FRAGMENTS = [
   "Problema: ",
   "Modelo: ",
   "todos ",
+  "exceto ",
+  "não afetado ",
+  "acima de ",
+  "(fabricante) ",
+  ", ",
   `(${A}) `,
   "https://consultas.anvisa.gov.br/alertas",
 ];

@@ -122,11 +122,12 @@ export async function openAlertCatalog({ db, clock }) {
       });
     },
 
-    /** Null when no register is loaded. */
+    /** Null when no register is loaded. An alert that names a number proves it as well. */
     isRegistered(number) {
       const { registered } = state;
       const wanted = Number(registrationKey(number));
       if (registered.length === 0) return null;
+      if (state.index.namesRegistration(number)) return true;
       return registered[firstIndex(registered.length, (at) => registered[at] >= wanted)] === wanted;
     },
     async lookUp(number, handle = db) {

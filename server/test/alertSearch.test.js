@@ -97,6 +97,15 @@ test("text finds products, models and alert numbers", async () => {
   assert.deepEqual(await found({ text: "drager" }), []);
 });
 
+test("text finds an alert or a registration by its labelled number", async () => {
+  for (const text of ["ANVISA 1003", "Alerta nº 1003", "Reg. ANVISA 89999991003", "MS 1099999002"])
+    assert.deepEqual(await found({ text }), [1003], text);
+  assert.deepEqual(await found({ text: "89999991001 e 89999991002" }), [1002, 1001]);
+  for (const text of ["Alerta 100", "Alerta 500"])
+    assert.deepEqual(await found({ text }), [], text);
+  assert.deepEqual(await found({ manufacturer: "alertas ANVISA Dräger" }), [1002, 1001]);
+});
+
 test("type and period narrow a search, with both ends of the period included", async () => {
   assert.deepEqual(await found({ manufacturer: "drager", type: "recall" }), [1002]);
   assert.deepEqual(

@@ -5,12 +5,12 @@ import ListRow from "../common/ListRow";
 import Notice from "../common/Notice";
 
 /** The product behind a registration number, when the server has the register. */
-export default function RegisterCard({ number, mayBeUnfinished }) {
+export default function RegisterCard({ number, hasAlerts }) {
   const { t, format } = useWording();
   const { data, isLoading } = useAnswer(alertLookup.registered, number);
   if (isLoading || !data) return null;
   if (!data.product)
-    return data.inRegister === false && !mayBeUnfinished ? (
+    return data.inRegister === false && !hasAlerts ? (
       <Notice tone="danger" title={t("Not in the register: check the number")} />
     ) : null;
   const { product, holder, makers, validUntil } = data.product;

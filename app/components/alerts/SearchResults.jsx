@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { isSearchableText } from "../../../core/alerts/query.js";
-import { isWholeRegistration, REGISTRATION_DIGITS } from "../../../core/alerts/registration.js";
+import { isWholeRegistration } from "../../../core/alerts/registration.js";
 import { phrase } from "../../../core/text.js";
 import useAnswer from "../../hooks/useAnswer.js";
 import useGo from "../../hooks/useGo.js";
@@ -16,6 +16,7 @@ import AlertRow from "./AlertRow";
 import AnswerNotice from "./AnswerNotice";
 import CoverageLine from "./CoverageLine";
 import CoverageNotice from "./CoverageNotice";
+import { caveatsToday } from "./coverageSummary.js";
 import RegisterCard from "./RegisterCard";
 
 const HEADINGS = {
@@ -28,7 +29,8 @@ const HEADINGS = {
 function queriesFor({ kind, text, ...filters }) {
   if (kind === "empty") return [{ by: "recent", text: "true", ...filters }];
   const ways = [
-    kind === "text" ? "manufacturer" : "registration",
+    kind === "text" && "manufacturer",
+    kind === "registration" && "registration",
     isSearchableText(text) && "text",
   ];
   return ways.filter(Boolean).map((by) => ({ by, text, ...filters }));
@@ -76,8 +78,16 @@ function Section({ query, answer, onExtend }) {
 }
 
 /** "No alerts found." is only for a question that the server has just answered in full. */
-function Nothing({ isCached, isFiltered, onClearFilters }) {
+function Nothing({ coverage, isCached, isFiltered, onClearFilters }) {
   const { t } = useWording();
+  if (caveatsToday(coverage).some(({ code }) => code === "no_data"))
+    return (
+      <EmptyState
+        icon="help-circle"
+        title={t("Could not check")}
+        message={t("This does not mean that there are no alerts.")}
+      />
+    );
   return (
     <EmptyState
       icon="search"
@@ -115,13 +125,11 @@ function SearchResults({ onClearFilters, ...question }) {
     <View aria-busy={isLoading} style={[styles.results, isLoading && styles.outdated]}>
       {(error || savedAt) && <AnswerNotice error={error} fetchedAt={savedAt} onRetry={retry} />}
       {kind === "registration" && isWholeRegistration(text) && (
-        <RegisterCard
-          number={text}
-          mayBeUnfinished={!isEmpty && text.length < REGISTRATION_DIGITS}
-        />
+        <RegisterCard number={text} hasAlerts={!isEmpty} />
       )}
       {isEmpty && !error && (kind !== "empty" || isFiltered) && (
         <Nothing
+          coverage={answers[0].coverage}
           isCached={Boolean(savedAt)}
           isFiltered={isFiltered}
           onClearFilters={onClearFilters}

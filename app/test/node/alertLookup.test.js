@@ -102,3 +102,16 @@ test("the regulator's text is broken at its steps, and a serial is shown among i
   assert.deepEqual(excerptAround("1; 2; 3; 044; 5; 6; 7", "44"), ["… 2; 3; ", "044", "; 5; 6 …"]);
   assert.equal(excerptAround("1; 2", "3"), null);
 });
+
+test("offline, an alert that any saved answer holds is found by its number", async () => {
+  const { network, lookup } = visitor();
+  const { alerts } = await lookup.search(DRAGER);
+  network.answer = offline;
+  const saved = await lookup.search({ by: "text", text: alerts[0].id });
+  assert.deepEqual([saved.alerts, saved.isCached], [[alerts[0]], true]);
+  await assert.rejects(lookup.search({ by: "text", text: "alert 31" }), /offline/);
+  await assert.rejects(
+    lookup.search({ by: "text", text: alerts[0].id, type: "recall" }),
+    /offline/,
+  );
+});

@@ -1,3 +1,5 @@
+import { alertId } from "../../../core/alerts/alertId.js";
+import { readSearchBox } from "../../../core/alerts/query.js";
 import { phrase, wordsOf } from "../../../core/text.js";
 import { createAnswerCache } from "./answerCache.js";
 
@@ -57,9 +59,25 @@ export function createAlertLookup({ api, preferences, serverUrl, now = Date.now 
       return alert && { alert, mark: marks?.[id], coverage, fetchedAt, isPartial: true };
     });
 
+  /** An alert asked for by its number may have been saved under any other question. */
+  async function savedByNumber({ by, text, type, period }) {
+    const number = readSearchBox(text).number ?? Number(text);
+    if (by !== "text" || !number || type || period) return undefined;
+    const id = alertId(number);
+    const saved = (await cache.read(keyOf("alert", id))) ?? (await fromCachedLists(id));
+    if (!saved) return undefined;
+    const { alert, mark, coverage, fetchedAt } = saved;
+    return { alerts: [alert], total: 1, next: null, marks: { [id]: mark }, coverage, fetchedAt };
+  }
+
   return {
     /** `by` is the parameter that takes `text`: registration, manufacturer, text or recent. */
-    search: (query) => freshOrCached(searchKey(query), () => fetchPage(query)),
+    search: (query) =>
+      freshOrCached(
+        searchKey(query),
+        () => fetchPage(query),
+        () => savedByNumber(query),
+      ),
 
     /** The same answer with its next page added. */
     async extend(query, { isCached, ...answer }) {

@@ -1,6 +1,12 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
-import { searchWords, SHORTEST_TEXT, squash } from "../../../core/alerts/query.js";
-import { registrationKey } from "../../../core/alerts/registration.js";
+import {
+  isTypedNumber,
+  readSearchBox,
+  searchWords,
+  SHORTEST_TEXT,
+  squash,
+} from "../../../core/alerts/query.js";
+import { findRegistrations, registrationKey } from "../../../core/alerts/registration.js";
 import { wordsOf } from "../../../core/text.js";
 import { addPlace, emptySet, intersect, pageOf, setLender, unite } from "./bits.js";
 import { buildCompanyGuide } from "./companyGuide.js";
@@ -9,6 +15,9 @@ import { firstIndex, newestFirst } from "./sorted.js";
 import { termIndexBuilder } from "./termIndex.js";
 
 const ALERTS_PER_TURN = 500;
+
+/** No typed word begins like this, so a model with an alert's number is not taken for that alert. */
+const numberTerm = (number) => `#${number}#`;
 
 /** A model is written "A300", "A 300" or "A-300", so a word is also indexed joined to a number. */
 function productTerms(product, { number, models, keywords }) {
@@ -29,6 +38,7 @@ async function buildParts(entries) {
     if (!placesByName.has(manufacturer)) placesByName.set(manufacturer, []);
     placesByName.get(manufacturer).push(place);
     for (const term of productTerms(product, entry)) productWords.add(term, place);
+    if (entry.number) productWords.add(numberTerm(entry.number), place);
     for (const number of registrationNumbers) registrations.add(registrationKey(number), place);
     addPlace(types[type], place);
     if (place % ALERTS_PER_TURN === 0) await nextTurn();
@@ -46,11 +56,25 @@ async function buildParts(entries) {
 function filtersOver({ registrations, productWords, names, types }, lend, lendNames) {
   const withEvery = (words, find) => words.map(find).reduce(intersect);
   const namesWithWord = (word) => names.addWithWord(lendNames(), word);
+
+  function registration(digits) {
+    const key = registrationKey(digits);
+    return key ? registrations.addPrefixed(lend(), key) : lend();
+  }
+
+  // "drager oxylog" names a company and a product. At least one word has to be the product's.
+  function withWords(text) {
+    const inProduct = lend();
+    const set = withEvery(searchWords(text), (word) => {
+      const found = productWords.addPrefixed(lend(), word);
+      unite(inProduct, found);
+      return names.addAlerts(found, namesWithWord(word));
+    });
+    return productWords.addPrefixed(intersect(set, inProduct), squash(text));
+  }
+
   return Object.entries({
-    registration(digits) {
-      const key = registrationKey(digits);
-      return key ? registrations.addPrefixed(lend(), key) : lend();
-    },
+    registration,
     manufacturer(text) {
       const typed = wordsOf(text);
       const whole = typed.join("");
@@ -60,15 +84,13 @@ function filtersOver({ registrations, productWords, names, types }, lend, lendNa
         isLong && typed.length === 1 ? lendNames() : withEvery(searchWords(text), namesWithWord);
       return names.addAlerts(lend(), isLong ? names.addHolding(found, whole) : found);
     },
-    // "drager oxylog" names a company and a product. At least one word has to be the product's.
     text(text) {
-      const inProduct = lend();
-      const set = withEvery(searchWords(text), (word) => {
-        const found = productWords.addPrefixed(lend(), word);
-        unite(inProduct, found);
-        return names.addAlerts(found, namesWithWord(word));
-      });
-      return productWords.addPrefixed(intersect(set, inProduct), squash(text));
+      // Bare digits are asked for under `registration` too, and would be listed twice.
+      if (isTypedNumber(text) || !/\d/.test(text)) return withWords(text);
+      const asked = readSearchBox(text);
+      if (asked.kind === "alert") return productWords.addPrefixed(lend(), numberTerm(asked.number));
+      const named = asked.kind === "registration" ? [asked.text] : findRegistrations(text);
+      return named.map(registration).reduce(unite, withWords(text));
     },
     type: (type) => unite(lend(), types[type]),
   });
@@ -80,6 +102,7 @@ export async function buildAlertIndex(entries) {
   const [alertSets, nameSets] = [setLender(entries.length), setLender(parts.names.size)];
   const filters = filtersOver(parts, alertSets.lend, nameSets.lend);
   const firstPlace = (isPast) => firstIndex(entries.length, (place) => isPast(entries[place]));
+  const placesNaming = (number) => parts.registrations.placesOf(registrationKey(number));
 
   function passing(query) {
     let set;
@@ -93,8 +116,8 @@ export async function buildAlertIndex(entries) {
 
   return {
     guide: parts.guide,
-    withRegistration: (number) =>
-      Array.from(parts.registrations.placesOf(registrationKey(number)), (place) => entries[place]),
+    namesRegistration: (number) => placesNaming(number).length > 0,
+    withRegistration: (number) => Array.from(placesNaming(number), (place) => entries[place]),
 
     /** One page of the alerts that pass every filter given. `after` is the last alert of the page before. */
     search(query) {
