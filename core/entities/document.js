@@ -3,7 +3,7 @@ import { defineEntity } from "../change/defineEntity.js";
 import { differs } from "../change/payload.js";
 import { forbidden, invalid, regression } from "../change/rejection.js";
 import { validate } from "../change/validate.js";
-import { file, line, list, reference, shape } from "../fields.js";
+import { file, flag, line, list, reference, shape } from "../fields.js";
 import { mediaHash } from "../media.js";
 import { askedToSign, hasSigned, signerSchema, withSignature } from "../office/signers.js";
 import { phrase } from "../text.js";
@@ -17,8 +17,13 @@ const documentSchema = shape({
 
 const PLAIN_FIELDS = ["title", "siteId", "fileUrl"];
 
-/** What a payload says beyond the plain fields. `sha256` is the file that its sender means. */
+/**
+ * What a payload says beyond the plain fields. `sha256` is the file that its sender means.
+ * `completes` is false when removing its signers was not meant to leave the document signed.
+ */
 const claimsSchema = shape({
+  title: line(),
+  completes: flag().default(true),
   sha256: line().lowercase(),
   fileUrl: file(),
   signers: list(signerSchema),
@@ -64,7 +69,13 @@ async function withSigners(rule, document, claims) {
   return { ...document, signers };
 }
 
+function requireTitleAndSite({ record }, fields) {
+  const field = ["title", "siteId"].find((name) => fields[name] !== record[name]);
+  if (field) throw invalid("The title and site cannot change once someone has signed", { field });
+}
+
 async function edited(rule, fields, claims) {
+  if (rule.record && hasSignature(rule.record)) requireTitleAndSite(rule, fields);
   if (fields.siteId !== rule.record?.siteId) await rule.needOwnSites([fields.siteId], "siteId");
   return withSigners(rule, withFile(rule, fields, claims), claims);
 }
@@ -86,7 +97,9 @@ function signatureIn({ actor, record, payload }, claims) {
   return fresh[0];
 }
 
-function requireShownFile({ record }, { sha256, fileUrl }) {
+function requireAsShown({ record }, { title, sha256, fileUrl }) {
+  if (title && title !== record.title)
+    throw invalid("The title changed after you opened it. Read it again before signing.");
   if ((sha256 && sha256 !== record.sha256) || (fileUrl && fileUrl !== record.fileUrl))
     throw invalid("The file changed after you opened it. Read it again before signing.");
 }
@@ -118,13 +131,16 @@ export default defineEntity({
     const signature = signatureIn(rule, claims);
     let document = rule.record;
     if (signature) {
-      requireShownFile(rule, claims);
+      requireAsShown(rule, claims);
       document = withSignature(rule, document, signature);
     }
     if (hasRole(rule.actor, MANAGERS))
       document = await edited({ ...rule, record: document }, rule.merged(PLAIN_FIELDS), claims);
     else requireNoEdits(rule, claims);
-    rule.put("Document", settled(document));
+    document = settled(document);
+    if (!claims.completes && document.status === "signed" && rule.record.status !== "signed")
+      throw regression("The others have signed meanwhile, so this would complete the document");
+    rule.put("Document", document);
   },
 
   delete(rule) {

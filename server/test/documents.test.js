@@ -174,3 +174,32 @@ test("malformed signers are refused as validation", async () => {
   for (const signers of ["x", [null], [{}], [signed(requester, { lat: 91, lng: 0 })]])
     assert.equal((await change(requester, id, { signers })).reason, "validation");
 });
+
+test("after one signature the title and site stay, also against an edit made before it", async () => {
+  const id = await add({ signers: [requester, admin].map(unsigned) });
+  const earlier = { createdAt: new Date(server.clock()).toISOString() };
+  await sign(requester, id);
+  for (const edit of [{ title: "Waiver" }, { siteId: siteB }, { siteId: null }]) {
+    const { reason, field } = await admin.attempt("Document", "update", id, edit, earlier);
+    assert.deepEqual([reason, field], ["validation", ...Object.keys(edit)]);
+  }
+  await admin.update("Document", id, { title: "Service contract", siteId: siteA });
+  assert.equal((await requester.get("Document", id)).title, "Service contract");
+});
+
+test("a signature under a title that was changed meanwhile is rejected", async () => {
+  const id = await add({ signers: [requester, admin].map(unsigned) });
+  await coordinator.update("Document", id, { title: "Waiver" });
+  for (const user of [requester, admin]) {
+    const stale = await change(user, id, { title: "Service contract", signers: [signed(user)] });
+    assert.match(stale.message, /The title changed/);
+  }
+});
+
+test("removing a signer who has become the last does not complete a document unasked", async () => {
+  const id = await add();
+  await sign(requester, id);
+  const removal = { remove: { signers: [technician.id] }, completes: false };
+  assert.equal((await change(coordinator, id, removal)).reason, "status_regression");
+  assert.equal((await read(id)).status, "partially_signed");
+});

@@ -185,3 +185,29 @@ test("an offline trip is linked to a work order and advances the odometer", asyn
   const [{ workOrderId, startKm }] = await coordinator.all("Trip");
   assert.deepEqual([workOrderId, startKm], [orderId, 1000]);
 });
+
+test("a signed document keeps its title and site, and its last waiting signer goes only when confirmed", async () => {
+  const id = await coordinator.create("Document", {
+    title: "Loan agreement",
+    siteId: coordinator.user.siteIds[0],
+    fileUrl: await coordinator.upload(textPdf("Loan", ["Terms"])),
+    signers: [{ userId: requester.id }, { userId: technician.id }],
+  });
+  await requester.update("Document", id, { signers: [{ userId: requester.id }] });
+  await carla.open(`/documents/${id}`);
+  await carla.sees("Signature hash");
+  await carla.tap("Edit");
+  await carla.sees("Someone has signed, so the file, title and site cannot change.");
+  for (const label of ["Title", "Site"]) assert.equal(await carla.field(label).count(), 0);
+  await carla.tap("Remove Tiago Technician");
+  await carla.tap("Save");
+  await carla.sees(/^The document will count as signed without Tiago Technician/);
+  await carla.tap("Cancel");
+  await carla.synced();
+  assert.equal((await requester.get("Document", id)).status, "partially_signed");
+  await carla.tap("Save");
+  await carla.tap("Remove signer");
+  await carla.sees("Signature hash");
+  await carla.synced();
+  assert.equal((await requester.get("Document", id)).status, "signed");
+});

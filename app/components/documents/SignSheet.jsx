@@ -9,8 +9,8 @@ import Sheet from "../common/Sheet";
 import Text from "../common/Text";
 import SignatureBox from "../media/SignatureBox";
 
-/** Signs the file whose hash is `sha256`. The location is sought while the user draws, and never waited for. */
-export default function SignSheet({ documentId, sha256, onClose }) {
+/** Signs the `{title, sha256}` that were `shown`. The location is sought while the user draws, and never waited for. */
+export default function SignSheet({ documentId, shown, onClose }) {
   const { t } = useWording();
   const { store, files, user } = useWorkplace();
   const [place, setPlace] = useState(undefined);
@@ -24,7 +24,7 @@ export default function SignSheet({ documentId, sha256, onClose }) {
     if (!drawing) return;
     const signatureUrl = await files.add(drawing);
     const own = { userId: user.id, signedAt: store.now(), signatureUrl, ...place };
-    await store.update("Document", documentId, { sha256, signers: [own] });
+    await store.update("Document", documentId, { ...shown, signers: [own] });
     onClose();
   }
 

@@ -1,5 +1,6 @@
 import { useWatch } from "react-hook-form";
 import { hasSignature } from "../../../core/entities/document.js";
+import { hasSigned } from "../../../core/office/signers.js";
 import Card from "../../components/common/Card";
 import Notice from "../../components/common/Notice";
 import PdfField from "../../components/documents/PdfField";
@@ -9,6 +10,7 @@ import SiteField, { soleSiteOf } from "../../components/office/SiteField";
 import RecordForm from "../../components/records/RecordForm";
 import RecordsField from "../../components/records/RecordsField";
 import { ROLE_LABELS } from "../../constants/labels.js";
+import { useFeedback } from "../../contexts/FeedbackContext.js";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useGo from "../../hooks/useGo.js";
 import useWording from "../../hooks/useWording.js";
@@ -16,15 +18,21 @@ import useWording from "../../hooks/useWording.js";
 function DocumentFields({ form, document }) {
   const { t } = useWording();
   const siteId = useWatch({ control: form.control, name: "siteId" });
+  const isFrozen = document && hasSignature(document);
   return (
-    <Card>
-      {document && hasSignature(document) ? (
-        <Notice message={t("The file cannot change once someone has signed")} />
+    <Card title={isFrozen && document.title}>
+      {isFrozen ? (
+        <Notice message={t("Someone has signed, so the file, title and site cannot change.")} />
       ) : (
-        <PdfField form={form} />
+        <>
+          <PdfField form={form} />
+          <TextField form={form} name="title" label={t("Title")} />
+          <SiteField
+            form={form}
+            hint={t("Requesters see and sign only their own sites' documents.")}
+          />
+        </>
       )}
-      <TextField form={form} name="title" label={t("Title")} />
-      <SiteField form={form} hint={t("Requesters see and sign only their own sites' documents.")} />
       {document?.status !== "signed" && (
         <RecordsField
           form={form}
@@ -43,13 +51,40 @@ function DocumentFields({ form, document }) {
 }
 
 export default function DocumentEditScreen({ id }) {
+  const { t } = useWording();
   const go = useGo();
-  const { user } = useWorkplace();
+  const { store, user } = useWorkplace();
+  const { confirm } = useFeedback();
+
+  async function confirmRemoval(payload, { signers }) {
+    if (!payload.remove) return payload;
+    const document = await store.get("Document", id);
+    const isRemoved = ({ userId }) => payload.remove.signers.includes(userId);
+    const isNew = ({ userId }) => !document.signers.some((item) => item.userId === userId);
+    const waiting = document.signers.filter((item) => !hasSigned(item));
+    if (waiting.length === 0 || !waiting.every(isRemoved) || signers.some(isNew))
+      return { ...payload, completes: false };
+    const names = waiting.map(({ name }) => name).join(", ");
+    const isSure = await confirm({
+      title: t("Remove the last waiting signer?"),
+      message: hasSignature(document)
+        ? t(
+            "The document will count as signed without {{names}}. No signer can be added after that.",
+            { names },
+          )
+        : t("Nobody will be asked to sign."),
+      action: t("Remove signer"),
+      danger: true,
+    });
+    return isSure && { ...payload, completes: hasSignature(document) };
+  }
+
   return (
     <RecordForm
       entity="Document"
       id={id}
       initial={id ? undefined : { siteId: soleSiteOf(user) }}
+      prepare={confirmRemoval}
       onSaved={(savedId) => (id ? go.back() : go.replace("Document", { id: savedId }))}
     >
       {(form, document) => <DocumentFields form={form} document={document} />}

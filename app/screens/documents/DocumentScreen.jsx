@@ -27,7 +27,7 @@ function Detail({ document }) {
   const site = useRecord("Site", document.siteId);
   // A signature names the file that this user last saw, even if a sync has replaced it since.
   const [shownHash, setShownHash] = useState(sha256);
-  const [isSigning, setSigning] = useState(false);
+  const [signing, setSigning] = useState(null);
 
   function view() {
     setShownHash(sha256);
@@ -36,10 +36,14 @@ function Detail({ document }) {
 
   return (
     <Screen
-      actions={<EditButton route="DocumentEdit" id={id} />}
+      actions={document.status !== "signed" && <EditButton route="DocumentEdit" id={id} />}
       footer={
         document.waitingIds.includes(user.id) && (
-          <Button label={t("Sign")} icon="create-outline" onPress={() => setSigning(true)} />
+          <Button
+            label={t("Sign")}
+            icon="create-outline"
+            onPress={() => setSigning({ title, sha256: shownHash })}
+          />
         )
       }
     >
@@ -66,9 +70,7 @@ function Detail({ document }) {
       {hasRole(user, MANAGERS) && !hasSignature(document) && (
         <DeleteButton entity="Document" id={id} name={title} />
       )}
-      {isSigning && (
-        <SignSheet documentId={id} sha256={shownHash} onClose={() => setSigning(false)} />
-      )}
+      {signing && <SignSheet documentId={id} shown={signing} onClose={() => setSigning(null)} />}
     </Screen>
   );
 }
