@@ -1,6 +1,5 @@
-import { caveatsOf } from "../../core/alerts/coverage.js";
 import { useWorkplace } from "../contexts/WorkplaceContext.js";
-import { NO_COVERAGE } from "../utils/recalls/audit.js";
+import { coverageOn } from "../utils/recalls/checks.js";
 import useHasAllRecords from "./useHasAllRecords.js";
 import { useRecord } from "./useLive.js";
 
@@ -10,7 +9,5 @@ export default function useAlertCoverage() {
   const isComplete = useHasAllRecords();
   const record = useRecord("AlertCoverage", user.orgId);
   if (!isComplete || record === undefined) return undefined;
-  const coverage = record ?? NO_COVERAGE;
-  const caveats = caveatsOf(coverage, today);
-  return { ...coverage, caveats, hasData: !caveats.some(({ code }) => code === "no_data") };
+  return coverageOn(record, today);
 }

@@ -1,13 +1,8 @@
 import { syncedStandingOf } from "../../core/recalls/unit.js";
+import { standingFor } from "../utils/recalls/checks.js";
 import { readDeviceAlerts } from "../utils/recalls/queries.js";
 import useAlertCoverage from "./useAlertCoverage.js";
 import useLive from "./useLive.js";
-
-function standingFor(device, coverage) {
-  if (!device.regRegistration) return "no_registration";
-  if (!coverage) return "not_synced";
-  return coverage.hasData ? syncedStandingOf(device) : "no_data";
-}
 
 /** A device's alerts, and the `standing` that says whether having none means anything. */
 export default function useDeviceAlerts(device) {

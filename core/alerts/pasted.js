@@ -3,52 +3,37 @@ import { phrase } from "../text.js";
 import { alertId, ALERTS_PORTAL, readAlertText } from "./archive.js";
 import { readDay } from "./dates.js";
 import { makeEntry } from "./entry.js";
-import { plainText, trimEdges, unique, webLink } from "./plainText.js";
+import { annexNamesIn, sectionsOf } from "./pastedPage.js";
+import { clip, plainText, trimEdges, unique, webLink } from "./plainText.js";
 import { ALERT_TYPES } from "./query.js";
 import { cleanRegistration, isWholeRegistration } from "./registration.js";
 
 const LONG_TEXT = 200_000;
+const MOST_ANNEXES = 100;
+const PAGE_LINK = /https?:\/\/consultas\.anvisa\.gov\.br\/\S{0,20}alertas\S{0,200}[\w/]/;
+const LINK_ALONE = new RegExp(`^${PAGE_LINK.source}$`, "m");
 
-// The headings of the regulator's old and new pages, by the archive's name for what follows each.
-const HEADINGS = {
-  titulo: "Resumo|T[íi]tulo",
-  descricao_produto:
-    "Identifica[çc][ãa]o do produto(?: ou caso)?|Descri[çc][ãa]o do produto|Produto",
-  problema: "Problema|Descri[çc][ãa]o do problema",
-  acao: "A[çc][ãa]o",
-  motivacao: "Hist[óo]rico|Motiva[çc][ãa]o|Esclarecimento",
-  fabricante: "Fabricante|Empresa",
-  recomendacoes: "Recomenda[çc][õo]es",
-  informacoes_complementares: "Informa[çc][õo]es complementares",
-  anexos: "Anexos?|Refer[êe]ncias",
-};
-const FIELDS = Object.keys(HEADINGS);
-const HEADING = new RegExp(
-  `(?:^|(?<=\\. ))(?:${Object.values(HEADINGS)
-    .map((words) => `(${words})`)
-    .join("|")}) ?(?::|$)`,
-  "gim",
-);
+/** The parts of a notice that the form holds under their own names. */
+const TEXTS = [
+  "title",
+  "technicalName",
+  "riskClass",
+  "distribution",
+  "description",
+  "models",
+  "serials",
+  "problem",
+  "action",
+  "recommendations",
+  "additional",
+];
 
-function sectionsOf(text) {
-  const record = {};
-  let [field, start] = ["opening", 0];
-  const close = (end) => (record[field] = text.slice(start, end).trim());
-  for (const match of text.matchAll(HEADING)) {
-    const next = FIELDS[match.slice(1).findIndex(Boolean)];
-    // A heading counts once. Met again, the same word is part of the text.
-    if (next in record || next === field) continue;
-    close(match.index);
-    [field, start] = [next, match.index + match[0].length];
-  }
-  close();
-  return record;
-}
+const eachText = (valueOf) => Object.fromEntries(TEXTS.map((part) => [part, valueOf(part)]));
 
 /** Proposes the fields of `pastedAlertSchema` from the text of an alert's page. */
 export function readPastedAlert(pasted) {
   const text = plainText(pasted);
-  const { opening, ...record } = sectionsOf(text);
+  const { opening, ...record } = sectionsOf(text.replace(LINK_ALONE, ""));
   const written = text.match(
     /(?:\balerta(?: n\S{0,2})?|^n[úu]mero(?: do alerta)?):?\s(\d{1,6})\b/im,
   );
@@ -74,21 +59,13 @@ export function readPastedAlert(pasted) {
     number,
     publishedAt: readDay(published?.[1]),
     type: facts.type,
-    title: facts.title,
     product: trimEdges(facts.productName || facts.technicalName),
     maker: facts.maker,
     holder: facts.holder,
     registrationNumbers: facts.registrationNumbers,
-    description: facts.description,
-    models: facts.models,
-    serials: facts.serials,
-    problem: facts.problem,
-    action: facts.action,
-    recommendations: facts.recommendations,
-    additional: facts.additional,
-    sourceUrl: webLink(
-      text.match(/https?:\/\/consultas\.anvisa\.gov\.br\/\S{0,20}alertas\S{0,200}[\w/]/)?.[0],
-    ),
+    ...eachText((part) => facts[part]),
+    annexes: annexNamesIn(record.anexos).slice(0, MOST_ANNEXES).join("\n"),
+    sourceUrl: webLink(text.match(PAGE_LINK)?.[0]),
     revoked: facts.revoked,
   };
 }
@@ -99,7 +76,6 @@ export const pastedAlertSchema = shape({
   number: count().min(1).max(999_999).required(),
   publishedAt: day().required(),
   type: choice(ALERT_TYPES).required(),
-  title: line(5000),
   product: line(10_000).required(),
   maker: line(1000),
   holder: line(1000),
@@ -113,13 +89,8 @@ export const pastedAlertSchema = shape({
       phrase("A registration number has 10 or 11 digits"),
       (numbers) => !Array.isArray(numbers) || numbers.every(isWholeRegistration),
     ),
-  description: line(LONG_TEXT),
-  models: line(LONG_TEXT),
-  serials: line(LONG_TEXT),
-  problem: line(LONG_TEXT),
-  action: line(LONG_TEXT),
-  recommendations: line(LONG_TEXT),
-  additional: line(LONG_TEXT),
+  ...eachText(() => line(LONG_TEXT)),
+  annexes: line(LONG_TEXT),
   sourceUrl: line(2000).test(
     "link",
     phrase("Enter an address that starts with https://"),
@@ -128,13 +99,35 @@ export const pastedAlertSchema = shape({
   revoked: flag(),
 });
 
+export const withdrawalSchema = shape({ reason: line().required() });
+
 /** The alert that an operator confirmed, from fields that `pastedAlertSchema` has validated. */
-export const entryFromFields = ({ product, ...fields }) =>
-  makeEntry({
+export const entryFromFields = ({ product, annexes, ...fields }) => ({
+  isPasted: true,
+  ...makeEntry({
     ...fields,
     id: alertId(fields.number),
     source: "technovigilance",
     productName: product,
     registrationNumbers: unique(fields.registrationNumbers),
+    attachments: annexNamesIn(annexes)
+      .slice(0, MOST_ANNEXES)
+      .map((name) => ({ name: clip(name, 200), url: "" })),
     sourceUrl: fields.sourceUrl || ALERTS_PORTAL,
-  });
+  }),
+});
+
+/** A stored alert as the fields of `pastedAlertSchema`, to be corrected. */
+export const fieldsFromEntry = ({ alert, notice, number, maker, holder, revoked }) => ({
+  number,
+  publishedAt: alert.publishedAt,
+  type: alert.type,
+  product: notice.productName,
+  maker,
+  holder,
+  registrationNumbers: alert.registrationNumbers,
+  ...eachText((part) => notice[part]),
+  annexes: notice.attachments.map(({ name }) => name).join("\n"),
+  sourceUrl: alert.sourceUrl,
+  revoked,
+});

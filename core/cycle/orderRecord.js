@@ -4,6 +4,7 @@ import { validate } from "../change/validate.js";
 import { withCause, withoutRepair, withRepair } from "../equipment/status.js";
 import { choice, day, paragraph, reference, shape } from "../fields.js";
 import { readableNumber } from "../ids.js";
+import { matchesFollowOrder } from "../recalls/review.js";
 import { changeDevice, deviceLabel, withoutEarlierCauses } from "./device.js";
 import { checklistSchema, laborMinutesAt, signatureSchema, workSchema } from "./orderContent.js";
 import { LIVE_ORDER_STATUSES, ORDER_TYPES, PRIORITIES, rankIn } from "./states.js";
@@ -104,6 +105,7 @@ export async function saveOrder(rule, changed) {
   if (order.type === "corrective" && order.startedAt && order.status !== before?.status) {
     await changeDevice(rule, order.equipmentId, (device) => deviceAfterRepair(device, order));
   }
+  if (order.status !== before?.status) await matchesFollowOrder(rule, order);
   await tellTickets(rule, before, order);
   return order;
 }

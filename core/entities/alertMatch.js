@@ -1,23 +1,31 @@
 import { MANAGERS, requireRole, requireSite, staffAt } from "../access.js";
 import { defineEntity } from "../change/defineEntity.js";
-import { regression } from "../change/rejection.js";
+import { invalid, regression } from "../change/rejection.js";
 import { validate } from "../change/validate.js";
 import { stampOf } from "../cycle/comments.js";
 import { openOrder } from "../cycle/orderRecord.js";
 import { FROZEN_STATUSES } from "../cycle/states.js";
 import { withCause } from "../equipment/status.js";
-import { choice, count, day, flag, line, paragraph, reference, shape } from "../fields.js";
+import { choice, count, day, file, flag, line, paragraph, reference, shape } from "../fields.js";
 import { deriveId } from "../ids.js";
 import { LIMITS } from "../limits.js";
-import { alertName, withDecision, withOrder } from "../recalls/review.js";
+import { confirmationOf } from "../recalls/confirmation.js";
+import { alertName, isRemedy, withDecision, withHold, withOrder } from "../recalls/review.js";
 import { phrase } from "../text.js";
 
+const KINDS = ["not_affected", "already_corrected", "out_of_use", "work_order"];
+
 export const decisionSchema = shape({
-  decision: choice(["not_affected", "out_of_use", "work_order"]).required(),
-  reason: paragraph().when("decision", {
-    is: "not_affected",
-    then: (reason) => reason.required(phrase("Say why the alert does not apply")),
+  decision: choice([...KINDS, "confirm"]).required(),
+  reason: paragraph().when(["decision", "evidenceOrderId"], ([decision, orderId], reason) => {
+    if (decision === "not_affected")
+      return reason.required(phrase("Say why the alert does not apply"));
+    if (decision === "already_corrected" && !orderId)
+      return reason.required(phrase("Say how and when it was corrected"));
+    return reason;
   }),
+  evidenceOrderId: reference(),
+  evidenceUrl: file(),
   takeOutOfUse: flag(),
   assigneeId: reference(),
   dueDate: day(),
@@ -59,6 +67,40 @@ async function orderFor(rule, device, { reason, assigneeId, dueDate }, orderCoun
   });
 }
 
+async function evidenceOf(rule, { evidenceOrderId: id, evidenceUrl }) {
+  if (evidenceUrl) rule.requireFile(evidenceUrl);
+  if (!id) return { evidenceUrl };
+  const order = await rule.get("WorkOrder", id);
+  if (order?.equipmentId !== rule.record.equipmentId || !isRemedy(order)) {
+    throw invalid("Choose a work order that was done on this unit", { field: "evidenceOrderId" });
+  }
+  return { evidenceUrl, evidenceOrder: { id, number: order.number } };
+}
+
+/** A hold that arrives late leaves a newer one in place, so that no release between them lifts it. */
+function takeOutOfUse({ record, at, actor, put }, device, note) {
+  const cause = { kind: "alert", ref: record.alertId, at, byName: actor.name, note };
+  const isNewer = (other) => other.kind === cause.kind && other.ref === cause.ref && other.at > at;
+  if (!device.causes.some(isNewer)) put("Equipment", withCause(device, cause));
+}
+
+/** Carries out a decision, and returns what is recorded of it. */
+async function carryOut(rule, device, fields, { orderCount }) {
+  const { decision: kind, reason } = fields;
+  if (kind === "already_corrected") return { kind, reason, ...(await evidenceOf(rule, fields)) };
+  const outOfUse = kind === "out_of_use" || (kind === "work_order" && fields.takeOutOfUse);
+  if (outOfUse) takeOutOfUse(rule, device, reason);
+  const order = kind === "work_order" ? await orderFor(rule, device, fields, orderCount) : null;
+  return { kind, reason, outOfUse, workOrderId: order?.id ?? null, order };
+}
+
+function confirmed(match) {
+  const confirmation = confirmationOf(match);
+  if (!confirmation)
+    throw regression("This unit's last decision cannot be confirmed. Decide again.");
+  return { ...confirmation, isConfirmation: true };
+}
+
 /** One device under one alert. The server makes it; an update records a decision. */
 export default defineEntity({
   name: "AlertMatch",
@@ -67,34 +109,38 @@ export default defineEntity({
   indexes: ["equipmentId"],
   listIndexes: [
     ["alertId", "rank", "sector"],
-    ["state", "alertId", "siteId"],
+    ["state", "alertId", "siteId", "openOrderId"],
   ],
   audience: (match) => [match.siteId, ...match.otherSiteIds].map(staffAt),
   searchText: (match) => [match.deviceTag, match.deviceName, match.serial, match.sector],
 
   async update(rule) {
-    const { actor, at, record: match } = rule;
+    const { actor, record } = rule;
     requireRole(actor, MANAGERS);
-    const device = await rule.need("Equipment", match.equipmentId);
+    const device = await rule.need("Equipment", record.equipmentId);
     requireSite(actor, device.siteId);
     const fields = validate(decisionSchema, rule.payload);
     const seen = validate(seenSchema, rule.payload);
-    const kind = fields.decision;
+    const match = withHold(record, device);
+    const revision = seen.revision || match.revision;
+    const identity = seen.identity || match.identity;
 
-    const outOfUse = kind === "out_of_use" || (kind === "work_order" && fields.takeOutOfUse);
-    const cause = { kind: "alert", ref: match.alertId, at };
-    if (outOfUse) rule.put("Equipment", withCause(device, cause));
-    const order = kind === "work_order" && (await orderFor(rule, device, fields, seen.orderCount));
-
-    const decision = {
-      kind,
-      reason: fields.reason,
-      outOfUse,
-      workOrderId: order ? order.id : null,
-      revision: seen.revision || match.revision,
-      identity: seen.identity || match.identity,
+    const confirms = fields.decision === "confirm";
+    // Someone else has weighed this text meanwhile, and an older decision must not displace theirs.
+    if (confirms && match.decisions.at(-1)?.revision === revision) return;
+    const { order, ...made } = confirms
+      ? confirmed(match)
+      : await carryOut(rule, device, fields, seen);
+    const decided = withDecision(order ? withOrder(match, order) : match, {
+      reason: "",
+      outOfUse: false,
+      workOrderId: null,
+      ...made,
+      revision,
+      identity,
+      verdict: revision === match.revision && identity === match.identity ? match.verdict : null,
       ...stampOf(rule),
-    };
-    rule.put("AlertMatch", withDecision(order ? withOrder(match, order) : match, decision));
+    });
+    rule.put("AlertMatch", withHold(decided, await rule.get("Equipment", device.id)));
   },
 });

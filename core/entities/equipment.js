@@ -26,6 +26,7 @@ import {
   shape,
 } from "../fields.js";
 import { plansFollow } from "../procedures/plans.js";
+import { matchesFollowRelease } from "../recalls/review.js";
 import { phrase } from "../text.js";
 
 const CRITICALITIES = ["low", "medium", "high"];
@@ -187,6 +188,7 @@ export default defineEntity({
     if (choosesStatus(rule, merged)) device = chooseStatus(rule, device, status);
     rule.put("Equipment", await withUniqueTag(rule, device));
     await settleOpenWork(rule, record, device);
+    await matchesFollowRelease(rule, record, device);
     if (siteId !== record.siteId || device.status !== record.status)
       await plansFollow(rule, device);
   },

@@ -1,6 +1,8 @@
 import { prepareJudgement, VERDICTS } from "../alerts/verdict.js";
+import { holdOf } from "./holds.js";
 import { indexLookAlikes } from "./lookAlikes.js";
-import { matchIdOf, progressOf } from "./review.js";
+import { takeOver } from "./renumbering.js";
+import { matchIdOf, progressOf, stillApplies } from "./review.js";
 import { standingOf } from "./unit.js";
 
 const BY_LOOKS = { verdict: "check", reason: "maker_model" };
@@ -51,17 +53,34 @@ export const unitFacts = (device) => ({
 export function judgesOf(entries) {
   const judgeOf = (entry) => {
     let judge;
-    return { revision: entry.revision, judge: (unit) => (judge ??= prepareJudgement(entry))(unit) };
+    const { revision, version } = entry;
+    return { revision, version, judge: (unit) => (judge ??= prepareJudgement(entry))(unit) };
   };
   return new Map(entries.map((entry) => [entry.alert.id, judgeOf(entry)]));
+}
+
+/** A mistyped number may later be given to another alert, which leaves its matches as they were. */
+function lapseOf({ lapse }, withdrawal, hasHeir) {
+  if (hasHeir || lapse === "renumbered") return "renumbered";
+  return withdrawal || lapse === "withdrawn" ? "withdrawn" : "unmatched";
 }
 
 /**
  * Every match of one device, from what the finder `found` and the matches `stored` for it. One that
  * no longer applies is kept with its `lapse`, so that a decision made on it offline is not lost.
- * Unless `afresh`, a verdict is kept while its alert and device stay the same.
+ * A verdict is kept while the device stays the same, unless its alert was stored after the catalog's
+ * `judgedVersion`. `withdrawals` are those of the stored matches' alerts, by id.
  */
-export function matchesOf({ device, identity, found, stored, judges, now, afresh }) {
+export function matchesOf({
+  device,
+  identity,
+  found,
+  stored,
+  judges,
+  withdrawals,
+  now,
+  judgedVersion,
+}) {
   const facts = unitFacts(device);
   const unit = { registration: device.regRegistration, serial: device.serial };
   const matches = [];
@@ -76,6 +95,8 @@ export function matchesOf({ device, identity, found, stored, judges, now, afresh
       createdAt: known?.createdAt ?? now,
       decisions: known?.decisions ?? [],
       orders: known?.orders ?? [],
+      hold: known ? holdOf(device, known) : null,
+      formerAlertIds: known?.formerAlertIds ?? null,
       siteId: facts.siteId,
       otherSiteIds: facts.otherSiteIds,
       sector: facts.sector,
@@ -90,16 +111,17 @@ export function matchesOf({ device, identity, found, stored, judges, now, afresh
       lapse,
       state: null,
       reviewCause: null,
+      openOrderId: null,
     };
     matches.push(Object.assign(match, progressOf(match)));
   }
 
-  const stillHolds = (known, { revision }) =>
-    !afresh &&
+  const stillHolds = (known, { revision, version }) =>
+    version <= judgedVersion &&
     known?.revision === revision &&
     known.identity === identity &&
     known.serial === device.serial &&
-    known.lapse !== "unmatched";
+    stillApplies(known);
 
   const left = new Map(stored.map((match) => [match.alertId, match]));
   const lapse = device.status === "retired" ? "retired" : null;
@@ -111,6 +133,11 @@ export function matchesOf({ device, identity, found, stored, judges, now, afresh
     add(alertId, known, index < found.named.length ? judged() : BY_LOOKS, alert.revision, lapse);
     left.delete(alertId);
   });
-  for (const match of left.values()) add(match.alertId, match, match, match.revision, "unmatched");
+  for (const match of left.values()) {
+    const withdrawal = withdrawals.get(match.alertId);
+    const heir = matches.findIndex(({ alertId }) => alertId === withdrawal?.replacedBy);
+    if (heir >= 0) matches[heir] = takeOver(matches[heir], match, device);
+    add(match.alertId, match, match, match.revision, lapseOf(match, withdrawal, heir >= 0));
+  }
   return matches;
 }

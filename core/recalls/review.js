@@ -1,13 +1,20 @@
-// A match's state is worked out from its decisions and orders, and no decision is ever removed.
-import { LIVE_ORDER_STATUSES } from "../cycle/states.js";
+// A match's state is worked out from its decisions, orders and hold, and no decision is ever removed.
+import { isFrozen, LIVE_ORDER_STATUSES } from "../cycle/states.js";
 import { deriveId } from "../ids.js";
+import { alertIdsOf, holdOf } from "./holds.js";
 
 export const matchIdOf = (alertId, equipmentId) => deriveId("alert match", alertId, equipmentId);
 
 const OPEN_STATES = ["review", "in_progress"];
 
+/** The decisions which find that the unit has the alert's fault. */
+const FINDS_FAULT = ["out_of_use", "work_order"];
+
 const isLive = (order) => LIVE_ORDER_STATUSES.includes(order.status);
-const isRemedy = (order) => order.status === "done" && order.outcome !== "not_repaired";
+const isRepair = (order) => isFrozen(order) && order.outcome !== "not_repaired";
+
+/** An order whose work succeeded and was signed. */
+export const isRemedy = (order) => order.status === "done" && isRepair(order);
 
 /** The latest decision made on this revision of the alert, about the device as it is now. */
 const standingDecision = ({ decisions, revision, identity }) =>
@@ -17,39 +24,90 @@ const standingDecision = ({ decisions, revision, identity }) =>
 export const ordersOf = ({ orders }, { workOrderId }) =>
   orders.filter(({ id, adoptedFrom }) => workOrderId && [id, adoptedFrom].includes(workOrderId));
 
-/** Why a person has to look: "new", "revised", "device_changed" or "order_failed". Null when nobody has to. */
+/** The repairs that answer a decision: its own order, or another for the same text that ended later. */
+export const repairsFor = (match, decision) =>
+  match.decisions
+    .filter((made) => made.revision === decision.revision && made.identity === decision.identity)
+    .flatMap((made) =>
+      ordersOf(match, made).filter(
+        ({ finishedAt }) => made === decision || !(finishedAt < decision.at),
+      ),
+    )
+    .filter(isRepair);
+
+function wasReleasedUnrepaired(match, decision) {
+  const { hold } = match;
+  if (!hold || hold.isOn || !FINDS_FAULT.includes(decision.kind)) return false;
+  const cameAfter = decision.outOfUse || hold.releases.some(({ at }) => at > decision.at);
+  return cameAfter && repairsFor(match, decision).length === 0;
+}
+
+/** What has undone a decision: "order_failed", "released" or nothing. */
+export function failureOf(match, decision) {
+  const isHandled = ordersOf(match, decision).some((order) => isLive(order) || isRemedy(order));
+  if (decision.workOrderId && !isHandled) return "order_failed";
+  return wasReleasedUnrepaired(match, decision) ? "released" : null;
+}
+
+/**
+ * Why a person has to look: "new", "revised", "device_changed", a decision's failure, or
+ * "still_held" for an alert that was withdrawn. Null when nobody has to.
+ */
 function reviewCause(match) {
-  const decision = standingDecision(match);
-  if (decision) {
-    const isHandled = ordersOf(match, decision).some((order) => isLive(order) || isRemedy(order));
-    return decision.workOrderId && !isHandled ? "order_failed" : null;
-  }
   const last = match.decisions.at(-1);
+  if (match.lapse) {
+    const isHeld = match.hold?.isOn && FINDS_FAULT.includes(last?.kind);
+    return match.lapse === "withdrawn" && isHeld ? "still_held" : null;
+  }
+  const decision = standingDecision(match);
+  if (decision) return failureOf(match, decision);
   if (!last) return "new";
   return last.revision === match.revision ? "device_changed" : "revised";
 }
 
-function stateOf(match, cause) {
-  if (cause && !match.lapse) return "review";
-  if (match.orders.some(isLive)) return "in_progress";
-  return match.decisions.length > 0 ? "done" : "lapsed";
+function stateOf({ lapse, decisions }, cause, openOrderId) {
+  if (cause) return "review";
+  if (lapse === "renumbered") return "lapsed";
+  if (openOrderId) return "in_progress";
+  return decisions.length > 0 ? "done" : "lapsed";
 }
 
-/** `state` is "review", "in_progress", "done", or "lapsed" when it ceased to apply undecided. */
+/**
+ * `state` is "review", "in_progress", "done", or "lapsed" when it ceased to apply undecided or
+ * another match took it over. A unit in review can have an open order too.
+ */
 export function progressOf(match) {
   const cause = reviewCause(match);
-  return { state: stateOf(match, cause), reviewCause: match.lapse ? null : cause };
+  const openOrderId = match.orders.findLast(isLive)?.id ?? null;
+  return { state: stateOf(match, cause, openOrderId), reviewCause: cause, openOrderId };
 }
 
 const withState = (match) => ({ ...match, ...progressOf(match) });
 
-export function withOrder(match, { id, number, status, outcome, adoptedFrom = null }) {
-  const order = { id, number, status, outcome, adoptedFrom };
+export const withHold = (match, device) => withState({ ...match, hold: holdOf(device, match) });
+
+/** For a rule that has changed a device: a release shows on the matches whose holds it lifted. */
+export async function matchesFollowRelease(rule, before, device) {
+  if (device.releases.length === before.releases.length) return;
+  for (const match of await rule.find("AlertMatch", "equipmentId", device.id))
+    if (holdOf(device, match)) rule.put("AlertMatch", withHold(match, device));
+}
+
+export function withOrder(match, { id, number, status, outcome, finishedAt, adoptedFrom = null }) {
+  const order = { id, number, status, outcome, finishedAt, adoptedFrom };
   const isKnown = match.orders.some((other) => other.id === id);
   const orders = isKnown
     ? match.orders.map((other) => (other.id === id ? order : other))
     : [...match.orders, order];
   return withState({ ...match, orders });
+}
+
+/** An alert's order shows on the match that opened it, and on one that took that match over. */
+export async function matchesFollowOrder(rule, order) {
+  if (order.origin?.kind !== "alert") return;
+  for (const match of await rule.find("AlertMatch", "equipmentId", order.equipmentId))
+    if (alertIdsOf(match).includes(order.origin.ref))
+      rule.put("AlertMatch", withOrder(match, order));
 }
 
 /** Decisions stay in the order in which they were made, however late one arrives. */
@@ -61,8 +119,16 @@ export function withDecision(match, decision) {
 
 /** A device that is held out of use keeps its alert in view until it is released. */
 export const isOpenFor = (device, match) =>
-  OPEN_STATES.includes(match.state) ||
-  (device.causes ?? []).some(({ kind, ref }) => kind === "alert" && ref === match.alertId);
+  OPEN_STATES.includes(match.state) || Boolean(holdOf(device, match)?.isOn);
+
+/** Whether the alert, as the server has it now, is about this unit. */
+export const stillApplies = ({ lapse }) => !lapse || lapse === "retired";
+
+export const earliestFirst = (a, b) => Date.parse(a.at) - Date.parse(b.at);
+
+/** A unit's decisions and releases in the order in which they happened. A release has no `kind`. */
+export const storyOf = ({ decisions, hold }) =>
+  [...decisions, ...(hold?.releases ?? [])].sort(earliestFirst);
 
 /** How people name an alert: "ANVISA 4318", or the id that its source gave it. */
 export const alertName = (alertId) => alertId.replace(/^anvisa-/, "ANVISA ");

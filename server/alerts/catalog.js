@@ -3,7 +3,7 @@ import { caveatsOf, describeSources } from "../../core/alerts/coverage.js";
 import { registrationKey } from "../../core/alerts/registration.js";
 import { fillPhrase } from "../../core/text.js";
 import { ListedEntry } from "./listedEntry.js";
-import { currentRows, importsAfter, pagesOf } from "./rows.js";
+import { currentRows, importsAfter, pagesOf, storedCopies } from "./rows.js";
 import { buildAlertIndex } from "./search/alertIndex.js";
 import { firstIndex, newestFirst } from "./search/sorted.js";
 
@@ -28,6 +28,7 @@ function withNumbers(sorted, added) {
 /** The catalog as it stands after some more imports. The one given is left as it was. */
 async function advance(db, state, imports) {
   const importedAt = { ...state.importedAt };
+  const withdrawals = new Map(state.withdrawals);
   const numbers = [];
   const names = new Map();
   const shared = (name) => names.get(name) ?? (names.set(name, name), name);
@@ -36,9 +37,15 @@ async function advance(db, state, imports) {
     for await (const page of pagesOf(db, id, "alert", ["data"])) {
       byId ??= new Map(state.byId);
       for (const row of page) {
-        const entry = new ListedEntry(JSON.parse(row.data), shared);
-        byId.set(entry.id, entry);
-        importedAt[entry.source] = finishedAt;
+        const data = JSON.parse(row.data);
+        importedAt[data.source] = finishedAt;
+        if (data.withdrawal) {
+          byId.delete(row.id);
+          withdrawals.set(row.id, data.withdrawal);
+        } else {
+          byId.set(row.id, new ListedEntry(data, shared));
+          withdrawals.delete(row.id);
+        }
       }
       await nextTurn();
     }
@@ -54,6 +61,7 @@ async function advance(db, state, imports) {
     ...(byId && (await indexed(byId))),
     version: imports.at(-1).version,
     importedAt,
+    withdrawals,
     registered,
   };
 }
@@ -86,6 +94,7 @@ export async function openAlertCatalog({ db, clock }) {
     ...(await indexed(new Map())),
     version: 0,
     importedAt: {},
+    withdrawals: new Map(),
     registered: new Float64Array(),
   };
   let described = {};
@@ -113,13 +122,17 @@ export async function openAlertCatalog({ db, clock }) {
       didYouMean: state.index.guide.respell(text),
     }),
 
-    /** Whole entries for the ids that exist. Inside a transaction, pass its handle. */
+    /** `{at, reason, replacedBy}` for a withdrawn alert. `replacedBy` is the id that it has now, if any. */
+    withdrawalOf(id) {
+      const withdrawal = state.withdrawals.get(id);
+      const later = withdrawal && catalog.withdrawalOf(withdrawal.replacedBy);
+      return later ? { ...withdrawal, replacedBy: later.replacedBy } : withdrawal;
+    },
+
+    /** Whole entries for the ids that were stored, withdrawn or not. Inside a transaction, pass its handle. */
     async withNotices(ids, handle = db) {
-      const rows = await currentRows(handle, "alert", ids, ["data", "notice"]);
-      return ids.flatMap((id) => {
-        const row = rows.get(id);
-        return row ? [{ ...JSON.parse(row.data), notice: JSON.parse(row.notice) }] : [];
-      });
+      const copies = await storedCopies(handle, ids);
+      return ids.flatMap((id) => copies.get(id).slice(-1));
     },
 
     /** Null when no register is loaded. */

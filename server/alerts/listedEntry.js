@@ -20,7 +20,7 @@ export class ListedEntry {
 
   /** `shared` returns one copy of a text that many entries have. */
   constructor(
-    { alert, source, number, revoked, maker, holder, models, keywords, revision },
+    { alert, source, number, revoked, maker, holder, models, keywords, revision, isPasted = false },
     shared,
   ) {
     this.#json = asciiJson(alert);
@@ -34,6 +34,7 @@ export class ListedEntry {
     this.models = models;
     this.keywords = keywords;
     this.revision = revision;
+    this.isPasted = isPasted;
     Object.defineProperty(this, "alert", ALERT);
   }
 

@@ -8,8 +8,8 @@ import {
   rememberingKinds,
   unitFacts,
 } from "../../core/recalls/matching.js";
-import { matchIdOf, withOrder } from "../../core/recalls/review.js";
 import { identityOf } from "../../core/recalls/unit.js";
+import { earlierRevisions } from "./revisions.js";
 
 /** Requests that only read are answered between turns. */
 const DEVICES_PER_TURN = 1000;
@@ -23,30 +23,56 @@ function finderFor(catalog) {
   return rememberingKinds(finders.get(catalog).find);
 }
 
-async function copyAlerts({ reader, records, orgId, now }, entries) {
+async function copyAlerts({ reader, records, trx, orgId, now }, entries) {
   const ids = entries.map(({ alert }) => alert.id);
   const copies = new Map((await reader.getMany("AlertRecord", ids)).map((one) => [one.id, one]));
-  for (const { alert, notice, source, revoked, revision } of entries) {
-    if (copies.get(alert.id)?.revision === revision) continue;
-    const mark = revoked ? "revoked" : source === "sample" ? "sample" : null;
-    records.put("AlertRecord", { ...alert, orgId, notice, mark, revision, fetchedAt: now });
+  const changed = entries.filter(({ alert, version }) => copies.get(alert.id)?.version !== version);
+  const earlier = await earlierRevisions(trx, changed);
+  for (const {
+    alert,
+    notice,
+    source,
+    revoked,
+    revision,
+    version,
+    withdrawal,
+    formerIds,
+  } of changed) {
+    records.put("AlertRecord", {
+      ...alert,
+      orgId,
+      notice,
+      mark: revoked ? "revoked" : source === "sample" ? "sample" : null,
+      revision,
+      version,
+      earlier: earlier.get(alert.id),
+      withdrawal: withdrawal ?? null,
+      formerIds: formerIds ?? [],
+      fetchedAt: now,
+    });
   }
 }
 
 const isStoredAs = (match, stored) =>
   stored &&
   Object.keys(match).every(
-    (key) => match[key] === stored[key] || isDeepStrictEqual(match[key], stored[key]),
+    (key) => match[key] === (stored[key] ?? null) || isDeepStrictEqual(match[key], stored[key]),
   );
 
+function withdrawalsAmong(alerts, matches) {
+  const ids = [...new Set(matches.map(({ alertId }) => alertId))];
+  return new Map(ids.filter(alerts.withdrawalOf).map((id) => [id, alerts.withdrawalOf(id)]));
+}
+
 /** Brings the devices' matches, and the alerts behind them, up to date. Writes only what differs. */
-async function matchDevices({ alerts }, batch, devices, storedMatches, afresh = false) {
+async function matchDevices({ alerts }, batch, devices, storedMatches, judgedVersion) {
   const { records, trx, now } = batch;
   const findings = devices.map(finderFor(alerts));
+  const withdrawals = withdrawalsAmong(alerts, storedMatches);
   const ids = [...new Set(findings)].flatMap(({ named, alike }) => [...named, ...alike]);
-  const entries = ids.length > 0 ? await alerts.withNotices([...new Set(ids)], trx) : [];
+  const entries = await alerts.withNotices([...new Set([...ids, ...withdrawals.keys()])], trx);
   // Alerts are written first, so that no phone gets a match before the text that it rests on.
-  await copyAlerts(batch, entries);
+  if (entries.length > 0) await copyAlerts(batch, entries);
 
   const judges = judgesOf(entries);
   const storedFor = new Map(devices.map(({ id }) => [id, []]));
@@ -57,7 +83,8 @@ async function matchDevices({ alerts }, batch, devices, storedMatches, afresh = 
     const found = findings[index];
     const stored = storedFor.get(device.id);
     const identity = identityOf(device);
-    for (const match of matchesOf({ device, found, stored, judges, now, identity, afresh }))
+    const unit = { device, identity, found, stored, judges, withdrawals, now, judgedVersion };
+    for (const match of matchesOf(unit))
       if (!isStoredAs(match, before.get(match.id))) records.put("AlertMatch", match);
     const { standing } = found;
     if (device.alertCheck?.identity !== identity || device.alertCheck.standing !== standing)
@@ -75,7 +102,7 @@ export async function matchEveryDevice(services, batch, { afresh } = {}) {
   const { version } = services.alerts;
   const { sources, missingNumbers } = services.alerts.coverage();
   if (known?.version > version) return;
-  await matchDevices(services, batch, devices, matches, afresh);
+  await matchDevices(services, batch, devices, matches, afresh ? 0 : known?.version);
   if (known?.version === version && !known.isBehind) return;
   const coverage = { id: orgId, orgId, version, sources, missingNumbers, matchedAt: now };
   records.put("AlertCoverage", coverage);
@@ -86,12 +113,6 @@ async function matchesOfDevices({ reader, stored, records }, ids) {
   return Promise.all(matches.map(({ id }) => records.get("AlertMatch", id)));
 }
 
-async function followOrder({ records }, order) {
-  const match = await records.get("AlertMatch", matchIdOf(order.origin.ref, order.equipmentId));
-  const followed = match && withOrder(match, order);
-  if (!isDeepStrictEqual(followed, match)) records.put("AlertMatch", followed);
-}
-
 const whatMatchingReads = (device) => [
   unitFacts(device),
   device.regRegistration,
@@ -100,24 +121,35 @@ const whatMatchingReads = (device) => [
   device.status === "retired",
 ];
 
-/** The last step of every write: matches follow the devices and the orders that it changed. */
+/** The last step of every write: matches follow the devices that it changed. */
 export async function matchChangedDevices(services, batch) {
   const { records, orgId } = batch;
-  const devices = [];
+  const ids = new Set();
   const editedIds = [];
   for (const { entity, id, data } of records.writes()) {
-    if (entity === "WorkOrder" && data?.origin?.kind === "alert") await followOrder(batch, data);
+    // A decision made offline under a mistyped number passes to the alert's right one.
+    if (entity === "AlertMatch" && data?.lapse === "renumbered") {
+      ids.add(data.equipmentId);
+      editedIds.push(data.equipmentId);
+    }
     if (entity !== "Equipment" || !data) continue;
     const before = await batch.stored.get("Equipment", id);
     if (before && isSame(whatMatchingReads(before), whatMatchingReads(data))) continue;
-    devices.push(data);
+    ids.add(id);
     if (before) editedIds.push(id);
   }
-  if (devices.length === 0) return;
+  if (ids.size === 0) return;
 
+  const devices = await Promise.all([...ids].map((id) => records.get("Equipment", id)));
   const coverage = await records.get("AlertCoverage", orgId);
   // Another process has seen newer alerts than this one. The job matches these devices instead.
   if (coverage?.version > services.alerts.version)
     return records.put("AlertCoverage", { ...coverage, isBehind: true });
-  await matchDevices(services, batch, devices, await matchesOfDevices(batch, editedIds));
+  await matchDevices(
+    services,
+    batch,
+    devices,
+    await matchesOfDevices(batch, editedIds),
+    coverage?.version,
+  );
 }

@@ -1,10 +1,13 @@
+import { hash } from "node:crypto";
 import { selectIn } from "../db/manyRows.js";
 
 // Small enough that a page is garbage before the collector moves it to the old heap.
 const PAGE = 200;
 
-/** The current row for each of the ids that has one, by id. */
-export async function currentRows(db, kind, ids, columns) {
+export const digestOf = (json) => hash("sha256", json, "base64url").slice(0, 22);
+
+/** Every published row of these ids, oldest first. */
+function publishedRows(db, kind, ids, columns) {
   const query = db
     .selectFrom("regulator_rows as r")
     .innerJoin("regulator_imports as i", "i.id", "r.import_id")
@@ -12,7 +15,26 @@ export async function currentRows(db, kind, ids, columns) {
     .where("kind", "=", kind)
     .where("version", "is not", null)
     .orderBy("version");
-  return new Map((await selectIn(query, "r.id", ids)).map((row) => [row.id, row]));
+  return selectIn(query, "r.id", ids);
+}
+
+/** The current row for each of the ids that has one, by id. */
+export const currentRows = async (db, kind, ids, columns) =>
+  new Map((await publishedRows(db, kind, ids, columns)).map((row) => [row.id, row]));
+
+/** By id, every copy of an alert that was ever stored, oldest first, with its `version` and `storedAt`. */
+export async function storedCopies(db, ids) {
+  const columns = ["data", "notice", "version", "finished_at"];
+  const copies = new Map(ids.map((id) => [id, []]));
+  for (const row of await publishedRows(db, "alert", ids, columns)) {
+    const stored = {
+      notice: JSON.parse(row.notice),
+      version: row.version,
+      storedAt: row.finished_at,
+    };
+    copies.get(row.id).push(Object.assign(JSON.parse(row.data), stored));
+  }
+  return copies;
 }
 
 export const importsAfter = (db, version) =>

@@ -1,11 +1,12 @@
-import { hash, randomUUID } from "node:crypto";
+import { randomUUID } from "node:crypto";
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { sql } from "kysely";
 import { chunks } from "../../core/chunks.js";
 import { insertCompiled } from "../db/compiled.js";
 import { ROWS_PER_STATEMENT } from "../db/manyRows.js";
 import { writeSetting } from "../db/settings.js";
-import { currentRows, pagesOf } from "./rows.js";
+import { alertRows, stagedAlert } from "./revisions.js";
+import { currentRows, digestOf, pagesOf } from "./rows.js";
 
 const KINDS = ["alert", "register"];
 // Each write is flushed to disk, and holds the database and this process for some tens of milliseconds.
@@ -14,26 +15,19 @@ const CHARACTERS_PER_WRITE = 500_000;
 const WRITES_GATHERED = { alert: 1, register: 12 };
 const ABANDONED_AFTER_MS = 24 * 3600 * 1000;
 
-const digestOf = (json) => hash("sha256", json, "base64url").slice(0, 22);
-
-/** A new address for the same words is not a revision that anyone needs to review. */
-function revisionOf({ alert, notice, revoked }) {
-  const attachments = notice?.attachments.map(({ name }) => name);
-  return digestOf(
-    JSON.stringify([{ ...alert, sourceUrl: "" }, { ...notice, attachments }, revoked]),
-  );
-}
-
-function alertRow({ notice, ...entry }) {
-  const data = JSON.stringify({ ...entry, revision: revisionOf({ ...entry, notice }) });
-  const digest = digestOf(JSON.stringify([data, notice?.attachments]));
-  return { id: entry.alert.id, digest, data, notice: notice ? JSON.stringify(notice) : null };
-}
-
-function registerRow(product) {
+function stagedProduct(product) {
   const data = JSON.stringify(product);
-  return { id: product.registration, digest: digestOf(data), data, notice: null };
+  return { id: product.registration, digest: digestOf(data), size: data.length, data };
 }
+
+const registerRows = (staged, current) =>
+  staged.map(({ id, digest, data }) => ({
+    outcome: current.has(id) ? "revised" : "added",
+    id,
+    digest,
+    data,
+    notice: null,
+  }));
 
 const replaceRow = (conflict) =>
   conflict.columns(["kind", "id", "import_id"]).doUpdateSet({
@@ -96,7 +90,8 @@ function publish(db, importId, finishedAt) {
 
 /**
  * An import under way. It writes only what differs from the current data, in short transactions,
- * and nobody sees any of it before `commit`. Given an id twice, it keeps the later record.
+ * and nobody sees any of it before `commit`. Given an id twice, it keeps the later record. An
+ * alert with the same words counts as unchanged, even when more was read from them.
  */
 export async function beginImport({ db, clock }) {
   await removeAbandoned(db, clock());
@@ -106,6 +101,7 @@ export async function beginImport({ db, clock }) {
   const waiting = { alert: new Map(), register: new Map() };
   const characters = { alert: 0, register: 0 };
   const outcomes = { alert: new Map(), register: new Map() };
+  const replaced = { alert: new Set(), register: new Set() };
 
   async function write(kind, rows) {
     const current = await currentRows(
@@ -114,14 +110,19 @@ export async function beginImport({ db, clock }) {
       rows.map(({ id }) => id),
       ["digest"],
     );
-    const [changed, undone] = [[], []];
+    const [differing, undone] = [[], []];
     for (const row of rows) {
-      const stored = current.get(row.id)?.digest;
-      const outcome = stored === row.digest ? "unchanged" : stored ? "revised" : "added";
-      if (outcome !== "unchanged") changed.push({ kind, import_id: importId, ...row });
-      else if (outcomes[kind].get(row.id) === "revised") undone.push(row.id);
-      outcomes[kind].set(row.id, outcome);
+      if (current.get(row.id)?.digest !== row.digest) differing.push(row);
+      else if (replaced[kind].delete(row.id)) undone.push(row.id);
+      outcomes[kind].set(row.id, "unchanged");
     }
+    const judged =
+      kind === "alert" ? await alertRows(db, differing) : registerRows(differing, current);
+    const changed = judged.map(({ outcome, id, digest, data, notice }) => {
+      outcomes[kind].set(id, outcome);
+      if (current.has(id)) replaced[kind].add(id);
+      return { kind, import_id: importId, id, digest, data, notice };
+    });
     if (changed.length > 0)
       await db
         .transaction()
@@ -142,12 +143,12 @@ export async function beginImport({ db, clock }) {
     const isFull = characters[kind] >= WRITES_GATHERED[kind] * CHARACTERS_PER_WRITE;
     if (isFull && !waiting[kind].has(row.id)) await writeWaiting(kind);
     waiting[kind].set(row.id, row);
-    characters[kind] += row.data.length + (row.notice?.length ?? 0);
+    characters[kind] += row.size;
   }
 
   return {
-    addAlert: (entry) => stage("alert", alertRow(entry)),
-    addProduct: (product) => stage("register", registerRow(product)),
+    addAlert: (entry) => stage("alert", stagedAlert(entry)),
+    addProduct: (product) => stage("register", stagedProduct(product)),
     discard: () => removeImport(db, importId),
     async commit() {
       const counts = { added: 0, revised: 0, unchanged: 0 };
@@ -156,7 +157,8 @@ export async function beginImport({ db, clock }) {
         for (const outcome of outcomes[kind].values()) counts[outcome]++;
         outcomes[kind].clear();
       }
-      if (counts.added + counts.revised > 0) await publish(db, importId, now());
+      if (counts.added + counts.revised + replaced.alert.size > 0)
+        await publish(db, importId, now());
       else await removeImport(db, importId);
       return counts;
     },

@@ -1,10 +1,16 @@
-import { daysBetween } from "../../core/alerts/dates.js";
-import { entryFromFields, pastedAlertSchema } from "../../core/alerts/pasted.js";
-import { invalid } from "../../core/change/rejection.js";
+import { jumpFrom } from "../../core/alerts/numbering.js";
+import { pastedAlertSchema, withdrawalSchema } from "../../core/alerts/pasted.js";
 import { validate } from "../../core/change/validate.js";
-import { importAlerts, saveAlerts } from "../alerts/importAlerts.js";
+import { importAlerts } from "../alerts/importAlerts.js";
 import { uploadedInputs, UPLOAD_LIMITS } from "../alerts/inputs.js";
 import { describeOpenData, switchOpenData } from "../alerts/openData.js";
+import {
+  correctPasted,
+  listPasted,
+  readPasted,
+  savePasted,
+  withdrawPasted,
+} from "../alerts/pastedAlerts.js";
 import { badRequest, notAllowed, notFound } from "../errors.js";
 import { object, text } from "../http/schemas.js";
 
@@ -13,7 +19,7 @@ const PASTED_BYTES = 4 * 1024 * 1024;
 const flag = (name) => object({ [name]: { type: "boolean" } });
 
 function alertDataRoutes(app, services) {
-  const { db, clock } = services;
+  const { db } = services;
 
   app.post(
     "/operator/imports",
@@ -36,18 +42,6 @@ function alertDataRoutes(app, services) {
     },
   );
 
-  app.post(
-    "/operator/alerts",
-    { bodyLimit: PASTED_BYTES, schema: { summary: "Save one alert", body: object({}) } },
-    async ({ body }) => {
-      const fields = validate(pastedAlertSchema, body);
-      if (daysBetween(new Date(clock()).toISOString(), fields.publishedAt) > 1)
-        throw invalid("An alert cannot be dated in the future", { field: "publishedAt" });
-      const entry = entryFromFields(fields);
-      return { id: entry.alert.id, ...(await saveAlerts(services, [entry])) };
-    },
-  );
-
   app.get("/operator/open-data", { schema: { summary: "The state of the daily download" } }, () =>
     describeOpenData(db),
   );
@@ -58,6 +52,48 @@ function alertDataRoutes(app, services) {
     async ({ body }) => {
       await switchOpenData(db, body.isOn);
       return describeOpenData(db);
+    },
+  );
+}
+
+function pastedAlertRoutes(app, services) {
+  const about = (summary) => ({ schema: { summary } });
+  const withBody = (summary) => ({
+    bodyLimit: PASTED_BYTES,
+    schema: { summary, body: object({}) },
+  });
+
+  app.get("/operator/alerts", about("The pasted alerts, highest number first"), async () => ({
+    alerts: listPasted(services),
+  }));
+  app.post("/operator/alerts", withBody("Save one alert"), ({ body }) =>
+    savePasted(services, body),
+  );
+  app.get("/operator/alerts/:id", about("A pasted alert's fields"), ({ params }) =>
+    readPasted(services, params.id),
+  );
+  app.put("/operator/alerts/:id", withBody("Correct a pasted alert"), ({ params, body }) =>
+    correctPasted(services, params.id, body),
+  );
+  app.post(
+    "/operator/alerts/:id/withdrawal",
+    withBody("Withdraw a pasted alert"),
+    ({ params, body }) =>
+      withdrawPasted(services, params.id, validate(withdrawalSchema, body).reason),
+  );
+
+  app.get(
+    "/operator/alert-numbering",
+    {
+      schema: {
+        summary: "Whether a number is far from those of its date",
+        querystring: object({ number: text(10), publishedAt: text(10), except: text(100) }, []),
+      },
+    },
+    async ({ query }) => {
+      const alert = validate(pastedAlertSchema.pick(["number", "publishedAt"]), { ...query });
+      const others = services.alerts.all().filter(({ id }) => id !== query.except);
+      return { jumpFrom: jumpFrom(others, alert) };
     },
   );
 }
@@ -117,5 +153,6 @@ export default async function operatorRoutes(app, { services }) {
     if (!caller.isOperator) throw notAllowed("Only this server's operator can do this");
   });
   alertDataRoutes(app, services);
+  pastedAlertRoutes(app, services);
   inboxRoutes(app, services);
 }

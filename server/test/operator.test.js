@@ -29,6 +29,11 @@ test("only an admin of the first organization is the operator", async () => {
   for (const [method, route] of [
     ["POST", "imports"],
     ["POST", "alerts"],
+    ["GET", "alerts"],
+    ["GET", "alerts/anvisa-1"],
+    ["PUT", "alerts/anvisa-1"],
+    ["POST", "alerts/anvisa-1/withdrawal"],
+    ["GET", "alert-numbering"],
     ["GET", "open-data"],
     ["PUT", "open-data"],
     ["GET", "leads"],

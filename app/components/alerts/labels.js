@@ -16,6 +16,11 @@ export const ALERT_MARK = {
     tone: "neutral",
     message: phrase("The regulator revoked this alert. Another may have replaced it."),
   },
+  withdrawn: {
+    label: phrase("Withdrawn"),
+    tone: "neutral",
+    message: phrase("This server's operator entered this alert by mistake, and withdrew it."),
+  },
 };
 
 export const VERDICT = {

@@ -23,6 +23,10 @@ export default function AlertFields({ form }) {
         <ChipsField form={form} name="type" label={t("Type")} options={optionsOf(ALERT_TYPE)} />
         <TextField form={form} name="product" label={t("Product")} />
         <Row fill={220} gap={12} align="flex-start">
+          <TextField form={form} name="technicalName" label={t("Technical name")} />
+          <TextField form={form} name="riskClass" label={t("Risk class")} />
+        </Row>
+        <Row fill={220} gap={12} align="flex-start">
           <TextField form={form} name="maker" label={t("Manufacturer")} />
           <TextField form={form} name="holder" label={t("Registration holder")} />
         </Row>
@@ -37,12 +41,15 @@ export default function AlertFields({ form }) {
         {paragraph("models", t("Affected models"))}
         {paragraph("serials", t("Affected serials or lots"))}
         {paragraph("description", t("Product description"))}
+        {paragraph("distribution", t("Where it was distributed"))}
       </Card>
       <Card title={t("What it says")}>
+        {paragraph("title", t("Title"))}
         {paragraph("problem", t("Problem"))}
         {paragraph("action", t("Action"))}
         {paragraph("recommendations", t("Recommendations"))}
         {paragraph("additional", t("Further information"))}
+        {paragraph("annexes", t("Annexes"), t("Their names, one to a line."))}
         <TextField form={form} name="sourceUrl" type="url" label={t("Link to the original")} />
       </Card>
     </>

@@ -2,6 +2,7 @@ import { useWatch } from "react-hook-form";
 import { decisionSchema, seenOf } from "../../../core/entities/alertMatch.js";
 import { useFeedback } from "../../contexts/FeedbackContext.js";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import { useCount } from "../../hooks/useLive.js";
 import useSchemaForm from "../../hooks/useSchemaForm.js";
 import useWording from "../../hooks/useWording.js";
 import Notice from "../common/Notice";
@@ -13,6 +14,7 @@ import DateField from "../form/DateField";
 import SubmitButton from "../form/SubmitButton";
 import TextField from "../form/TextField";
 import AssigneeField from "../orders/AssigneeField";
+import EvidenceFields from "./EvidenceFields";
 import { DECISION } from "./labels.js";
 
 /** One decision for all of `units`, each on the alert and device as they were when it was ticked. */
@@ -22,8 +24,12 @@ export default function DecisionSheet({ units, initial, onDone, onClose }) {
   const { notify } = useFeedback();
   const siteIds = [...new Set(units.map(({ siteId }) => siteId))];
   const listed = units.filter(({ verdict }) => verdict === "affected").length;
+  const held = useCount("AlertMatch", {
+    where: { id: units.map(({ id }) => id), "hold.isOn": true },
+  });
 
-  async function record(values) {
+  async function record({ evidenceOrderId, evidenceUrl, ...values }) {
+    const evidence = values.decision === "already_corrected" && { evidenceOrderId, evidenceUrl };
     const ticked = new Map(units.map((unit) => [unit.id, unit]));
     const matches = await store.list("AlertMatch", { where: { id: [...ticked.keys()] } });
     await store.submitAll(
@@ -31,7 +37,7 @@ export default function DecisionSheet({ units, initial, onDone, onClose }) {
         entity: "AlertMatch",
         op: "update",
         entityId: id,
-        payload: { ...values, ...seenOf({ ...ticked.get(id), orders }) },
+        payload: { ...values, ...evidence, ...seenOf({ ...ticked.get(id), orders }) },
       })),
     );
     notify(t("Decision recorded"));
@@ -43,6 +49,7 @@ export default function DecisionSheet({ units, initial, onDone, onClose }) {
     onSubmit: record,
   });
   const decision = useWatch({ control: form.control, name: "decision" });
+  const isClearing = decision === "not_affected" || decision === "already_corrected";
 
   return (
     <Sheet
@@ -55,6 +62,14 @@ export default function DecisionSheet({ units, initial, onDone, onClose }) {
           tone="danger"
           message={t("The alert lists {{total}} of these units as affected.", { total: listed })}
         />
+      )}
+      {decision === "already_corrected" && <EvidenceFields form={form} units={units} />}
+      {isClearing && held > 0 && (
+        <Text muted>
+          {t("Units held for this alert stay out of service until they are released: {{total}}", {
+            total: held,
+          })}
+        </Text>
       )}
       {decision === "out_of_use" && (
         <Text muted>{t("They stay out of service until a coordinator releases each one.")}</Text>
@@ -78,7 +93,7 @@ export default function DecisionSheet({ units, initial, onDone, onClose }) {
             form={form}
             name="reason"
             type="paragraph"
-            label={decision === "not_affected" ? t("Reason") : t("Notes")}
+            label={isClearing ? t("Reason") : t("Notes")}
           />
           <SubmitButton
             form={form}

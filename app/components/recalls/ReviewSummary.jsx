@@ -1,4 +1,5 @@
 import useWording from "../../hooks/useWording.js";
+import { describeCorrection } from "../../utils/recalls/decisionWording.js";
 import { ALERT_MARK, ALERT_TYPE } from "../alerts/labels.js";
 import Card from "../common/Card";
 import Notice from "../common/Notice";
@@ -6,12 +7,13 @@ import Pill from "../common/Pill";
 import Row from "../common/Row";
 import Text from "../common/Text";
 import Progress from "../office/Progress";
+import { markOf } from "./labels.js";
 
-/** Which alert this is, and how far its `units`, counted by state, have come. */
+/** Which alert this is, and how far its `units` have come. */
 export default function ReviewSummary({ alert, units }) {
   const { t, format } = useWording();
-  const { review = 0, in_progress: working = 0, done = 0 } = units;
-  const total = review + working + done;
+  const { total, review, openOrders: working, settled: done } = units;
+  const [mark, correction] = [markOf(alert), describeCorrection(t, alert)];
   return (
     <Card title={alert.product || t("Product not named")}>
       <Row>
@@ -20,7 +22,8 @@ export default function ReviewSummary({ alert, units }) {
           {format.day(alert.publishedAt)}
         </Text>
       </Row>
-      {alert.mark && <Notice tone="warning" message={t(ALERT_MARK[alert.mark].message)} />}
+      {mark && <Notice tone="warning" message={t(ALERT_MARK[mark].message)} />}
+      {correction && <Text kind="label">{correction}</Text>}
       <Text kind="small" numberOfLines={4} lang="pt-BR">
         {alert.summary}
       </Text>

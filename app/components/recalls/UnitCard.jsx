@@ -1,22 +1,24 @@
 import { View } from "react-native";
+import { storyOf } from "../../../core/recalls/review.js";
 import useGo from "../../hooks/useGo.js";
 import useWording from "../../hooks/useWording.js";
 import { deviceOf } from "../../utils/orders/orderWording.js";
-import { describeDecision } from "../../utils/recalls/decisionWording.js";
+import { describeStep } from "../../utils/recalls/decisionWording.js";
 import Button from "../common/Button";
 import Card from "../common/Card";
 import Checkbox from "../common/Checkbox";
 import Pill from "../common/Pill";
 import Row from "../common/Row";
 import Text from "../common/Text";
+import EvidenceFile from "./EvidenceFile";
 import { MATCH_REASON, noteOf, stateLabel } from "./labels.js";
 
-/** One matched unit with every decision made on it. With `onChoose`, it can be ticked. */
+/** One matched unit with its decisions and releases. With `onChoose`, it can be ticked. */
 export default function UnitCard({ match, isChosen, onChoose }) {
   const { t, format } = useWording();
   const go = useGo();
   const title = deviceOf(match);
-  const order = match.orders.at(-1);
+  const order = match.decisions.at(-1)?.evidenceOrder ?? match.orders.at(-1);
   const note = noteOf(match);
   return (
     <Card style={{ gap: 4, paddingVertical: 6, paddingHorizontal: 12, paddingBottom: 12 }}>
@@ -45,17 +47,18 @@ export default function UnitCard({ match, isChosen, onChoose }) {
           {t(note)}
         </Text>
       )}
-      {match.state === "review" && (
+      {match.state === "review" && !match.lapse && (
         <Text kind="small" muted>
           {t(MATCH_REASON[match.reason])}
         </Text>
       )}
-      {match.decisions.map((made, index) => (
+      {storyOf(match).map((made, index) => (
         <View key={index}>
           <Text kind="small">
-            {[describeDecision(t, match, made), made.reason].filter(Boolean).join(": ")}
+            {[describeStep(t, match, made), made.reason].filter(Boolean).join(": ")}
           </Text>
           <Text kind="caption" muted>{`${made.byName} · ${format.dateTime(made.at)}`}</Text>
+          {made.evidenceUrl && <EvidenceFile url={made.evidenceUrl} />}
         </View>
       ))}
       {order && (

@@ -11,7 +11,16 @@ import UnitCard from "./UnitCard";
 
 const PAGE = 20;
 const ORDER = ["rank", "siteId", "sector", "deviceTag"];
-const UNIT_FIELDS = ["id", "verdict", "siteId", "sector", "state", "revision", "identity"];
+const UNIT_FIELDS = [
+  "id",
+  "equipmentId",
+  "verdict",
+  "siteId",
+  "sector",
+  "state",
+  "revision",
+  "identity",
+];
 
 const sameVerdict = (a, b) => a?.verdict === b.verdict;
 const sameSector = (a, b) => sameVerdict(a, b) && a.siteId === b.siteId && a.sector === b.sector;

@@ -16,12 +16,20 @@ const NOTES = {
   revised: phrase("The alert was revised after the last decision."),
   device_changed: phrase("The device's identification changed after the last decision."),
   order_failed: phrase("The work order was cancelled, or ended without a repair."),
+  released: phrase("The unit was released to service without a repair for this alert."),
+  still_held: phrase(
+    "The alert was withdrawn, but the unit is still held for it. Release it on the device's screen.",
+  ),
+  withdrawn: phrase("The alert was withdrawn."),
+  renumbered: phrase("The alert has another number now, and this unit is listed there."),
   retired: phrase("The device is retired."),
   unmatched: phrase("The device no longer matches this alert."),
 };
 
 /** Why a match is in its state, where that is not plain. */
-export const noteOf = ({ lapse, reviewCause }) => NOTES[lapse ?? reviewCause];
+export const noteOf = ({ lapse, reviewCause }) => NOTES[reviewCause ?? lapse];
+
+export const markOf = ({ withdrawal, mark }) => (withdrawal ? "withdrawn" : mark);
 
 export const MATCH_REASON = {
   ...VERDICT_REASON,
@@ -30,6 +38,10 @@ export const MATCH_REASON = {
 
 export const DECISION = {
   not_affected: { label: phrase("Not affected"), action: phrase("Record as not affected") },
+  already_corrected: {
+    label: phrase("Already corrected"),
+    action: phrase("Record as already corrected"),
+  },
   out_of_use: { label: phrase("Take out of use"), action: phrase("Confirm: take out of use") },
   work_order: { label: phrase("Open work orders"), action: phrase("Confirm: open work orders") },
 };

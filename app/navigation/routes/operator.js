@@ -1,5 +1,6 @@
 import { phrase } from "../../../core/text.js";
 import AlertDataScreen from "../../screens/operator/AlertDataScreen";
+import CorrectAlertScreen from "../../screens/operator/CorrectAlertScreen";
 import LeadInboxScreen from "../../screens/operator/LeadInboxScreen";
 import PasteAlertScreen from "../../screens/operator/PasteAlertScreen";
 
@@ -17,6 +18,12 @@ export default [
     path: "alert-data/paste",
     screen: PasteAlertScreen,
     title: phrase("Paste an alert"),
+  },
+  {
+    name: "AlertCorrection",
+    path: "alert-data/pasted/:id",
+    screen: CorrectAlertScreen,
+    title: phrase("Correct an alert"),
   },
   {
     name: "LeadInbox",

@@ -10,7 +10,7 @@ import AlertAuditScreen from "../../screens/recalls/AlertAuditScreen";
 import AlertReviewListScreen from "../../screens/recalls/AlertReviewListScreen";
 import AlertReviewScreen from "../../screens/recalls/AlertReviewScreen";
 import UncheckedDevicesScreen from "../../screens/recalls/UncheckedDevicesScreen";
-import { countAlertsToReview } from "../../utils/recalls/queries.js";
+import { countAlertsToReview } from "../../utils/recalls/counts.js";
 
 function useAlertsToReview() {
   const { user } = useWorkplace();

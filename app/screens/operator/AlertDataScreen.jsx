@@ -7,6 +7,7 @@ import Text from "../../components/common/Text";
 import ImportCard from "../../components/operator/ImportCard";
 import NoAnswerYet from "../../components/operator/NoAnswerYet";
 import OpenDataCard from "../../components/operator/OpenDataCard";
+import PastedAlerts from "../../components/operator/PastedAlerts";
 import { PaneContext } from "../../contexts/RouterContext.js";
 import useAnswer from "../../hooks/useAnswer.js";
 import useGo from "../../hooks/useGo.js";
@@ -61,6 +62,7 @@ export default function AlertDataScreen() {
       </Card>
       <ImportCard onImported={coverage.retry} />
       <OpenDataCard visit={visit} />
+      <PastedAlerts visit={visit} />
     </Screen>
   );
 }

@@ -1,11 +1,6 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { alertId } from "../../../core/alerts/archive.js";
-import {
-  pastedAlertSchema,
-  pastedTextSchema,
-  readPastedAlert,
-} from "../../../core/alerts/pasted.js";
+import { pastedTextSchema, readPastedAlert } from "../../../core/alerts/pasted.js";
 import Button from "../../components/common/Button";
 import Card from "../../components/common/Card";
 import LoadingScreen from "../../components/common/LoadingScreen";
@@ -17,10 +12,9 @@ import AlertFields from "../../components/operator/AlertFields";
 import { useFeedback } from "../../contexts/FeedbackContext.js";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import { useDraftSaving, useStoredDraft } from "../../hooks/useDraft.js";
-import useGo from "../../hooks/useGo.js";
+import usePastedAlertForm from "../../hooks/usePastedAlertForm.js";
 import useSchemaForm from "../../hooks/useSchemaForm.js";
 import useWording from "../../hooks/useWording.js";
-import { findAlert, saveAlert } from "../../utils/api/operatorService.js";
 
 const DRAFT = "pastedAlert";
 const asFieldsDraft = (fields) => ({ fields });
@@ -29,10 +23,7 @@ function PasteStep({ text, onRead }) {
   const { t } = useWording();
   const form = useSchemaForm(pastedTextSchema, {
     initial: { text },
-    onSubmit(values) {
-      const fields = readPastedAlert(values.text);
-      return onRead({ ...fields, registrationNumbers: fields.registrationNumbers.join("; ") });
-    },
+    onSubmit: (values) => onRead(readPastedAlert(values.text)),
   });
   useDraftSaving(form, DRAFT);
   return (
@@ -53,29 +44,14 @@ function PasteStep({ text, onRead }) {
 
 function ConfirmStep({ fields, onDiscard }) {
   const { t } = useWording();
-  const go = useGo();
-  const { confirm, notify } = useFeedback();
-
-  async function save(values) {
-    const earlier = await findAlert(alertId(values.number));
-    const question = {
-      title: t("Replace alert {{number}}?", { number: values.number }),
-      message: earlier?.product,
-      action: t("Replace"),
-    };
-    if (earlier && !(await confirm(question))) return;
-    const { id } = await saveAlert(values);
-    notify(t("Alert saved"));
-    go.replace("Alert", { id });
-    await onDiscard();
-  }
+  const { confirm } = useFeedback();
 
   async function startAgain() {
     const question = { title: t("Discard these fields?"), action: t("Start again"), danger: true };
     if (await confirm(question)) await onDiscard();
   }
 
-  const form = useSchemaForm(pastedAlertSchema, { initial: fields, onSubmit: save });
+  const form = usePastedAlertForm({ fields, onSaved: onDiscard });
   useDraftSaving(form, DRAFT, asFieldsDraft);
   return (
     <Screen footer={<SubmitButton form={form} label={t("Save alert")} />}>

@@ -5,15 +5,18 @@ import Button from "../../components/common/Button";
 import EmptyState from "../../components/common/EmptyState";
 import Pill from "../../components/common/Pill";
 import Screen from "../../components/common/Screen";
+import { markOf } from "../../components/recalls/labels.js";
 import RecordList from "../../components/records/RecordList";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useAlertCoverage from "../../hooks/useAlertCoverage.js";
 import useGo from "../../hooks/useGo.js";
-import { useCount } from "../../hooks/useLive.js";
+import useLive from "../../hooks/useLive.js";
 import useWording from "../../hooks/useWording.js";
-import { ownSites, readAlertReviews, uncheckedAt } from "../../utils/recalls/queries.js";
+import { uncheckedAt } from "../../utils/recalls/checks.js";
+import { readAlertReviews } from "../../utils/recalls/counts.js";
+import { ownSites } from "../../utils/recalls/queries.js";
 
-function UnitPills({ units: { review, in_progress: working }, affected }) {
+function UnitPills({ units: { review, openOrders: working }, affected }) {
   const { t } = useWording();
   if (review + working === 0) return <Pill tone="success" label={t("Settled")} />;
   return (
@@ -30,7 +33,9 @@ export default function AlertReviewListScreen({ view, selectedId }) {
   const go = useGo();
   const { user } = useWorkplace();
   const coverage = useAlertCoverage();
-  const unchecked = useCount("Equipment", { where: uncheckedAt(ownSites(user)) });
+  const countUnchecked = async (store) =>
+    store.count("Equipment", { where: await uncheckedAt(store, coverage, ownSites(user)) });
+  const unchecked = useLive(["Equipment"], coverage && countUnchecked, [coverage, user]).data;
 
   const header = (
     <>
@@ -83,7 +88,7 @@ export default function AlertReviewListScreen({ view, selectedId }) {
         renderRow={(alert) => (
           <AlertRow
             alert={alert}
-            mark={alert.mark}
+            mark={markOf(alert)}
             lines={[alertName(alert.id), alert.manufacturer]}
             selected={alert.id === selectedId}
             onPress={() => go("AlertReview", { id: alert.id })}

@@ -11,11 +11,13 @@ import Text from "../../components/common/Text";
 import DecisionSheet from "../../components/recalls/DecisionSheet";
 import ReviewSummary from "../../components/recalls/ReviewSummary";
 import UnitGroups from "../../components/recalls/UnitGroups";
+import WhatChanged from "../../components/recalls/WhatChanged";
 import WithRecord from "../../components/records/WithRecord";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useGo from "../../hooks/useGo.js";
 import useLive from "../../hooks/useLive.js";
 import useWording from "../../hooks/useWording.js";
+import { countUnits } from "../../utils/recalls/counts.js";
 import { matchesAt, ownSites } from "../../utils/recalls/queries.js";
 
 const SEARCH_FROM = 8;
@@ -36,12 +38,14 @@ function Review({ alert, equipmentId }) {
   const { data: { units = {}, siteIds = [] } = {} } = useLive(
     ["AlertMatch"],
     async (store) => ({
-      units: await store.countBy("AlertMatch", "state", { where }),
+      units: await countUnits(store, { siteId: where.siteId, alertId: alert.id }),
       siteIds: Object.keys(await store.countBy("AlertMatch", "siteId", { where })),
     }),
     where,
   );
-  const total = Object.values(units).reduce((sum, count) => sum + count, 0);
+  const { total } = units;
+  const shown = showsAll ? where : { alertId: alert.id, equipmentId };
+  const rightId = alert.withdrawal?.replacedBy;
 
   function choose(matches, isChosen) {
     const next = new Map(chosen);
@@ -89,18 +93,25 @@ function Review({ alert, equipmentId }) {
         onChange={setTab}
         options={[
           { value: "units", label: t("Matched units") },
+          ...(alert.earlier?.length > 0 ? [{ value: "changes", label: t("What changed") }] : []),
           { value: "text", label: t("Alert text") },
         ]}
       />
-      {tab === "text" ? (
-        <NoticeSections alert={alert} notice={alert.notice} />
-      ) : (
+      {tab === "text" && <NoticeSections alert={alert} notice={alert.notice} />}
+      {tab === "changes" && (
+        <WhatChanged
+          alert={alert}
+          where={shown}
+          onConfirmed={mayDecide && (() => setTab("units"))}
+        />
+      )}
+      {tab === "units" && (
         <>
           {showsAll && total >= SEARCH_FROM && (
             <SearchBox label={t("Search units")} value={search} onChange={setSearch} />
           )}
           <UnitGroups
-            where={showsAll ? where : { alertId: alert.id, equipmentId }}
+            where={shown}
             search={search}
             chosen={chosen}
             onChoose={mayDecide ? choose : undefined}
@@ -115,11 +126,19 @@ function Review({ alert, equipmentId }) {
         </>
       )}
       <Row fill={220}>
-        <Button
-          label={t("Source and annexes")}
-          kind="outline"
-          onPress={() => go("Alert", { id: alert.id })}
-        />
+        {!alert.withdrawal && (
+          <Button
+            label={t("Source and annexes")}
+            kind="outline"
+            onPress={() => go("Alert", { id: alert.id })}
+          />
+        )}
+        {rightId && (
+          <Button
+            label={t("Open {{name}}", { name: alertName(rightId) })}
+            onPress={() => go.replace("AlertReview", { id: rightId })}
+          />
+        )}
         {mayDecide && (
           <Button label={t("Open a non-conformity")} kind="outline" onPress={raiseNonConformity} />
         )}

@@ -2,16 +2,19 @@ import { equipmentTitle } from "../../../core/entities/equipment.js";
 import { alertName } from "../../../core/recalls/review.js";
 import EmptyState from "../../components/common/EmptyState";
 import ListRow from "../../components/common/ListRow";
+import LoadingScreen from "../../components/common/LoadingScreen";
 import Pill from "../../components/common/Pill";
 import Screen from "../../components/common/Screen";
 import Text from "../../components/common/Text";
 import { STANDING } from "../../components/recalls/labels.js";
 import RecordList from "../../components/records/RecordList";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useAlertCoverage from "../../hooks/useAlertCoverage.js";
 import useGo from "../../hooks/useGo.js";
 import useWording from "../../hooks/useWording.js";
 import { dotted } from "../../utils/dotted.js";
-import { ownSites, uncheckedAt } from "../../utils/recalls/queries.js";
+import { standingFor, uncheckedAt } from "../../utils/recalls/checks.js";
+import { ownSites } from "../../utils/recalls/queries.js";
 
 async function withPossibleMatches(store, query) {
   const devices = await store.list("Equipment", query);
@@ -26,18 +29,27 @@ export default function UncheckedDevicesScreen() {
   const { t } = useWording();
   const go = useGo();
   const { user } = useWorkplace();
+  const coverage = useAlertCoverage();
+  if (!coverage) return <LoadingScreen />;
+  const read = async (store, query) =>
+    withPossibleMatches(store, {
+      ...query,
+      where: await uncheckedAt(store, coverage, ownSites(user)),
+    });
   return (
     <Screen scroll={false}>
       <RecordList
+        key={`${coverage.hasData}/${coverage.isBehind}`}
         name="UncheckedDevices"
         entity="Equipment"
-        where={uncheckedAt(ownSites(user))}
         orderBy={["tagKey"]}
         watch={["AlertMatch"]}
-        read={withPossibleMatches}
+        read={read}
         header={
           <Text kind="small" muted>
-            {t("An alert could miss these devices. Add or correct their registration numbers.")}
+            {coverage.hasData
+              ? t("An alert could miss these devices. Add or correct their registration numbers.")
+              : t(STANDING.no_data.message)}
           </Text>
         }
         empty={<EmptyState title={t("Every device in use has a registration number")} />}
@@ -51,7 +63,7 @@ export default function UncheckedDevicesScreen() {
             ]}
             onPress={() => go("Equipment", { id: device.id })}
           >
-            <Pill of={STANDING[device.alertCheck.standing]} tone="warning" />
+            <Pill of={STANDING[standingFor(device, coverage)]} tone="warning" />
           </ListRow>
         )}
       />

@@ -3,11 +3,18 @@ import { transferTimeout } from "./apiClient.js";
 import { api } from "./sessionService.js";
 
 const bodyOf = async (request) => (await request).data;
+const pastedAt = (id) => `/operator/alerts/${encodeURIComponent(id)}`;
 
 export const readCoverage = () => bodyOf(api.get("/public/alerts/coverage"));
 export const readOpenData = () => bodyOf(api.get("/operator/open-data"));
 export const switchOpenData = (isOn) => bodyOf(api.put("/operator/open-data", { isOn }));
 export const saveAlert = (fields) => bodyOf(api.post("/operator/alerts", fields));
+export const readPastedAlerts = () => bodyOf(api.get("/operator/alerts"));
+export const readPastedFields = (id) => bodyOf(api.get(pastedAt(id)));
+export const correctAlert = (id, fields) => bodyOf(api.put(pastedAt(id), fields));
+export const withdrawAlert = (id, reason) =>
+  bodyOf(api.post(`${pastedAt(id)}/withdrawal`, { reason }));
+export const checkNumbering = (params) => bodyOf(api.get("/operator/alert-numbering", { params }));
 export const readLeads = (after) => bodyOf(api.get("/operator/leads", { params: { after } }));
 export const markLead = (id, isAnswered) =>
   bodyOf(api.put(`/operator/leads/${id}`, { isAnswered }));

@@ -1,21 +1,15 @@
-import { caveatsOf } from "../../../core/alerts/coverage.js";
-import { UNCHECKED } from "../../../core/recalls/unit.js";
+import { coverageOn, pickStandings, uncheckedAt } from "./checks.js";
+import { countUnits } from "./counts.js";
 import { devicesInUse, matchesAt, ownSites } from "./queries.js";
 
-export const NO_COVERAGE = { sources: [], missingNumbers: 0 };
-
-const STANDING = "alertCheck.standing";
-const DEVICE_FIELDS = ["siteId", "sector", "tag", "name", "model", "serial", STANDING];
+const DEVICE_FIELDS = ["siteId", "sector", "tag", "name"];
 
 /** Everything that the audit report says, for the user's sites or one, and for every alert or one. */
 export async function readAudit({ store, user, organization, today }, { siteId, alertId }) {
   const siteIds = siteId ? [siteId] : ownSites(user);
-  const coverage = (await store.get("AlertCoverage", user.orgId)) ?? NO_COVERAGE;
-  const caveats = caveatsOf(coverage, today);
-  const hasData = !caveats.some(({ code }) => code === "no_data");
-  const devices = await store.pick("Equipment", DEVICE_FIELDS, { where: devicesInUse(siteIds) });
-  const standingOf = ({ [STANDING]: standing }) =>
-    UNCHECKED.includes(standing) || hasData ? (standing ?? "not_synced") : "no_data";
+  const coverage = coverageOn(await store.get("AlertCoverage", user.orgId), today);
+  const where = await uncheckedAt(store, coverage, siteIds);
+  const unchecked = await pickStandings(store, coverage, where, DEVICE_FIELDS);
 
   const matches = await store.list("AlertMatch", {
     where: { ...matchesAt(siteIds), alertId },
@@ -37,14 +31,10 @@ export async function readAudit({ store, user, organization, today }, { siteId, 
     unsent: queued + sent,
     alertId,
     coverage,
-    caveats,
     sites: await store.list("Site", { where: { id: siteIds }, orderBy: ["name"] }),
-    deviceCount: devices.length,
-    unchecked: devices
-      .map((device) => ({ ...device, standing: standingOf(device) }))
-      .filter(({ standing }) => standing !== "checked")
-      .sort((a, b) => (a.tag < b.tag ? -1 : 1)),
-    matchCount: matches.length,
+    deviceCount: await store.count("Equipment", { where: devicesInUse(siteIds) }),
+    unchecked: unchecked.sort((a, b) => (a.tag < b.tag ? -1 : 1)),
+    units: await countUnits(store, { siteId: siteIds, alertId }),
     alerts: alerts.map((alert) => ({ alert, matches: byAlert.get(alert.id) })),
   };
 }

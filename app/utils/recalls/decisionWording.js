@@ -1,18 +1,31 @@
-import { ordersOf } from "../../../core/recalls/review.js";
+import { alertName, ordersOf } from "../../../core/recalls/review.js";
 import { ORDER_STATUS } from "../../constants/labels.js";
 
-/** What was decided, with the order that it opened and how that stands. */
-export function describeDecision(t, match, decision) {
-  const orders = ordersOf(match, decision).map(({ number, status, outcome }) => {
+/** One step of a unit's story: a release, or what was decided, with its order and how that stands. */
+export function describeStep(t, match, step) {
+  if (!step.kind) return t("Released to service");
+  const orders = ordersOf(match, step).map(({ number, status, outcome }) => {
     const isUnrepaired = status === "done" && outcome === "not_repaired";
     return `${number} (${isUnrepaired ? t("Not repaired") : t(ORDER_STATUS[status].label)})`;
   });
   return [
-    decision.kind === "not_affected" && t("Not affected"),
-    decision.outOfUse && t("Taken out of use"),
+    step.kind === "not_affected" && t("Not affected"),
+    step.kind === "already_corrected" && t("Already corrected"),
+    step.evidenceOrder?.number,
+    step.outOfUse && t("Taken out of use"),
     ...orders,
-    decision.revision !== match.revision && t("on an earlier version of the alert"),
+    step.isConfirmation && t("confirmed after a revision"),
+    step.revision !== match.revision && t("on an earlier version of the alert"),
   ]
     .filter(Boolean)
     .join(", ");
+}
+
+/** What the operator did to a pasted alert, if anything. */
+export function describeCorrection(t, { withdrawal, formerIds }) {
+  if (withdrawal?.replacedBy)
+    return t("Its right number is {{name}}.", { name: alertName(withdrawal.replacedBy) });
+  if (withdrawal) return `${t("Reason")}: ${withdrawal.reason}`;
+  if (!formerIds?.length) return null;
+  return t("First entered as {{names}}.", { names: formerIds.map(alertName).join(", ") });
 }

@@ -1,10 +1,11 @@
 import { SOURCE_LABELS } from "../../../core/alerts/coverage.js";
 import { wallTime } from "../../../core/calendar.js";
 import { invalid } from "../../../core/change/rejection.js";
-import { alertName } from "../../../core/recalls/review.js";
+import { mediaHash } from "../../../core/media.js";
+import { alertName, storyOf } from "../../../core/recalls/review.js";
 import { ALERT_MARK, ALERT_TYPE, VERDICT } from "../../components/alerts/labels.js";
-import { noteOf, STANDING, stateLabel } from "../../components/recalls/labels.js";
-import { describeDecision } from "../recalls/decisionWording.js";
+import { markOf, noteOf, STANDING, stateLabel } from "../../components/recalls/labels.js";
+import { describeCorrection, describeStep } from "../recalls/decisionWording.js";
 import { facts, paragraph, reportShell, section, smallPrint, table, toned } from "./reportShell.js";
 
 const PDF_ROWS = 3000;
@@ -13,16 +14,29 @@ const joined = (texts, separator) => texts.filter(Boolean).join(separator);
 
 /** The wording that the PDF and the CSV share. Times are in the organization's zone. */
 function wordAudit(audit, { t, format }) {
-  const { organization, coverage, unchecked, deviceCount, sites, alerts, unsent } = audit;
+  const { organization, coverage, unchecked, deviceCount, sites, alerts, units, unsent } = audit;
   const when = (instant) => instant && format.dateTime(wallTime(instant, organization.timeZone));
   const siteNames = new Map(sites.map(({ id, name }) => [id, name]));
-  const inState = (wanted) =>
-    alerts.flatMap(({ matches }) => matches).filter(({ state }) => state === wanted).length;
   return {
     when,
     siteOf: ({ siteId }) => siteNames.get(siteId),
-    kindOf: ({ type, mark }) =>
-      joined([t(ALERT_TYPE[type].label), mark && t(ALERT_MARK[mark].label)], ", "),
+    kindOf: (alert) =>
+      joined(
+        [
+          t(ALERT_TYPE[alert.type].label),
+          markOf(alert) && t(ALERT_MARK[markOf(alert)].label),
+          describeCorrection(t, alert),
+        ],
+        ", ",
+      ),
+    groundsOf: ({ reason, evidenceUrl }) =>
+      joined(
+        [
+          reason,
+          evidenceUrl && t("File attached, SHA-256 {{hash}}", { hash: mediaHash(evidenceUrl) }),
+        ],
+        "\n",
+      ),
     verdictOf: ({ verdict, reason }) =>
       joined(
         [t(VERDICT[verdict].label), reason === "maker_model" && t("by maker and model")],
@@ -31,7 +45,7 @@ function wordAudit(audit, { t, format }) {
     stateOf: (match) =>
       joined([t(stateLabel(match).label), noteOf(match) && t(noteOf(match))], ". "),
     warnings: [
-      ...audit.caveats.map(({ text, params }) => t(text, params)),
+      ...coverage.caveats.map(({ text, params }) => t(text, params)),
       ...(unsent > 0
         ? [t("Changes not yet sent to the server: {{total}}", { total: unsent })]
         : []),
@@ -45,10 +59,10 @@ function wordAudit(audit, { t, format }) {
       [t("Alerts with matches"), alerts.length],
       [t("Units checked"), deviceCount - unchecked.length],
       [t("Units not checked"), unchecked.length],
-      [t("Matches"), audit.matchCount],
-      [t("To review"), inState("review")],
-      [t("Work order open"), inState("in_progress")],
-      [t("Settled"), inState("done")],
+      [t("Matches"), units.total],
+      [t("To review"), units.review],
+      [t("Work order open"), units.openOrders],
+      [t("Settled"), units.settled],
     ],
     sourceHeadings: [t("Source"), t("Records"), t("Newest record"), t("Loaded on")],
     sources: coverage.sources.map(({ source, count, newest, importedAt }) => [
@@ -63,16 +77,20 @@ function wordAudit(audit, { t, format }) {
 const headed = (labels, widths) => labels.map((label, index) => ({ label, width: widths[index] }));
 
 export function auditHtml(audit, wording) {
-  if (audit.matchCount + audit.unchecked.length > PDF_ROWS)
+  if (audit.units.total + audit.unchecked.length > PDF_ROWS)
     throw invalid("A PDF holds up to 3,000 units. Choose one site or alert, or export the CSV.");
   const { t, format } = wording;
   const words = wordAudit(audit, wording);
   const unit = (tag, name, serial) => joined([tag, name, `${t("Serial")}: ${serial}`], "\n");
   const place = (record) => joined([words.siteOf(record), record.sector], "\n");
   const decided = (match) =>
-    match.decisions.map((made) =>
+    storyOf(match).map((made) =>
       joined(
-        [describeDecision(t, match, made), made.reason, `${made.byName}, ${words.when(made.at)}`],
+        [
+          describeStep(t, match, made),
+          words.groundsOf(made),
+          `${made.byName}, ${words.when(made.at)}`,
+        ],
         "\n",
       ),
     );
@@ -126,17 +144,17 @@ export function auditHtml(audit, wording) {
   });
 }
 
-/** The summary, then one table with a row for each decision, undecided match and unchecked device. */
+/** The summary, then one table with a row for each decision, release, undecided match and unchecked device. */
 export function auditRows(audit, wording) {
   const { t } = wording;
   const words = wordAudit(audit, wording);
   const matchRows = (alert, match) =>
-    (match.decisions.length > 0 ? match.decisions : [null]).map((made) => [
+    (match.decisions.length > 0 ? storyOf(match) : [null]).map((made) => [
       ...[match.deviceTag, match.deviceName, match.serial, words.siteOf(match), match.sector],
       ...[words.stateOf(match), alertName(alert.id), words.kindOf(alert), alert.publishedAt],
       ...[alert.product, words.verdictOf(match)],
       ...(made
-        ? [describeDecision(t, match, made), made.reason, made.byName, words.when(made.at)]
+        ? [describeStep(t, match, made), words.groundsOf(made), made.byName, words.when(made.at)]
         : []),
     ]);
   return [

@@ -1,6 +1,7 @@
 import { JSONParser } from "@streamparser/json";
 import { readArchiveAlert } from "../../../core/alerts/archive.js";
 import { readAlertRecord } from "../../../core/alerts/records.js";
+import { sourceTextOf } from "../../../core/alerts/wording.js";
 import { invalid } from "../../../core/change/rejection.js";
 import { attempt } from "./attempt.js";
 
@@ -9,7 +10,10 @@ const RECORD_CHARACTERS = 2_000_000;
 function readRecord(record) {
   const has = (...keys) => keys.some((key) => Object.hasOwn(record ?? {}, key));
   if (has("numero_alerta", "data_publicacao"))
-    return { layout: "archive", entry: readArchiveAlert(record) };
+    return {
+      layout: "archive",
+      entry: { sourceText: sourceTextOf(record), ...readArchiveAlert(record) },
+    };
   if (has("publishedAt", "registrationNumbers"))
     return { layout: "records", entry: readAlertRecord(record) };
   throw invalid("The record is not an alert: it has neither numero_alerta nor publishedAt");

@@ -49,3 +49,21 @@ export function inputOf(content, name = "input") {
 /** Imports records in the archive's layout or the API's, and returns the summary. */
 export const loadAlerts = (services, records) =>
   importAlerts(services, [inputOf(JSON.stringify(records), "alerts.json")]);
+
+/** An archive record as the text of its page, which an operator would paste. */
+export const pageOf = (record) =>
+  [
+    `Número: ${record.numero_alerta}`,
+    `Data de publicação: ${record.data_publicacao.slice(0, 10)}`,
+    ...[
+      ["Resumo:", record.titulo],
+      ["Identificação do produto ou caso:", record.descricao_produto],
+      ["Problema:", record.problema],
+      ["Ação:", record.acao],
+      ["Histórico:", [record.motivacao, record.fabricante].join("\n")],
+      ["Recomendações:", record.recomendacoes],
+      ["Anexos:", record.anexos?.map(({ nome }) => nome).join("\n")],
+      ["Referências:", "Painéis da Tecnovigilância"],
+      ["Informações Complementares:", record.informacoes_complementares],
+    ].flatMap((section) => (section[1] ? section : [])),
+  ].join("\n\n");

@@ -1,0 +1,32 @@
+import { useState } from "react";
+import { mediaKind } from "../../../core/media.js";
+import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import useGo from "../../hooks/useGo.js";
+import useWording from "../../hooks/useWording.js";
+import Button from "../common/Button";
+import PhotoStrip from "../media/PhotoStrip";
+
+/** Opens the PDF or picture behind a decision. */
+export default function EvidenceFile({ url }) {
+  const { t } = useWording();
+  const go = useGo();
+  const { files } = useWorkplace();
+  const [pictureUrl, setPictureUrl] = useState(null);
+
+  async function open() {
+    const isPdf = mediaKind(await files.bytes(url)).type === "application/pdf";
+    if (isPdf) go("PdfPreview", { url, name: t("Evidence") });
+    else setPictureUrl(url);
+  }
+
+  if (pictureUrl === url) return <PhotoStrip urls={[url]} />;
+  return (
+    <Button
+      label={t("View the file")}
+      icon="attach"
+      kind="plain"
+      style={{ alignSelf: "flex-start", paddingHorizontal: 0 }}
+      onPress={open}
+    />
+  );
+}
