@@ -101,6 +101,7 @@ test("a revision shows what changed, keeps open orders counted, and is settled w
   await carla.tap("Record as already corrected");
   await carla.sees("Say how and when it was corrected");
   await carla.control("Work order that corrected it", "combobox").selectOption({ index: 1 });
+  await carla.seesNo("Say how and when it was corrected");
   await carla.tap("Record as already corrected");
   await carla.sees(/^Already corrected, OS-\w+$/);
 

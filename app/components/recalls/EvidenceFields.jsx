@@ -8,9 +8,9 @@ import { dotted } from "../../utils/dotted.js";
 import Button from "../common/Button";
 import DropArea from "../common/DropArea";
 import Row from "../common/Row";
+import Select from "../common/Select";
 import Text from "../common/Text";
 import Field from "../form/Field";
-import SelectField from "../form/SelectField";
 
 function OrderField({ form, equipmentId }) {
   const { t, format } = useWording();
@@ -22,13 +22,19 @@ function OrderField({ form, equipmentId }) {
     }));
   if (options.length === 0) return null;
   return (
-    <SelectField
-      form={form}
-      name="evidenceOrderId"
-      label={t("Work order that corrected it")}
-      placeholder={t("None of these")}
-      options={options}
-    />
+    <Field form={form} name="evidenceOrderId" label={t("Work order that corrected it")}>
+      {(control) => (
+        <Select
+          {...control}
+          placeholder={t("None of these")}
+          options={options}
+          onChange={(id) => {
+            control.onChange(id);
+            form.clearErrors("reason");
+          }}
+        />
+      )}
+    </Field>
   );
 }
 

@@ -13,7 +13,9 @@ import { markOf } from "./labels.js";
 export default function ReviewSummary({ alert, units }) {
   const { t, format } = useWording();
   const { total, review, openOrders: working, settled: done } = units;
-  const [mark, correction] = [markOf(alert), describeCorrection(t, alert)];
+  // An alert that was given its right number is still in force.
+  const mark = alert.withdrawal?.replacedBy ? null : markOf(alert);
+  const correction = describeCorrection(t, alert);
   return (
     <Card title={alert.product || t("Product not named")}>
       <Row>

@@ -79,7 +79,7 @@ function Review({ alert, equipmentId }) {
     </Row>
   );
 
-  const invitation = mayDecide && units.review > 0 && (
+  const invitation = mayDecide && tab === "units" && units.review > 0 && (
     <Text kind="small" muted>
       {t("Tick units to record a decision.")}
     </Text>

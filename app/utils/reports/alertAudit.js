@@ -103,7 +103,7 @@ export function auditHtml(audit, wording) {
         joined([words.kindOf(alert), format.day(alert.publishedAt), alert.manufacturer], " · "),
       ),
       table(
-        headed(matchHeadings, [23, 16, 14, 15, 32]),
+        headed(matchHeadings, [20, 13, 12, 18, 37]),
         matches.map((match) => [
           unit(match.deviceTag, match.deviceName, match.serial),
           place(match),
