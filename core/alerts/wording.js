@@ -89,12 +89,18 @@ const withoutTypedName = (entry, other) =>
     ? { ...entry, notice: { ...entry.notice, productName: "" } }
     : entry;
 
+/** A better reader may find a registration that was in the words all along. */
+const holdsNumber = ({ alert, notice }, number) =>
+  alert.registrationNumbers.includes(number) ||
+  [...DESCRIBED_PARTS, ...PROSE_PARTS].some((part) =>
+    notice[part].replace(/[ .-]/g, "").includes(number),
+  );
+
 function hasSameDescription(stored, next) {
-  const known = stored.alert.registrationNumbers;
   const isCutAlike =
     DESCRIBED_PARTS.every(
       (part) => withoutLayout(stored.notice[part]) === withoutLayout(next.notice[part]),
-    ) && next.alert.registrationNumbers.every((number) => known.includes(number));
+    ) && next.alert.registrationNumbers.every((number) => holdsNumber(stored, number));
   return isCutAlike || describes(descriptionOf(next), stored);
 }
 

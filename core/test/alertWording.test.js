@@ -53,6 +53,13 @@ test("a copy that another reader cut and named differently has the same words", 
   assert.ok(hasSameWords({ ...stored, alert, notice }, imported(recordWith())));
 });
 
+test("a registration that an earlier reader overlooked is no revision", () => {
+  const record = recordWith({ serials: "Lote 7 (registro 89999990002)" });
+  const { alert, ...entry } = readArchiveAlert(record);
+  assert.equal(alert.registrationNumbers.length, 2);
+  assert.ok(hasSameWords({ ...entry, alert: stored.alert }, imported(record)));
+});
+
 test("naming the product of a free text does not change its words", () => {
   const record = recordWith({ descricao_produto: "Bomba Aurora, registro 89999990001, lote 7." });
   const copy = pasted(pageOf(record), { product: "Bomba" });
