@@ -64,6 +64,7 @@ test("a pasted alert fills a form, which survives a reload and is saved once con
   await operator.fill("Registration numbers", "89999990001; 8.9999.990.002");
   await operator.fill("Published on", "2024-06-03");
   await operator.tap("Save alert");
+  await operator.tap("Save as 9300");
   await operator.sees("Alert 9300");
   const { product, type, registrationNumbers } = server.services.alerts.get("anvisa-9300").alert;
   assert.deepEqual(
