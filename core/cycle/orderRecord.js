@@ -5,6 +5,7 @@ import { validate } from "../change/validate.js";
 import { choice, day, paragraph, reference, shape } from "../fields.js";
 import { readableNumber } from "../ids.js";
 import { LIMITS } from "../limits.js";
+import { matchesFollowOrder } from "../recalls/review.js";
 import { deviceLabel } from "./device.js";
 import { tellDevice } from "./deviceFollowsOrder.js";
 import { checklistSchema, laborMinutesAt, signatureSchema, workSchema } from "./orderContent.js";
@@ -126,6 +127,7 @@ export async function saveOrder(rule, changed) {
   };
   rule.put("WorkOrder", order);
   await tellDevice(rule, before, order);
+  if (order.status !== before?.status) await matchesFollowOrder(rule, order);
   await tellTickets(rule, before, order);
   return order;
 }
