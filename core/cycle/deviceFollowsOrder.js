@@ -21,7 +21,7 @@ export const overlookedChecks = ({ replacedWork = [] }) =>
 /** The failed checks in spite of which nobody has chosen to return the device. */
 const openChecks = (work) => [
   ...new Set([
-    ...(work.returnReason && work.finishedAt ? [] : itemsMarked(work.checklist, "failed")),
+    ...(work.returnReason && work.finishedAt ? [] : itemsMarked(work.checklist ?? [], "failed")),
     ...overlookedChecks(work),
   ]),
 ];
@@ -32,6 +32,10 @@ export function faultLeftBy(work) {
   const items = openChecks(work);
   return items.length > 0 ? { kind: "check", items, note: items.join("; ") } : null;
 }
+
+/** To a ticket or an alert, work that leaves the device out of service did not repair it. */
+export const netOutcomeOf = (order) =>
+  faultLeftBy(order) || order.hasFailedRun ? "not_repaired" : order.outcome;
 
 /** The device held for what the work left, once: a release is not undone by the signature that follows. */
 export function withFaultOf(device, work, { ref, at, byName }) {

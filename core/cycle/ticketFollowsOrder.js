@@ -1,6 +1,6 @@
 import { withoutCauses } from "../equipment/status.js";
 import { changeDevice } from "./device.js";
-import { faultLeftBy, finishStampOf } from "./deviceFollowsOrder.js";
+import { finishStampOf, netOutcomeOf } from "./deviceFollowsOrder.js";
 import { isLooseRepair, showOnLiveTickets } from "./looseRepairs.js";
 import { reportedAgain } from "./reopening.js";
 import { canAnswer, duplicatesOf, nextOutageAt, ticketIdsOf } from "./reports.js";
@@ -14,10 +14,6 @@ const TICKET_STATUS_FOR = {
   awaiting_signature: "in_progress",
   done: "resolved",
 };
-
-/** To a requester, a device that the work leaves out of service is not repaired. */
-const outcomeOf = (order) =>
-  faultLeftBy(order) || order.hasFailedRun ? "not_repaired" : order.outcome;
 
 /** A ticket names nobody who can no longer do the work. */
 const holderOf = ({ assigneeLeft, assigneeId, assigneeName }) =>
@@ -36,7 +32,7 @@ const signatureStep = (order) => [
     by: order.signedBy,
     byName: order.signedByName,
     signerName: order.signerName,
-    outcome: outcomeOf(order),
+    outcome: netOutcomeOf(order),
   },
 ];
 
@@ -78,7 +74,7 @@ async function withOutageEnded(rule, ticket, order) {
 }
 
 async function resolved(rule, ticket, order) {
-  const outcome = outcomeOf(order);
+  const outcome = netOutcomeOf(order);
   const news = { ...finishStampOf(order), number: ticket.number, outcome };
   for (const duplicate of await duplicatesOf(rule, ticket))
     saveTicket(rule, logged(rule, duplicate, "original_resolved", news));

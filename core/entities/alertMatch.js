@@ -77,19 +77,13 @@ async function evidenceOf(rule, { evidenceOrderId: id, evidenceUrl }) {
   return { evidenceUrl, evidenceOrder: { id, number: order.number } };
 }
 
-/** A hold that arrives late leaves a newer one in place, so that no release between them lifts it. */
-function takeOutOfUse({ record, at, actor, put }, device, note) {
-  const cause = { kind: "alert", ref: record.alertId, at, byName: actor.name, note };
-  const isNewer = (other) => other.kind === cause.kind && other.ref === cause.ref && other.at > at;
-  if (!device.causes.some(isNewer)) put("Equipment", withCause(device, cause));
-}
-
 /** Carries out a decision, and returns what is recorded of it. */
 async function carryOut(rule, device, fields, { orderCount }) {
   const { decision: kind, reason } = fields;
   if (kind === "already_corrected") return { kind, reason, ...(await evidenceOf(rule, fields)) };
   const outOfUse = kind === "out_of_use" || (kind === "work_order" && fields.takeOutOfUse);
-  if (outOfUse) takeOutOfUse(rule, device, reason);
+  const cause = { kind: "alert", ref: rule.record.alertId, note: reason, ...stampOf(rule) };
+  if (outOfUse) rule.put("Equipment", withCause(device, cause));
   const order = kind === "work_order" ? await orderFor(rule, device, fields, orderCount) : null;
   return { kind, reason, outOfUse, workOrderId: order?.id ?? null, order };
 }

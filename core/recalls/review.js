@@ -1,4 +1,5 @@
 // A match's state is worked out from its decisions, orders and hold, and no decision is ever removed.
+import { netOutcomeOf } from "../cycle/deviceFollowsOrder.js";
 import { isFrozen, LIVE_ORDER_STATUSES } from "../cycle/states.js";
 import { deriveId } from "../ids.js";
 import { alertIdsOf, holdOf } from "./holds.js";
@@ -11,7 +12,7 @@ const OPEN_STATES = ["review", "in_progress"];
 const FINDS_FAULT = ["out_of_use", "work_order"];
 
 const isLive = (order) => LIVE_ORDER_STATUSES.includes(order.status);
-const isRepair = (order) => isFrozen(order) && order.outcome !== "not_repaired";
+const isRepair = (order) => isFrozen(order) && netOutcomeOf(order) !== "not_repaired";
 
 /** An order whose work succeeded and was signed. */
 export const isRemedy = (order) => order.status === "done" && isRepair(order);
@@ -93,8 +94,9 @@ export async function matchesFollowRelease(rule, before, device) {
     if (holdOf(device, match)) rule.put("AlertMatch", withHold(match, device));
 }
 
-export function withOrder(match, { id, number, status, outcome, finishedAt, adoptedFrom = null }) {
-  const order = { id, number, status, outcome, finishedAt, adoptedFrom };
+export function withOrder(match, whole) {
+  const { id, number, status, finishedAt, adoptedFrom = null } = whole;
+  const order = { id, number, status, outcome: netOutcomeOf(whole), finishedAt, adoptedFrom };
   const isKnown = match.orders.some((other) => other.id === id);
   const orders = isKnown
     ? match.orders.map((other) => (other.id === id ? order : other))

@@ -87,6 +87,21 @@ function noWorkIsReplacedUnseen({ all, get, changes }) {
     assert.equal(contentHashOf(order), order.contentHash, "finished work has changed");
 }
 
+function noAlertIsSettledOnAFaultyUnitInUse({ all, get }) {
+  for (const { state, lapse, equipmentId, alertId } of all("AlertMatch")) {
+    if (state !== "done" || lapse) continue;
+    const isHeld = get("Equipment", equipmentId).causes.some(({ ref }) => ref === alertId);
+    const isRepaired = all("WorkOrder").some(
+      (order) =>
+        order.equipmentId === equipmentId &&
+        order.origin?.ref === alertId &&
+        order.status === "done" &&
+        order.checklist.every(({ ok }) => ok),
+    );
+    assert.ok(isHeld || isRepaired, "an alert is settled on a unit that is back in use unrepaired");
+  }
+}
+
 /** Throws if the records misstate what happened. Returns how often the hard cases were met. */
 export async function checkStory(admin, changes) {
   const records = (await admin.pull()).records;
@@ -96,6 +111,7 @@ export async function checkStory(admin, changes) {
     noFailedRunLeavesDeviceActive,
     noReportIsResolvedByEarlierWork,
     noWorkIsReplacedUnseen,
+    noAlertIsSettledOnAFaultyUnitInUse,
     everyOutageCanBeActedOn,
   ])
     await check({ all, get, changes, admin });
