@@ -16,7 +16,7 @@ export const CAUSES = {
   },
   check: {
     label: phrase("Failed a check"),
-    remedy: phrase("Clears when it is repaired, or passes that check."),
+    remedy: phrase("Clears when a work order passes that check."),
   },
   run: {
     label: phrase("Failed a calibration or preventive procedure"),

@@ -13,7 +13,7 @@
  * - `searchText(record)`: the texts that a list's search box looks in.
  * - `create`, `update`, `delete`: its rules. An operation with no rule is forbidden.
  * - `salvage`: a rule that keeps something of a rejected change.
- * - `isMeasurement`: creating one is a fact about a device, which waits for no refused change.
+ * - `standsAlone(change)`: whether it states a fact about a device, which waits for no refused change.
  */
 export const defineEntity = (definition) => ({
   itemLists: {},

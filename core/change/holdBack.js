@@ -10,7 +10,8 @@ function* stringsIn(value, depth = 0) {
 }
 
 /** Such a change is tried even when held back, and waits only if it cannot apply by itself. */
-export const standsAlone = ({ entity, op }) => op === "create" && ENTITIES[entity].isMeasurement;
+export const standsAlone = ({ entity, op, payload }) =>
+  Boolean(ENTITIES[entity].standsAlone?.({ op, payload: payload ?? {} }));
 
 /**
  * Tracks rejected changes, in order. Each holds back the later changes that touch or name its

@@ -14,6 +14,7 @@ import { attachOrder } from "./ticketMoves.js";
 import { logged, saveTicket } from "./ticketRecord.js";
 
 const JOB_FIELDS = [
+  "createdAt",
   "description",
   "priority",
   "dueDate",
@@ -29,7 +30,13 @@ async function adoptedOrder(rule, late, original) {
   const finishedAt = late.finishedAt ?? late.createdAt;
   const order = {
     ...blankOrder(rule, deriveId("adopted", late.id), device),
-    ...pickFields(late, [...PLACE_FIELDS, ...KEPT_FIELDS, "startedAt"]),
+    ...pickFields(late, [
+      ...PLACE_FIELDS,
+      ...KEPT_FIELDS,
+      "startedAt",
+      "seenFaults",
+      "replacedWork",
+    ]),
     ...pickFields(original, JOB_FIELDS),
     adoptedFrom: workedOrderId(original),
     assigneeId: technicianId,

@@ -4,7 +4,7 @@ import { list, reference } from "../fields.js";
 import { liveTicketsBeside } from "./looseRepairs.js";
 import { cancelledOrder } from "./orderMoves.js";
 import { saveOrder } from "./orderRecord.js";
-import { canAnswer, lastReportAt } from "./reports.js";
+import { canAnswer, isReportedBefore } from "./reports.js";
 import { isMoreUrgent } from "./states.js";
 import { attachOrder } from "./ticketMoves.js";
 
@@ -24,7 +24,7 @@ export async function withAnsweredTickets(rule, order, shownIds) {
   const wasShown = (ticket) =>
     shownIds
       ? shownIds.includes(ticket.id) && ticket.status !== "in_progress"
-      : ticket.status === "open" && lastReportAt(ticket) <= order.startedAt;
+      : ticket.status === "open" && isReportedBefore(ticket, order);
   const tickets = (await liveTicketsBeside(rule, order)).filter(
     (ticket) => wasShown(ticket) && canAnswer(order, ticket),
   );

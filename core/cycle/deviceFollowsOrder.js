@@ -9,33 +9,9 @@ import {
   withRepair,
 } from "../equipment/status.js";
 import { changeDevice } from "./device.js";
+import { failedChecks, faultLeftBy } from "./findings.js";
 import { itemsMarked } from "./orderContent.js";
 import { workedOrderId } from "./signedContent.js";
-
-/** Failed checks that someone overwrote without having seen them. */
-export const overlookedChecks = ({ replacedWork = [] }) =>
-  replacedWork.flatMap(({ isUnseen, checklist = [] }) =>
-    isUnseen ? itemsMarked(checklist, "failed") : [],
-  );
-
-/** The failed checks in spite of which nobody has chosen to return the device. */
-const openChecks = (work) => [
-  ...new Set([
-    ...(work.returnReason && work.finishedAt ? [] : itemsMarked(work.checklist ?? [], "failed")),
-    ...overlookedChecks(work),
-  ]),
-];
-
-/** Why the work leaves its device unfit for use, as part of a cause. Null when it does not. */
-export function faultLeftBy(work) {
-  if (work.finishedAt && work.outcome === "not_repaired") return { kind: "repair" };
-  const items = openChecks(work);
-  return items.length > 0 ? { kind: "check", items, note: items.join("; ") } : null;
-}
-
-/** To a ticket or an alert, work that leaves the device out of service did not repair it. */
-export const netOutcomeOf = (order) =>
-  faultLeftBy(order) || order.hasFailedRun ? "not_repaired" : order.outcome;
 
 /** The device held for what the work left, once: a release is not undone by the signature that follows. */
 export function withFaultOf(device, work, { ref, at, byName }) {
@@ -52,14 +28,18 @@ export const finishStampOf = (order) => ({
   byName: order.finishedByName,
 });
 
-/** A repair answers any earlier order's fault. Other work answers its own, and checks that it passed. */
+/**
+ * A repair answers an earlier one that did not fix the device. A failed check is answered only by
+ * work that passed or accepted that check, and that could have known of it.
+ */
 function withoutAnsweredFaults(device, order) {
-  const isRepair = order.type === "corrective";
-  const passed = new Set(itemsMarked(order.checklist, "passed"));
-  const answersCheck = ({ ref, items }) =>
-    isRepair || ref === workedOrderId(order) || items.every((item) => passed.has(item));
+  const settled = new Set([...itemsMarked(order.checklist, "passed"), ...failedChecks(order)]);
+  const couldKnow = ({ at, by }) =>
+    !order.adoptedFrom || at < order.startedAt || by === order.finishedBy;
   const answers = (cause) =>
-    cause.kind === "check" ? answersCheck(cause) : isRepair && cause.kind === "repair";
+    cause.kind === "check"
+      ? couldKnow(cause) && cause.items.every((item) => settled.has(item))
+      : cause.kind === "repair" && order.type === "corrective";
   return withoutCauses(device, answers, finishStampOf(order));
 }
 

@@ -15,6 +15,7 @@ import {
   WORK_FIELDS,
 } from "./orderContent.js";
 import { runsOf, signedRuns } from "./orderRuns.js";
+import { seenFaultsIn } from "./reports.js";
 import { workedOrderId } from "./signedContent.js";
 import { FROZEN_STATUSES, isFrozen } from "./states.js";
 
@@ -64,7 +65,7 @@ function firstKept(rule, id) {
   const finished = signsCancelledWork(rule) && {
     technicianId: order.finishedBy,
     technicianName: order.finishedByName,
-    ...pickFields(order, ["finishedAt", "runs", "nameplate"]),
+    ...pickFields(order, ["finishedAt", "runs", "nameplate", "seenFaults", "replacedWork"]),
   };
   return {
     id,
@@ -94,6 +95,7 @@ async function withFinishedWork(rule, late) {
     ...work,
     runs: signedRuns(payload, { ...order, ...work }, await runsOf(rule, order)),
     ticketIds: shownTicketIds(payload),
+    seenFaults: seenFaultsIn(payload),
     finishedAt: late.finishedAt ?? rule.at,
   };
 }
@@ -119,6 +121,7 @@ const holdDevice = (rule, late) =>
     withFaultOf(device, late, {
       ref: workedOrderId(rule.record),
       at: late.finishedAt ?? rule.at,
+      by: late.technicianId,
       byName: late.technicianName,
     }),
   );

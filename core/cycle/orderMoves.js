@@ -4,6 +4,7 @@ import { finishedWork, laborMinutesAt, nameplateOf } from "./orderContent.js";
 import { BEFORE_FREEZING, needsOf, requireMet } from "./orderNeeds.js";
 import { assignedTo } from "./orderRecord.js";
 import { runsOf, signedRuns, signsWorkAlone, withRunVerdict } from "./orderRuns.js";
+import { seenFaultsIn } from "./reports.js";
 import { sealed } from "./signedContent.js";
 import { isFrozen } from "./states.js";
 import { laterOf } from "./targets.js";
@@ -69,6 +70,7 @@ async function frozen(rule, order) {
     finishedAt: workTime(rule, order),
     finishedBy: rule.actor.id,
     finishedByName: rule.actor.name,
+    seenFaults: seenFaultsIn(rule.payload),
     nameplate: nameplateOf(await rule.get("Equipment", order.equipmentId)),
   };
 }

@@ -84,6 +84,7 @@ export const blankOrder = (rule, id, device) => ({
   workStamps: null,
   replacedWork: [],
   runs: null,
+  seenFaults: null,
   hasFailedRun: false,
   contentVersion: null,
   contentHash: null,

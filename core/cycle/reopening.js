@@ -1,5 +1,5 @@
 import { looseRepairsOf } from "./looseRepairs.js";
-import { lastReportAt } from "./reports.js";
+import { addedFaults, lastReportAt } from "./reports.js";
 import { logged, requeued } from "./ticketRecord.js";
 
 /** The ticket back in the queue, with targets that count from its latest report. */
@@ -19,14 +19,15 @@ export const reopened = async (rule, ticket) =>
     duplicateOf: null,
   });
 
-/** Reopened by nobody's choice, for a report that came too late for the work or the cancellation. */
+const latestAddition = (ticket) =>
+  [...addedFaults(ticket), ...ticket.timeline.filter(({ kind }) => kind === "merged")]
+    .sort((a, b) => Date.parse(a.at) - Date.parse(b.at))
+    .map(({ text, reason }) => text ?? reason)
+    .at(-1) ?? "";
+
+/** Reopened by nobody's choice, for a `newFault` that came too late for the work or the cancellation. */
 export const reportedAgain = (rule, ticket, details) =>
-  reopened(
-    rule,
-    logged(rule, ticket, "reported_again", {
-      at: lastReportAt(ticket),
-      by: null,
-      byName: "",
-      ...details,
-    }),
-  );
+  reopened(rule, {
+    ...logged(rule, ticket, "reported_again", { by: null, byName: "", ...details }),
+    newFault: latestAddition(ticket),
+  });

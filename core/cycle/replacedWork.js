@@ -32,8 +32,9 @@ export const workVersionOf = (order) =>
   hashContent(FIELDS.map((field) => order[field])).slice(0, 16);
 
 /**
- * The order `after` a change, with `replacedWork`: what the change overwrote unseen, and what of its
- * own lost to a later edit. Each entry is some of the work's fields, with who recorded them and when.
+ * The order `after` a change, with `replacedWork`: what the change overwrote unseen, any failed
+ * mark that it took back, and what of its own lost to a later edit. Each entry is some of the work's
+ * fields, with who recorded them and when.
  */
 export function withReplacedWork(rule, before, after) {
   const { payload, actor } = rule;
@@ -54,6 +55,12 @@ export function withReplacedWork(rule, before, after) {
     if (!isSame(before[field], after[field])) {
       const mayBeUnseen = payload.seenWork == null && author.by !== actor.id;
       if (isUnseen || mayBeUnseen) keep(field, before[field], author);
+      else if (field === "checklist")
+        keep(
+          field,
+          before.checklist.filter((line) => markOf(line) === "failed"),
+          author,
+        );
       workStamps[field] = stampOf(rule);
     } else if (author.at > rule.at)
       keep(field, finishedWork(before, payload)[field], stampOf(rule));

@@ -1,4 +1,6 @@
 // A ticket holds several reports: its own, faults added to it, duplicates, and "still broken".
+import { validate } from "../change/validate.js";
+import { count, list, reference, shape } from "../fields.js";
 
 const REPORTING_STEPS = ["opened", "unusable", "incident", "reopened", "merged", "reported_again"];
 
@@ -13,9 +15,29 @@ export const lastReportAt = ({ timeline, comments }) =>
     .sort()
     .at(-1);
 
-/** Work answers a ticket only if nothing was reported on it after the work ended. */
+/** The faults added to a ticket, in the order in which they arrived. */
+export const addedFaults = ({ comments }) => comments.filter(({ isReport }) => isReport);
+
+/** Those that had not reached whoever finished the work. Its `seenFaults` counts the others. */
+export function unseenFaults({ seenFaults }, ticket) {
+  const seen = seenFaults?.find(({ ticketId }) => ticketId === ticket.id);
+  return seen ? addedFaults(ticket).slice(seen.total) : [];
+}
+
+/** Work answers a ticket only if nothing was reported on it unseen, or after the work ended. */
 export const canAnswer = (work, ticket) =>
-  !work.finishedAt || lastReportAt(ticket) <= work.finishedAt;
+  !work.finishedAt ||
+  (lastReportAt(ticket) <= work.finishedAt && unseenFaults(work, ticket).length === 0);
+
+export const isReportedBefore = (ticket, { startedAt }) =>
+  !startedAt || lastReportAt(ticket) <= startedAt;
+
+const seenFaultsSchema = list(
+  shape({ ticketId: reference().required(), total: count().required() }),
+);
+
+export const seenFaultsIn = ({ seenFaults }) =>
+  seenFaults == null ? null : validate(seenFaultsSchema, seenFaults, "seenFaults");
 
 /** When, after `time`, a report next took the device out of use. Null if none did. */
 export const nextOutageAt = ({ timeline }, time) =>

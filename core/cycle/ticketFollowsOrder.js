@@ -1,10 +1,18 @@
 import { withoutCauses } from "../equipment/status.js";
 import { changeDevice } from "./device.js";
-import { finishStampOf, netOutcomeOf } from "./deviceFollowsOrder.js";
+import { finishStampOf } from "./deviceFollowsOrder.js";
+import { netOutcomeOf } from "./findings.js";
 import { isLooseRepair, showOnLiveTickets } from "./looseRepairs.js";
 import { reportedAgain } from "./reopening.js";
-import { canAnswer, duplicatesOf, nextOutageAt, ticketIdsOf } from "./reports.js";
-import { minutesBetween, plusHours } from "./targets.js";
+import {
+  canAnswer,
+  duplicatesOf,
+  lastReportAt,
+  nextOutageAt,
+  ticketIdsOf,
+  unseenFaults,
+} from "./reports.js";
+import { laterOf, minutesBetween, plusHours } from "./targets.js";
 import { AUTO_CLOSE_HOURS, logged, requeued, saveTicket, withPriority } from "./ticketRecord.js";
 
 const TICKET_STATUS_FOR = {
@@ -55,8 +63,9 @@ function stepsTo(order, ticket) {
   ].filter(Boolean);
 }
 
-/** A signed repair ends the outage that was reported before it, and no later one. */
+/** A signed repair ends the outage that was reported before it, and no later or unseen one. */
 async function withOutageEnded(rule, ticket, order) {
+  if (unseenFaults(order, ticket).some(({ isDown }) => isDown)) return ticket;
   const { downSince, downMinutes } = ticket;
   const downAgainAt = nextOutageAt(ticket, order.finishedAt);
   if (!downAgainAt) {
@@ -107,13 +116,20 @@ async function followCurrentOrder(rule, ticket, before, order) {
   };
   const isSigned = order.status === "done";
   const next = isSigned ? await withOutageEnded(rule, followed, order) : followed;
-  if (!canAnswer(order, ticket)) return reportedAgain(rule, next);
+  if (!canAnswer(order, ticket))
+    return reportedAgain(rule, next, { at: laterOf(order.finishedAt, lastReportAt(next)) });
   return isSigned ? resolved(rule, next, order) : next;
 }
 
-/** A ticket that has moved on, or was cancelled, still learns of the signature, and keeps its status. */
+/** A ticket that has moved on, or was cancelled, still learns how the order ended, and keeps its status. */
 function followEarlierOrder(rule, ticket, before, order) {
-  if (order.status !== "done" || before?.status === "done") return null;
+  if (order.isLive || before?.isLive === false) return null;
+  if (order.status === "cancelled") {
+    const details = { reason: order.cancelReason, number: order.number };
+    return ticket.status === "cancelled"
+      ? null
+      : logged(rule, ticket, "earlier_cancelled", details);
+  }
   return withOutageEnded(rule, logged(rule, ticket, ...signatureStep(order)), order);
 }
 

@@ -10,7 +10,7 @@ import { isLooseRepair } from "./looseRepairs.js";
 import { cancelledOrder } from "./orderMoves.js";
 import { openOrder, saveOrder } from "./orderRecord.js";
 import { reopened, reportedAgain } from "./reopening.js";
-import { canAnswer, lastReportAt } from "./reports.js";
+import { canAnswer, lastReportAt, ticketIdsOf } from "./reports.js";
 import { isFrozen, isMoreUrgent, TICKET_STATUSES } from "./states.js";
 import { minutesBetween } from "./targets.js";
 import {
@@ -84,7 +84,7 @@ async function accept(rule, ticket) {
     id,
     ticket,
     device: await rule.need("Equipment", ticket.equipmentId),
-    description: ticket.description,
+    description: ticket.newFault || ticket.description,
     priority: ticket.priority,
     assigneeId,
     dueDate: dueDate ?? proposedDueDate(ticket, rule.at, rule.dayOf),
@@ -130,7 +130,7 @@ async function mergeInto(rule, originalId, duplicate) {
   };
   const order = original.orderStatus && (await rule.get("WorkOrder", original.workOrderId));
   const comesTooLate = order && !canAnswer(order, merged);
-  const details = { at: rule.at, reportedAt: lastReportAt(merged) };
+  const details = { reportedAt: lastReportAt(merged) };
   saveTicket(rule, comesTooLate ? await reportedAgain(rule, merged, details) : merged);
   if (raises) await passToOrder(rule, merged);
   await changeDevice(rule, duplicate.equipmentId, (device) =>
@@ -139,7 +139,10 @@ async function mergeInto(rule, originalId, duplicate) {
   return original;
 }
 
-/** Cancels a live ticket and its live order. `kind` is "declined", "duplicate" or "retired". */
+/**
+ * Cancels a live ticket and its live order, unless that answers another too. `kind` is "declined",
+ * "duplicate" or "retired".
+ */
 export async function cancelTicket(rule, ticket, { kind, reason = "", original, stamp }) {
   const details = { reason, number: original?.number, ticketId: original?.id, ...stamp };
   saveTicket(rule, {
@@ -153,7 +156,10 @@ export async function cancelTicket(rule, ticket, { kind, reason = "", original, 
   });
   // Work that was finished before the ticket came back to the queue can still be signed.
   const order = ticket.orderStatus && (await rule.get("WorkOrder", ticket.workOrderId));
-  if (order?.isLive) await saveOrder(rule, cancelledOrder(rule, order, reason));
+  if (!order?.isLive) return;
+  const tickets = await Promise.all(ticketIdsOf(order).map((id) => rule.get("Ticket", id)));
+  if (!tickets.some((other) => other?.isLive))
+    await saveOrder(rule, cancelledOrder(rule, order, reason));
 }
 
 async function decline(rule, ticket) {

@@ -144,6 +144,7 @@ export default defineEntity({
   ],
   audience: ({ siteId, ticketSiteIds = [], orderSiteIds = [] }) =>
     everyoneAt(siteId).concat(...ticketSiteIds.map(everyoneAt), orderSiteIds.map(staffAt)),
+  standsAlone: ({ op, payload }) => op === "update" && payload.status === "out_of_service",
   requesterView: (device) => Object.fromEntries(CARD_FIELDS.map((field) => [field, device[field]])),
   searchText: (device) => [
     device.tag,

@@ -93,7 +93,7 @@ export default defineEntity({
   schema: runSchema,
   indexes: ["workOrderId"],
   listIndexes: [["equipmentId"]],
-  isMeasurement: true,
+  standsAlone: ({ op }) => op === "create",
   audience: (run) => [staffAt(run.siteId)],
 
   async create(rule) {

@@ -30,7 +30,7 @@ export default defineEntity({
   label: phrase("Thermal report"),
   schema: thermalSchema,
   listIndexes: [["equipmentId"], ["createdAt"]],
-  isMeasurement: true,
+  standsAlone: ({ op }) => op === "create",
   audience: (report) => [staffAt(report.siteId)],
   searchText: (report) => [report.equipmentTag, report.sourceName, report.technicianName],
 

@@ -37,8 +37,17 @@ export const ticketSchema = reportSchema.shape({
   photoUrls: photos(),
 });
 
-export const startingPriority = (device, { usable, patientAffected }) =>
-  usable === false || patientAffected || device?.criticality === "high" ? "urgent" : "normal";
+const takesDown = ({ usable, patientAffected }) => usable === false || Boolean(patientAffected);
+
+export const startingPriority = (device, answers) =>
+  takesDown(answers) || device?.criticality === "high" ? "urgent" : "normal";
+
+/** A retired device takes only a report that was written before the retirement, and only for the record. */
+function retirementOf({ at }, device) {
+  if (device?.status !== "retired") return null;
+  if (!(at < device.retirement?.at)) throw isRetired();
+  return { at: device.retirement.at, by: null, byName: device.retirement.byName };
+}
 
 async function followsRecentRepair(rule, equipmentId) {
   const tickets = await rule.find("Ticket", "equipmentId", equipmentId);
@@ -96,6 +105,7 @@ export default defineEntity({
     ["openedBy", "updatedAt"],
     ["patientAffected", "createdAt"],
   ],
+  standsAlone: ({ op, payload }) => op === "create" || (addsFault(payload) && !payload.status),
   audience: (ticket) => everyoneAt(ticket.siteId),
   searchText: (ticket) => [
     ticket.number,
@@ -103,6 +113,7 @@ export default defineEntity({
     ticket.deviceName,
     ticket.sector,
     ticket.description.slice(0, 500),
+    ticket.newFault?.slice(0, 500),
     ticket.openedByName,
     ticket.assigneeName,
   ],
@@ -157,21 +168,18 @@ export default defineEntity({
     const priority = isChosen ? fields.priority : startingPriority(device, fields);
     const ticket = await withReport(rule, logged(rule, blank, "opened"), fields);
     const opened = withDeadlines(rule, { ...ticket, priority });
-    if (device.status !== "retired") return saveTicket(rule, opened);
-    // A report written offline before the retirement stays on record.
-    const { at: retiredAt, byName } = device.retirement ?? {};
-    if (!(at < retiredAt)) throw isRetired();
-    await cancelTicket(rule, opened, {
-      kind: "retired",
-      stamp: { at: retiredAt, by: null, byName },
-    });
+    const stamp = retirementOf(rule, device);
+    if (stamp) await cancelTicket(rule, opened, { kind: "retired", stamp });
+    else saveTicket(rule, opened);
   },
 
   async update(rule) {
     const { record, payload } = rule;
     const status = wantedStatus(rule, TICKET_STATUSES);
-    const edited = withComments(rule, withEdits(rule), addsFault(payload) && { isReport: true });
-    let ticket = await withReport(rule, edited, validate(reportSchema, payload));
+    const answers = validate(reportSchema, payload);
+    const marks = addsFault(payload) && { isReport: true, isDown: takesDown(answers) };
+    const edited = withComments(rule, withEdits(rule), marks);
+    let ticket = await withReport(rule, edited, answers);
     const isDown = ticket !== edited;
     const isReported = isDown || ticket.comments[record.comments.length]?.isReport;
 
@@ -182,7 +190,8 @@ export default defineEntity({
     if (isReported)
       ticket = { ...ticket, otherOrders: ticket.otherOrders.filter((order) => !isFrozen(order)) };
     const isMoved = status && status !== record.status;
-    if (isReported && hasEnded(record) && !isMoved) {
+    const isLate = isReported && hasEnded(record) && !isMoved;
+    if (isLate && !retirementOf(rule, await rule.get("Equipment", record.equipmentId))) {
       // However early it was written, whoever ended the ticket's work has not seen this report.
       return saveTicket(rule, await reportedAgain(rule, ticket, { at: rule.now, isDown }));
     }

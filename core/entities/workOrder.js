@@ -144,12 +144,13 @@ function withWorkEdits(rule, order, status) {
   return isHeldNow ? { ...next, holdStamp: stampOf(rule) } : next;
 }
 
-/** The first PDF of finished work is the one on file. */
+/** The first PDF of finished work is the one on file. Its `pdfVersion` tells the app what it holds. */
 function withPdf({ payload }, order) {
   const pdfUrl = validate(file(), payload.pdfUrl, "pdfUrl");
   if (pdfUrl && !order.finishedAt)
     throw invalid("Finish the work order before adding its PDF", { field: "pdfUrl" });
-  return { ...order, pdfUrl: order.pdfUrl ?? pdfUrl };
+  if (order.pdfUrl || !pdfUrl) return order;
+  return { ...order, pdfUrl, pdfVersion: validate(line(), payload.pdfVersion, "pdfVersion") };
 }
 
 async function moveAndSave(rule, before, edited, status) {

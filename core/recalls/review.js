@@ -1,5 +1,5 @@
 // A match's state is worked out from its decisions, orders and hold, and no decision is ever removed.
-import { netOutcomeOf } from "../cycle/deviceFollowsOrder.js";
+import { netOutcomeOf } from "../cycle/findings.js";
 import { isFrozen, LIVE_ORDER_STATUSES } from "../cycle/states.js";
 import { deriveId } from "../ids.js";
 import { alertIdsOf, holdOf } from "./holds.js";

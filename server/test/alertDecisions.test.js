@@ -171,3 +171,10 @@ test("a late confirmation settles no newer text, and displaces no newer decision
   const match = await alert.matchOf(id);
   assert.deepEqual([stateOf(match), match.decisions.at(-1).kind], ["done", "out_of_use"]);
 });
+
+test("an alert's order with a failed check is no remedy, whatever outcome it names", async () => {
+  const { alert, id, state } = await matchedUnit();
+  const work = { outcome: "repaired", checklist: [{ item: "Alarm sounds", ok: false }] };
+  await cycleOf(hospital).finish(await alert.openOrder(id), work);
+  assert.equal(await state(), "review: order_failed");
+});

@@ -17,6 +17,7 @@ const { ticket, deviceStatus, adopt } = ticketChecks(hospital);
 const colleague = await hospital.addUser("technician");
 
 const FAILED = { checklist: [{ item: "Electrical safety test", ok: false }] };
+const PASSED = { checklist: [{ item: "Electrical safety test", ok: true }] };
 const order = (id) => admin.get("WorkOrder", id);
 const update = (entity, entityId, payload) => ({ entity, op: "update", entityId, payload });
 const create = (entity, payload, entityId = randomUUID()) => ({
@@ -145,7 +146,7 @@ test("a failed check holds the device in any type of order, unless it is returne
   }
 });
 
-test("the requester is told that a repair with a failed check did not fix it, and a later one does", async () => {
+test("the requester is told that a repair with a failed check did not fix it, and only a pass of it does", async () => {
   const { ticketId, equipmentId } = await cycle.resolved({}, FAILED);
   assert.equal((await ticket(ticketId)).outcome, "not_repaired");
   await technician.create("WorkOrder", {
@@ -155,6 +156,8 @@ test("the requester is told that a repair with a failed check did not fix it, an
   });
   assert.equal(await deviceStatus(equipmentId), "out_of_service");
   await cycle.resolved({ equipmentId });
+  assert.equal(await deviceStatus(equipmentId), "out_of_service");
+  await cycle.resolved({ equipmentId }, PASSED);
   assert.equal(await deviceStatus(equipmentId), "active");
 });
 
@@ -185,4 +188,37 @@ test("a release of a failed check is not undone by the signature that follows", 
   });
   await technician.update("WorkOrder", orderId, { status: "done" });
   assert.equal(await deviceStatus(equipmentId), "active");
+});
+
+test("a recorded failure is taken back by a pass, which leaves its trace, and not by N/A", async () => {
+  for (const [notApplicable, status] of [
+    [undefined, "active"],
+    [true, "out_of_service"],
+  ]) {
+    const { orderId, equipmentId } = await cycle.started();
+    await technician.update("WorkOrder", orderId, FAILED);
+    await cycle.finish(orderId, { checklist: [{ ...PASSED.checklist[0], notApplicable }] });
+    assert.equal(await deviceStatus(equipmentId), status);
+    assert.deepEqual((await order(orderId)).replacedWork[0].checklist, FAILED.checklist);
+  }
+});
+
+test("adopted work does not clear a failure that a colleague found meanwhile", async () => {
+  const { orderId, equipmentId } = await cycle.started();
+  await coordinator.update("WorkOrder", orderId, { assigneeId: colleague.id });
+  await colleague.update("WorkOrder", orderId, FAILED);
+  await technician.attempt("WorkOrder", "update", orderId, await signedWork(technician, PASSED));
+  await adopt(orderId);
+  assert.equal(await deviceStatus(equipmentId), "out_of_service");
+});
+
+test("neither an incident nor a hold by hand waits behind a refused edit of the device", async () => {
+  for (const fact of [
+    (equipmentId) => create("Ticket", { equipmentId, description: "Shock", patientAffected: true }),
+    (id) => update("Equipment", id, { status: "out_of_service" }),
+  ]) {
+    const id = await hospital.addDevice();
+    await coordinator.push([update("Equipment", id, { tag: "" }), fact(id)]);
+    assert.equal(await deviceStatus(id), "out_of_service");
+  }
 });

@@ -226,3 +226,24 @@ test("a finished repair can be given an earlier ticket, keeping its signer, but 
   const { kind, byName } = (await ticket(ticketId)).timeline.at(-1);
   assert.deepEqual([kind, byName], ["resolved", "Tiago Technician"]);
 });
+
+test("merging two tickets that one repair answers keeps that repair", async () => {
+  const { ticketId, equipmentId } = await cycle.opened();
+  const second = await cycle.opened({ equipmentId });
+  const orderId = await technician.create("WorkOrder", {
+    equipmentId,
+    ...(await signedWork(technician, { status: "awaiting_signature" })),
+  });
+  await coordinator.update("Ticket", second.ticketId, {
+    status: "cancelled",
+    duplicateOf: ticketId,
+  });
+  await sign(orderId);
+  assert.equal((await ticket(ticketId)).status, "resolved");
+});
+
+test("an added fault brings no retired device's ticket back to the queue", async () => {
+  const { ticketId, equipmentId } = await unsigned();
+  await coordinator.update("Equipment", equipmentId, { status: "retired" });
+  assert.equal(await refusal(requester, ticketId, NEW_FAULT), "validation");
+});

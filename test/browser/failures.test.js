@@ -126,7 +126,9 @@ test("a failed check on a preventive order asks what becomes of the device", asy
 });
 
 test("a run reopened after its template changed has the current steps, and joins its open order", async () => {
-  const { orderId, equipmentId, templateId } = await calibrationOrder(hospital);
+  const { orderId, equipmentId, templateId } = await calibrationOrder(hospital, {
+    templateId: null,
+  });
   const path = `/runs/new?equipmentId=${equipmentId}&templateId=${templateId}`;
   await tiago.open(path);
   await tiago.tap("Casing intact: OK", "radio");

@@ -5,6 +5,7 @@ import { until } from "../../app/test/support/until.js";
 import { cycleOf } from "../../server/test/support/cycle.js";
 import { createHospital } from "../../server/test/support/hospital.js";
 import { drawJpeg } from "../support/media.js";
+import { previewedPdf, readPdf } from "../support/pdf.js";
 import { signAndRead } from "../support/signing.js";
 import { setStage } from "../support/stage.js";
 
@@ -32,6 +33,26 @@ test("a technician who gets an order back continues from their colleague's work"
   const { text, images } = await signAndRead(tiago);
   assert.match(text, /Wet board.*Leakage Passed.*Seal 2/);
   assert.equal(images.length, 2);
+});
+
+test("a PDF made offline gives way to one with the failure that its signer never saw", async () => {
+  const { orderId } = await cycle.started({}, { checklist: [{ item: "Leakage" }] });
+  await tiago.open(`/work-orders/${orderId}/work`);
+  await tiago.tap("Leakage: Passed", "radio");
+  await tiago.setOffline(true);
+  await coordinator.update("WorkOrder", orderId, { checklist: [{ item: "Leakage", ok: false }] });
+  await tiago.tap("Battery", "radio");
+  await tiago.tap("Finish");
+  assert.doesNotMatch((await signAndRead(tiago)).text, /Failed/);
+  await tiago.setOffline(false);
+
+  await alice.open(`/work-orders/${orderId}`);
+  await alice.control("PDF made at the signing").waitFor();
+  await alice.tap("Open PDF");
+  assert.match(
+    (await readPdf(await previewedPdf(alice))).text,
+    /Failed: not fit for use.*Recorded, then replaced.*Leakage: Failed/,
+  );
 });
 
 test("a hold sends the work although a part row is empty", async () => {

@@ -17,6 +17,7 @@ const EVENTS = {
 export default function StatusEventRow({ record: { kind, at, byName, causes, reason } }) {
   const { t, format } = useWording();
   const [title, icon, tone] = EVENTS[kind];
+  const listed = causes.map((cause) => t(CAUSES[cause.kind].label)).join("; ");
   return (
     <ListRow
       icon={icon}
@@ -24,7 +25,9 @@ export default function StatusEventRow({ record: { kind, at, byName, causes, rea
       title={t(title)}
       lines={[
         dotted(format.dateTime(at), byName),
-        causes.map((cause) => t(CAUSES[cause.kind].label)).join("; "),
+        kind === "held" || !listed
+          ? listed
+          : t("It was out of service for: {{causes}}", { causes: listed }),
       ]}
     >
       {reason ? (

@@ -3,7 +3,7 @@ import { useWatch } from "react-hook-form";
 import { invalid } from "../../../core/change/rejection.js";
 import { openWorkOf } from "../../../core/cycle/openWork.js";
 import { statusChoiceSchema } from "../../../core/entities/equipment.js";
-import { causeKey, needsRelease } from "../../../core/equipment/status.js";
+import { causeKey } from "../../../core/equipment/status.js";
 import { causeText } from "../../constants/causes.js";
 import { EQUIPMENT_STATUS } from "../../constants/labels.js";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
@@ -13,6 +13,12 @@ import Notice from "../common/Notice";
 import ChipsField from "../form/ChipsField";
 import FormSheet from "../form/FormSheet";
 import TextField from "../form/TextField";
+
+/** A release and a revival are each explained in the device's history. */
+const needsReason = (device, status) =>
+  device.status === "retired"
+    ? status !== "retired"
+    : status === "active" && device.causes.length > 0;
 
 /** What will follow from the chosen status, where that is not plain. */
 function Consequence({ device, status }) {
@@ -40,7 +46,6 @@ function Consequence({ device, status }) {
 function Fields({ form, device, isRelease, work }) {
   const { t, optionsOf } = useWording();
   const status = useWatch({ control: form.control, name: "status" });
-  const isReasonNeeded = status === "active" && needsRelease(device);
   return (
     <>
       {!isRelease && (
@@ -69,7 +74,7 @@ function Fields({ form, device, isRelease, work }) {
           name="releaseReason"
           type="paragraph"
           label={t("Reason")}
-          hint={!isReasonNeeded && t("Optional")}
+          hint={!needsReason(device, status) && t("Optional")}
         />
       )}
     </>
@@ -96,6 +101,8 @@ export default function StatusSheet({ device: current, isRelease, onClose }) {
   async function save(choice) {
     if (choice.status === "retired" && work && !choice.openWork)
       throw invalid("Choose what happens to the open work", { field: "openWork" });
+    if (needsReason(device, choice.status) && !choice.releaseReason)
+      throw invalid("Give a reason to release this device to service", { field: "releaseReason" });
     await store.update("Equipment", device.id, {
       ...choice,
       seenCauses: device.causes.map(causeKey),

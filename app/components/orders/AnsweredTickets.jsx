@@ -2,12 +2,13 @@ import { useController } from "react-hook-form";
 import { ticketsToAnswer } from "../../../core/cycle/looseRepairs.js";
 import useLive from "../../hooks/useLive.js";
 import useWording from "../../hooks/useWording.js";
+import { answersTicket } from "../../utils/orders/finishing.js";
 import { ticketLine } from "../../utils/tickets/reportsIn.js";
 import Card from "../common/Card";
 import Checkbox from "../common/Checkbox";
 import Text from "../common/Text";
 
-/** The open tickets that a repair started from the device will resolve, unless they are unticked. */
+/** The open tickets of the device. A repair started from it resolves those that are ticked. */
 export default function AnsweredTickets({ form, order }) {
   const { t } = useWording();
   const { data: tickets } = useLive(
@@ -15,9 +16,9 @@ export default function AnsweredTickets({ form, order }) {
     (store) => ticketsToAnswer(store, order),
     order.ticketId,
   );
-  const { value: unansweredIds, onChange } = useController({
+  const { value: ticketChoices, onChange } = useController({
     control: form.control,
-    name: "unansweredIds",
+    name: "ticketChoices",
   }).field;
   if (!tickets?.length) return null;
   return (
@@ -26,18 +27,17 @@ export default function AnsweredTickets({ form, order }) {
         <Checkbox
           key={ticket.id}
           label={ticketLine(ticket)}
-          value={!unansweredIds.includes(ticket.id)}
+          value={answersTicket({ ...order, ticketChoices }, ticket)}
           onChange={(isAnswered) =>
-            onChange(
-              isAnswered
-                ? unansweredIds.filter((id) => id !== ticket.id)
-                : [...unansweredIds, ticket.id],
-            )
+            onChange([
+              { id: ticket.id, isAnswered },
+              ...ticketChoices.filter(({ id }) => id !== ticket.id),
+            ])
           }
         />
       ))}
       <Text kind="small" muted>
-        {t("Untick any that it does not put right, and it stays in the queue.")}
+        {t("Tick those that it puts right. The others stay in the queue.")}
       </Text>
     </Card>
   );

@@ -1,7 +1,12 @@
 import { useWatch } from "react-hook-form";
 import { FAILURE_CODE, OUTCOME } from "../../constants/orderLabels.js";
 import useWording from "../../hooks/useWording.js";
-import { hasFailedCheck, outcomeOf, returnsDespiteFailure } from "../../utils/orders/finishing.js";
+import {
+  hasFailedCheck,
+  outcomeOf,
+  returnsDespiteFailure,
+  withTyped,
+} from "../../utils/orders/finishing.js";
 import { labelIn } from "../../utils/orders/orderWording.js";
 import Button from "../common/Button";
 import Card from "../common/Card";
@@ -17,7 +22,7 @@ export default function DiagnosisFields({ form, order }) {
     control: form.control,
     name: ["outcome", "checklist", "isReturned"],
   });
-  const work = { ...order, outcome: chosen, checklist, isReturned };
+  const work = withTyped(order, { outcome: chosen, checklist, isReturned });
   const outcome = outcomeOf(work);
   const isRepair = order.type === "corrective";
   const asPlanned = t("Carried out as planned");

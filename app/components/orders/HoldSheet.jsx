@@ -1,6 +1,6 @@
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useWording from "../../hooks/useWording.js";
-import { progressOf, stoppedTimer, workDraftName } from "../../utils/orders/workDraft.js";
+import { sendWithProgress, stoppedTimer } from "../../utils/orders/workDraft.js";
 import ReasonSheet from "../common/ReasonSheet";
 
 /** Puts an order on hold, and sends the work so far so that a colleague could take it over. */
@@ -9,10 +9,7 @@ export default function HoldSheet({ order, onHeld, onClose }) {
   const { store } = useWorkplace();
 
   async function hold(holdReason) {
-    const name = workDraftName(order.id);
-    const progress = progressOf(order, await store.drafts.read(name));
-    const payload = { ...progress, ...stoppedTimer(order, store.now()), holdReason };
-    await store.update("WorkOrder", order.id, payload, { draft: name });
+    await sendWithProgress(store, order, { ...stoppedTimer(order, store.now()), holdReason });
     onHeld?.();
   }
 

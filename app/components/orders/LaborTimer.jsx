@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { laborMinutesAt, workSchema } from "../../../core/cycle/orderContent.js";
+import { PLAUSIBLE_LABOR } from "../../../core/cycle/orderNeeds.js";
 import { shape } from "../../../core/fields.js";
 import { LIMITS } from "../../../core/limits.js";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
@@ -13,7 +14,7 @@ import FormSheet from "../form/FormSheet";
 import TextField from "../form/TextField";
 
 const LABOR_SCHEMA = shape({
-  laborMinutes: workSchema.fields.laborMinutes.max(LIMITS.laborMinutes),
+  laborMinutes: workSchema.fields.laborMinutes.max(LIMITS.laborMinutes, PLAUSIBLE_LABOR.text),
 });
 
 const twoDigits = (value) => String(Math.floor(value)).padStart(2, "0");

@@ -2,7 +2,9 @@ import { useState } from "react";
 import { hasRole, MANAGERS } from "../../../core/access.js";
 import { isFrozen } from "../../../core/cycle/states.js";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
+import { useRecord } from "../../hooks/useLive.js";
 import useWording from "../../hooks/useWording.js";
+import { sendWithProgress } from "../../utils/orders/workDraft.js";
 import Button from "../common/Button";
 import ReasonSheet from "../common/ReasonSheet";
 import Row from "../common/Row";
@@ -16,6 +18,7 @@ export default function OrderActions({ order }) {
   const { store, user } = useWorkplace();
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
+  const ticket = useRecord("Ticket", order.ticketId);
   const isManager = hasRole(user, MANAGERS);
 
   const action = (name, label, props) => (
@@ -40,12 +43,14 @@ export default function OrderActions({ order }) {
       {sheet === "cancel" && (
         <ReasonSheet
           title={t("Cancel work order")}
-          message={order.ticketId && t("Its ticket goes back to the queue, and shows this reason.")}
+          message={
+            ticket?.orderStatus &&
+            ticket.workOrderId === order.id &&
+            t("Its ticket goes back to the queue, and shows this reason.")
+          }
           action={t("Cancel work order")}
           danger
-          onSubmit={(reason) =>
-            store.update("WorkOrder", order.id, { status: "cancelled", reason })
-          }
+          onSubmit={(reason) => sendWithProgress(store, order, { status: "cancelled", reason })}
           onClose={close}
         >
           <CancelWarning status={order.status} />

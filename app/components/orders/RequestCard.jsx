@@ -13,7 +13,9 @@ import ReopeningNotice from "../tickets/ReopeningNotice";
 function TicketRequest({ ticket, orderText }) {
   const { t, format } = useWording();
   const go = useGo();
-  const texts = [...new Set([ticket.description, orderText])].filter(Boolean);
+  const texts = [
+    ...new Set([ticket.description, orderText !== ticket.newFault && orderText]),
+  ].filter(Boolean);
   return (
     <Card
       title={ticket.duplicateOf ? t("Also reported") : t("Request")}

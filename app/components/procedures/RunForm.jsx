@@ -76,7 +76,7 @@ export default function RunForm({ device, template, workOrderId = null }) {
       restore={(typed) => onCurrentSteps(typed, steps)}
       prepare={async (run) => ({
         ...run,
-        workOrderId: workOrderId ?? (await orderAwaiting(store, run)),
+        workOrderId: workOrderId ?? (await orderAwaiting(store, device, template)),
       })}
       onSaved={(id) => go.replace("Run", { id })}
     >

@@ -35,15 +35,17 @@ export default function HandOverSheet({ user, duties, onSubmit, onClose }) {
                 </Text>
               )}
             </FirstFew>
-            <Select
-              label={title}
-              placeholder={t("Hand over to…")}
-              options={others
-                .filter((other) => mayTakeOver(other, duty))
-                .map(({ id, name }) => ({ value: id, label: name }))}
-              value={takers[duty.key]}
-              onChange={(id) => setTakers({ ...takers, [duty.key]: id })}
-            />
+            {duty.kind.handOver && (
+              <Select
+                label={title}
+                placeholder={t("Hand over to…")}
+                options={others
+                  .filter((other) => mayTakeOver(other, duty))
+                  .map(({ id, name }) => ({ value: id, label: name }))}
+                value={takers[duty.key]}
+                onChange={(id) => setTakers({ ...takers, [duty.key]: id })}
+              />
+            )}
           </View>
         );
       })}

@@ -1,15 +1,6 @@
 import useWording from "../../hooks/useWording.js";
 import Notice from "../common/Notice";
 
-const latestAddition = ({ comments, timeline }) =>
-  [
-    ...comments.filter(({ isReport }) => isReport),
-    ...timeline.filter(({ kind }) => kind === "merged"),
-  ]
-    .sort((a, b) => Date.parse(a.at) - Date.parse(b.at))
-    .map(({ text, reason }) => text ?? reason)
-    .at(-1);
-
 /** Why a ticket came back after its last repair, while that is still to be put right. */
 export default function ReopeningNotice({ ticket }) {
   const { t } = useWording();
@@ -20,6 +11,6 @@ export default function ReopeningNotice({ ticket }) {
   return step.kind === "reopened" ? (
     <Notice tone="warning" title={t("Still broken")} message={step.reason} />
   ) : (
-    <Notice tone="warning" title={t("Reported again")} message={latestAddition(ticket)} />
+    <Notice tone="warning" title={t("Reported again")} message={ticket.newFault} />
   );
 }

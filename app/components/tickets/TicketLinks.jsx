@@ -45,7 +45,7 @@ export default function TicketLinks({ ticket, device, orders }) {
             key={order.id}
             icon="construct-outline"
             title={`${t("Work order")} ${order.number}`}
-            lines={[order.assigneeName, order.finishedAt && order.diagnosis]}
+            lines={[!order.assigneeLeft && order.assigneeName, order.finishedAt && order.diagnosis]}
             onPress={() => go("WorkOrder", { id: order.id })}
           >
             <OrderPills order={order} />

@@ -67,11 +67,14 @@ const STANDINGS = {
     t("Closed on {{day}}", { day: format.day(closedAt) }),
     outcome === "not_repaired" && t("It could not be repaired"),
   ],
-  cancelled: ({ duplicateOf, cancelReason }, context) => [
+  cancelled: ({ duplicateOf, cancelReason, timeline }, context) => [
     duplicateOf
       ? context.t("Followed up in another ticket")
       : context.t("This ticket was cancelled"),
     cancelReason,
+    timeline.at(-1).kind === "resolved" &&
+      timeline.at(-1).outcome !== "not_repaired" &&
+      context.t("The repair was carried out all the same."),
     duplicateOf && context.original && standingOfOriginal(context.original, context),
   ],
 };

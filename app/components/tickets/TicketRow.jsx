@@ -18,7 +18,7 @@ export default function TicketRow({ record, selected, onDevice }) {
       icon={onDevice && "chatbox-ellipses-outline"}
       title={onDevice ? `${t("Ticket")} ${ticket.number}` : deviceOf(ticket)}
       lines={[
-        ticket.description,
+        dotted(ticket.newFault, ticket.description),
         dotted(ticket.sector, format.ago(ticket.createdAt), ticket.assigneeName),
       ]}
       selected={selected}

@@ -38,11 +38,8 @@ const STEPS = {
     phrase("Work order {{number}} cancelled: another did its job"),
     "swap-horizontal",
   ],
-  reported_again: [
-    phrase("Back in the queue: a report came after the work or decision"),
-    "refresh",
-    "danger",
-  ],
+  reported_again: [phrase("Back in the queue for the new report"), "refresh", "danger"],
+  earlier_cancelled: [phrase("Earlier work order {{number}} cancelled"), "close"],
   original_resolved: [phrase("The work on {{number}} is finished"), "checkmark-done", "success"],
   reopened: [phrase("Reported as still broken"), "refresh", "danger"],
   closed: [phrase("Ticket closed"), "lock-closed-outline"],

@@ -17,6 +17,7 @@ import { useFeedback } from "../../contexts/FeedbackContext.js";
 import { useWorkplace } from "../../contexts/WorkplaceContext.js";
 import useGo from "../../hooks/useGo.js";
 import { useRecord } from "../../hooks/useLive.js";
+import useOrderRuns from "../../hooks/useOrderRuns.js";
 import useWording from "../../hooks/useWording.js";
 import { describeAdoption } from "../../utils/orders/describeAdoption.js";
 import { deviceOf, labelIn } from "../../utils/orders/orderWording.js";
@@ -28,6 +29,7 @@ function Review({ late }) {
   const go = useGo();
   const [isDismissing, setDismissing] = useState(false);
   const order = useRecord("WorkOrder", late.adoptedOrderId ?? late.workOrderId);
+  const runs = useOrderRuns({ id: late.workOrderId, equipmentId: late.equipmentId });
   const missing = missingFor(late, "awaiting_signature");
 
   async function adopt() {
@@ -48,7 +50,7 @@ function Review({ late }) {
 
   return (
     <Screen footer={late.status !== "adopted" && decisions}>
-      {missing.length === 0 && <FailureNotice work={late} />}
+      <FailureNotice work={late} runs={runs} />
       {missing.length > 0 && (
         <Notice
           tone="warning"

@@ -1,4 +1,5 @@
 import { hasRole, STAFF } from "../../../core/access.js";
+import { isMarked } from "../../../core/cycle/orderContent.js";
 import { isWorkable, mayEditOrder } from "../../../core/entities/workOrder.js";
 import { readableNumber } from "../../../core/ids.js";
 import Button from "../../components/common/Button";
@@ -14,6 +15,7 @@ import StatusNotice from "../../components/equipment/StatusNotice";
 import PhotoStrip from "../../components/media/PhotoStrip";
 import DeviceWarnings from "../../components/orders/DeviceWarnings";
 import FailureNotice from "../../components/orders/FailureNotice";
+import FirstPdfButton from "../../components/orders/FirstPdfButton";
 import LateWorkNotice from "../../components/orders/LateWorkNotice";
 import NextStepButton, { hasNextStep } from "../../components/orders/NextStepButton";
 import OrderActions from "../../components/orders/OrderActions";
@@ -74,21 +76,7 @@ function Standing({ order }) {
       />
     );
   return order.adoptedFrom ? (
-    <Notice message={t("Adopted from late work.")}>
-      {link(order.adoptedFrom)}
-      {order.latePdfUrl && (
-        <Button
-          label={t("PDF made at the signing")}
-          kind="plain"
-          onPress={() =>
-            go("PdfPreview", {
-              url: order.latePdfUrl,
-              name: readableNumber("OS", order.adoptedFrom),
-            })
-          }
-        />
-      )}
-    </Notice>
+    <Notice message={t("Adopted from late work.")}>{link(order.adoptedFrom)}</Notice>
   ) : null;
 }
 
@@ -137,7 +125,12 @@ export function OrderDetail({ order }) {
   const isStaff = hasRole(user, STAFF);
   const canWork = isWorkable(user, order);
   const runs = useOrderRuns(order);
-  const showsWork = order.finishedAt || order.diagnosis || order.holdReason || !order.startedAt;
+  const showsWork =
+    order.finishedAt ||
+    order.diagnosis ||
+    order.holdReason ||
+    order.checklist.some(isMarked) ||
+    !order.startedAt;
 
   return (
     <Screen
@@ -165,6 +158,7 @@ export function OrderDetail({ order }) {
               {`${t("SHA-256 of the signed content")}: ${order.contentHash}`}
             </Text>
           )}
+          {order.status === "done" && <FirstPdfButton order={order} />}
         </Card>
       ) : null}
       <ReplacedWork order={order} />

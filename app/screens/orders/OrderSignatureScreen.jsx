@@ -112,7 +112,11 @@ function Signing({ shown, proposedName }) {
           </Text>
         ))}
         <Text kind="small" muted>
-          {dotted(shown.number, shown.assigneeName, shown.description)}
+          {dotted(
+            shown.number,
+            shown.assigneeName,
+            shown.description !== shown.tickets?.[0]?.description && shown.description,
+          )}
         </Text>
       </Card>
     </Screen>

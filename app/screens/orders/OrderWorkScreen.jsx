@@ -11,6 +11,7 @@ import Row from "../../components/common/Row";
 import Screen from "../../components/common/Screen";
 import Text from "../../components/common/Text";
 import TextField from "../../components/form/TextField";
+import AddedFaults from "../../components/orders/AddedFaults";
 import AnsweredTickets from "../../components/orders/AnsweredTickets";
 import ChecklistMarks from "../../components/orders/ChecklistMarks";
 import DiagnosisFields from "../../components/orders/DiagnosisFields";
@@ -26,7 +27,7 @@ import useGo from "../../hooks/useGo.js";
 import useOrderRuns from "../../hooks/useOrderRuns.js";
 import useSchemaForm from "../../hooks/useSchemaForm.js";
 import useWording from "../../hooks/useWording.js";
-import { missingBeforeSigning } from "../../utils/orders/finishing.js";
+import { missingBeforeSigning, withTyped } from "../../utils/orders/finishing.js";
 import { deviceOf } from "../../utils/orders/orderWording.js";
 import {
   draftedWork,
@@ -63,12 +64,9 @@ function Execution({ order, draft }) {
   const [isHolding, setHolding] = useState(false);
   const runs = useOrderRuns(order);
   const missingIn = (values) =>
-    missingBeforeSigning({
-      ...order,
-      ...values,
-      runs,
-      laborMinutes: laborMinutesAt(order, store.now()),
-    });
+    missingBeforeSigning(
+      withTyped(order, { ...values, runs, laborMinutes: laborMinutesAt(order, store.now()) }),
+    );
   const toDraft = useCallback((values) => draftOf(order, values), [order]);
   const form = useSchemaForm(draftSchema, {
     initial: draftedWork(order, draft),
@@ -123,6 +121,7 @@ function Execution({ order, draft }) {
           </Text>
         ) : null}
       </View>
+      <AddedFaults order={order} />
       <LaborTimer order={order} />
       {step === STEP.work ? (
         <>

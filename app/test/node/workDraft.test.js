@@ -6,7 +6,14 @@ import { createHospital } from "../../../server/test/support/hospital.js";
 import { calibrationOrder } from "../../../server/test/support/procedures.js";
 import { startTestServer } from "../../../server/test/support/server.js";
 import { missingBeforeSigning, orderToSign, wholeWork } from "../../utils/orders/finishing.js";
-import { draftedWork, draftOf, progressOf, runningTimer } from "../../utils/orders/workDraft.js";
+import {
+  draftedWork,
+  draftOf,
+  progressOf,
+  runningTimer,
+  sendWithProgress,
+  workDraftName,
+} from "../../utils/orders/workDraft.js";
 import { openPhone } from "../support/phone.js";
 
 const server = await startTestServer();
@@ -186,4 +193,48 @@ test("a finished order keeps its device's nameplate when the registry is correct
   const { orderId } = await cycle.resolved({ equipmentId });
   await coordinator.update("Equipment", equipmentId, { serial: "SECOND" });
   assert.equal((await coordinator.get("WorkOrder", orderId)).nameplate.serial, "FIRST");
+});
+
+test("a fault that never reached the technician is not resolved by their work, and keeps its hold", async () => {
+  const { phone, order, ticketId } = await onPhone();
+  await hospital.requester.update("Ticket", ticketId, {
+    usable: false,
+    comments: [{ text: "Smoke" }],
+  });
+  server.advance(60_000);
+  await signOn(phone, order, { diagnosis: "Wheel oiled" });
+  await phone.sync();
+  assert.equal((await coordinator.get("Equipment", order.equipmentId)).status, "out_of_service");
+  assert.equal(
+    (await coordinator.get("WorkOrder", await cycle.accept(ticketId))).description,
+    "Smoke",
+  );
+});
+
+test("a repair from the device does not answer a ticket that arrives meanwhile, unless it is ticked", async () => {
+  const equipmentId = await hospital.addDevice();
+  const id = await technician.create("WorkOrder", { equipmentId, status: "in_progress" });
+  server.advance(1000);
+  const { ticketId } = await cycle.opened({ equipmentId });
+  const { store } = (await onPhone()).phone;
+  const answered = async (draft) =>
+    wholeWork(await orderToSign(store, await store.get("WorkOrder", id), draft, store.now()))
+      .ticketIds;
+  assert.deepEqual(await answered(null), []);
+  assert.deepEqual(await answered({ ticketChoices: [{ id: ticketId, isAnswered: true }] }), [
+    ticketId,
+  ]);
+});
+
+test("a draft's Not repaired outlasts a colleague's Repaired, and cancelling sends its failed check", async () => {
+  const { phone, order } = await onPhone();
+  const draft = draftOf(order, {
+    outcome: "not_repaired",
+    checklist: [{ item: "Leakage", ok: false }],
+  });
+  assert.equal(draftedWork({ ...order, outcome: "repaired" }, draft).outcome, "not_repaired");
+  await phone.store.drafts.write(workDraftName(order.id), draft);
+  await sendWithProgress(phone.store, order, { status: "cancelled" });
+  await phone.sync();
+  assert.equal((await coordinator.get("Equipment", order.equipmentId)).status, "out_of_service");
 });

@@ -27,7 +27,7 @@ export async function describeAdoption(store, actor, late, t) {
       ),
     device.status === "active" && t("The device will be in service."),
     device.status === "out_of_service" &&
-      t("The device stays out of service: {{causes}}.", { causes }),
+      t("The device will be out of service: {{causes}}.", { causes }),
   ]
     .filter(Boolean)
     .join(" ");

@@ -1,6 +1,5 @@
 // What went wrong in an order, in the same words on every screen, in its PDF and in the export.
-import { faultLeftBy, overlookedChecks } from "../../../core/cycle/deviceFollowsOrder.js";
-import { itemsMarked } from "../../../core/cycle/orderContent.js";
+import { failedChecks, faultLeftBy, overlookedChecks } from "../../../core/cycle/findings.js";
 import { lacksRun } from "../../../core/cycle/orderNeeds.js";
 import { standsFailed } from "../../../core/cycle/orderRuns.js";
 import { failedStepsOf } from "../procedures/wording.js";
@@ -16,26 +15,27 @@ function runLine(run, runs, { t, format }) {
     : t("{{procedure}} failed, and passed when repeated. At first: {{steps}}", params);
 }
 
-/** `{isUnfit, title, lines}` of finished work and any `otherRuns` of its order. Null when all went as planned. */
+/** `{isUnfit, title, lines}` of work and any `otherRuns` of its order. Null when all went as planned. */
 export function failuresOf(work, otherRuns, wording) {
   const { t } = wording;
   const runs = [...(work.runs ?? []), ...unsignedRuns(work, otherRuns)];
   const listed = (items, line) => items.length > 0 && line({ items: items.join("; ") });
-  const failed = itemsMarked(work.checklist, "failed");
-  const isUnfit =
-    Boolean(faultLeftBy({ ...work, finishedAt: true })) ||
-    runs.some((run) => standsFailed(run, runs));
+  const failed = failedChecks(work);
+  const isUnfit = Boolean(faultLeftBy(work)) || runs.some((run) => standsFailed(run, runs));
+  const reason = work.finishedAt && failed.length > 0 && work.returnReason;
   const lines = [
     ...runs.filter((run) => !run.overallPass).map((run) => runLine(run, runs, wording)),
     listed(failed, (params) => t("Failed checks: {{items}}", params)),
     listed(overlookedChecks(work), (params) =>
       t("Recorded as failed, unseen by whoever finished: {{items}}", params),
     ),
-    work.outcome === "not_repaired" && t("It could not be repaired"),
-    !isUnfit &&
-      failed.length > 0 &&
-      t("Returned to service because: {{reason}}", { reason: work.returnReason }),
-    lacksRun(work.noRunReason ? work : { ...work, runs }) &&
+    faultLeftBy(work)?.kind === "repair" && t("It could not be repaired"),
+    reason &&
+      (isUnfit
+        ? t("Failed checks accepted because: {{reason}}", { reason })
+        : t("Returned to service because: {{reason}}", { reason })),
+    work.finishedAt &&
+      lacksRun(work.noRunReason ? work : { ...work, runs }) &&
       t("The procedure was not run: {{reason}}", {
         reason: work.noRunReason || t("no reason was recorded"),
       }),

@@ -1,9 +1,9 @@
 // From a technician's draft to what the signer is shown, and the change that carries it.
 import { validate } from "../../../core/change/validate.js";
+import { failedChecks } from "../../../core/cycle/findings.js";
 import { ticketsToAnswer } from "../../../core/cycle/looseRepairs.js";
 import {
   finishedWork,
-  itemsMarked,
   laborMinutesAt,
   pickFields,
   WORK_FIELDS,
@@ -11,13 +11,26 @@ import {
 import { BEFORE_FREEZING, lacksRun, needsOf, unmet } from "../../../core/cycle/orderNeeds.js";
 import { runsOf, shownRunsSchema } from "../../../core/cycle/orderRuns.js";
 import { workVersionOf } from "../../../core/cycle/replacedWork.js";
+import { addedFaults, isReportedBefore } from "../../../core/cycle/reports.js";
 import { sealed } from "../../../core/cycle/signedContent.js";
 import { phrase } from "../../../core/text.js";
 import { draftedWork, namedParts } from "./workDraft.js";
 
 const isRepair = ({ type }) => type === "corrective";
 
-export const hasFailedCheck = ({ checklist }) => itemsMarked(checklist, "failed").length > 0;
+/** The order with typed values over it. A failed mark that it has on record still counts. */
+export const withTyped = (order, values) => ({
+  ...order,
+  ...values,
+  replacedWork: [...(order.replacedWork ?? []), { checklist: order.checklist }],
+});
+
+/** Unless the technician says otherwise, a repair answers what was reported before it began. */
+export const answersTicket = (work, ticket) =>
+  work.ticketChoices.find(({ id }) => id === ticket.id)?.isAnswered ??
+  isReportedBefore(ticket, work);
+
+export const hasFailedCheck = (work) => failedChecks(work).length > 0;
 
 /** A repair is taken to have worked, until something fails or the technician says otherwise. */
 export const outcomeOf = (work) =>
@@ -50,7 +63,7 @@ export const missingBeforeSigning = (work) =>
 /** The order as it would be frozen at `now`, with the hash that its signer vouches for and the `tickets` that it answers. */
 export async function orderToSign(reader, order, draft, now) {
   const runs = await runsOf(reader, order);
-  const work = { ...order, ...draftedWork(order, draft), runs };
+  const work = withTyped(order, { ...draftedWork(order, draft), runs });
   const finished = finishedWork(work, {
     laborMinutes: laborMinutesAt(order, now),
     parts: namedParts(work.parts),
@@ -58,11 +71,12 @@ export async function orderToSign(reader, order, draft, now) {
     noRunReason: lacksRun(work) ? work.noRunReason : "",
     returnReason: returnsDespiteFailure(work) ? work.returnReason : "",
   });
-  const tickets = await ticketsToAnswer(reader, order);
+  const offered = await ticketsToAnswer(reader, order);
+  const own = await reader.get("Ticket", order.ticketId);
   return {
-    ...sealed({ ...work, ...finished }, runs),
+    ...sealed({ ...work, ...finished, finishedAt: now }, runs),
     seenWork: workVersionOf(order),
-    tickets: tickets.filter(({ id }) => !work.unansweredIds.includes(id)),
+    tickets: own ? [own] : offered.filter((ticket) => answersTicket(work, ticket)),
   };
 }
 
@@ -71,4 +85,8 @@ export const wholeWork = (shown) => ({
   ...pickFields(shown, [...WORK_FIELDS, "contentHash", "seenWork"]),
   runs: validate(shownRunsSchema, shown.runs),
   ticketIds: shown.tickets.map(({ id }) => id),
+  seenFaults: shown.tickets.map((ticket) => ({
+    ticketId: ticket.id,
+    total: addedFaults(ticket).length,
+  })),
 });

@@ -33,6 +33,7 @@ const COMBINED = {
   photoUrls: bothLists((url) => url),
   diagnosis: bothTexts,
   notes: bothTexts,
+  outcome: (_, mine, theirs) => (mine === "not_repaired" ? mine : theirs),
 };
 
 /** One field, from its `base`, the draft's value and the order's. */

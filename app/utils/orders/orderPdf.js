@@ -1,31 +1,12 @@
 import { invalid } from "../../../core/change/rejection.js";
-import { runsOf } from "../../../core/cycle/orderRuns.js";
-import { ticketsBehind } from "../../../core/cycle/reports.js";
 import { mayFilePdf } from "../../../core/entities/workOrder.js";
 import { toJpeg } from "../device/jpeg";
 import { htmlToPdf } from "../device/pdf";
 import { orderReport } from "../reports/orderReport.js";
-import { reportsIn } from "../tickets/reportsIn.js";
-import { unsignedRuns } from "./failures.js";
+import { readPdfContent } from "./pdfContent.js";
 
 /** Sharp at the size printed, and it keeps ten photos well under the limit on a file. */
 const PRINTED_EDGE = 1024;
-
-/** What had been reported by the time that the work ended, on the order's tickets and their duplicates. */
-async function readRequest(store, order) {
-  const isEarlier = ({ at }) => at <= order.finishedAt;
-  const tickets = await ticketsBehind(store, order);
-  const reports = tickets
-    .flatMap((ticket) => reportsIn(ticket).map((report) => ({ ...report, number: ticket.number })))
-    .filter(isEarlier);
-  return {
-    reports,
-    photoUrls: [...new Set(reports.flatMap(({ photoUrls }) => photoUrls))],
-    patientAffected: tickets.some(({ timeline }) =>
-      timeline.some((step) => step.kind === "incident" && isEarlier(step)),
-    ),
-  };
-}
 
 async function readPictures(files, urls) {
   const pictures = new Map();
@@ -46,7 +27,7 @@ const isAtHand = (files, url) =>
   );
 
 /**
- * The URL of a done order's PDF: the one on file, or else one made here, which is then filed. When
+ * The URL of a done order's PDF: the one on file unless it is outdated, or else one made here. When
  * photos cannot be had, `allowGaps(total)` decides on a copy that names them and is never filed.
  */
 export async function orderPdfUrl(
@@ -56,12 +37,13 @@ export async function orderPdfUrl(
   allowGaps,
 ) {
   const order = await store.get("WorkOrder", orderId);
-  // The PDF on file may be older than these runs, and must not stand in for a failure among them.
-  const otherRuns = unsignedRuns(order, await runsOf(store, order));
-  if (order.pdfUrl && otherRuns.length === 0 && (await isAtHand(files, order.pdfUrl)))
-    return order.pdfUrl;
+  const { request, otherRuns, pdfVersion, isOutdated } = await readPdfContent(
+    store,
+    order,
+    wording,
+  );
+  if (order.pdfUrl && !isOutdated && (await isAtHand(files, order.pdfUrl))) return order.pdfUrl;
 
-  const request = await readRequest(store, order);
   const photoUrls = [...new Set([...order.photoUrls, ...request.photoUrls])];
   const pictures = await readPictures(files, [order.signatureUrl, ...photoUrls]);
   if (!pictures.has(order.signatureUrl))
@@ -81,6 +63,6 @@ export async function orderPdfUrl(
   });
   const pdfUrl = await files.add(await htmlToPdf(report));
   if (gaps === 0 && !order.pdfUrl && mayFilePdf(user, order))
-    await store.update("WorkOrder", order.id, { pdfUrl });
+    await store.update("WorkOrder", order.id, { pdfUrl, pdfVersion });
   return pdfUrl;
 }

@@ -13,7 +13,7 @@ async function readFailures(orders, { store, t, format }) {
     where: { workOrderId: { gt: "" } },
   });
   const failures = new Map();
-  for (const order of orders.filter(({ finishedAt }) => finishedAt)) {
+  for (const order of orders) {
     const hasOthers = totals[workedOrderId(order)] > (order.runs?.length ?? 0);
     failures.set(
       order.id,

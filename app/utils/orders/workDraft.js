@@ -17,10 +17,10 @@ import { mergedField } from "./mergeDraft.js";
 const DRAFT_FIELDS = WORK_FIELDS.filter((field) => field !== "laborMinutes");
 const typedSchema = workSchema.pick(DRAFT_FIELDS);
 
-/** Whether the device returns after a failed check, and the tickets that a repair does not answer. */
+/** Whether the device returns after a failed check, and which tickets a repair answers. */
 const choicesSchema = shape({
   isReturned: flag().nullable().default(null),
-  unansweredIds: list(reference()),
+  ticketChoices: list(shape({ id: reference(), isAnswered: flag() })),
 });
 
 export const draftSchema = typedSchema.concat(choicesSchema);
@@ -73,4 +73,12 @@ export function progressOf(order, draft) {
     validate(typedSchema, { ...work, parts }),
   );
   return { ...changes, seenWork: workVersionOf(order) };
+}
+
+/** Sends a change to an order together with whatever has been typed into it. */
+export async function sendWithProgress(store, order, fields) {
+  const name = workDraftName(order.id);
+  const draft = !order.finishedAt && (await store.drafts.read(name));
+  const payload = { ...(draft && progressOf(order, draft)), ...fields };
+  await store.update("WorkOrder", order.id, payload, { draft: draft && name });
 }

@@ -17,11 +17,20 @@ export function onCurrentSteps(typed, steps) {
   return { ...typed, steps, results, isRevised };
 }
 
-/** A run begun from the device or the Schedule belongs to the open order that asks for it, if there is one. */
-export async function orderAwaiting(store, { equipmentId, templateId }) {
+/**
+ * The open order that a run begun from the device or the Schedule belongs to: one that asks for that
+ * procedure, or for any of its kind, or else the one that the user is working on.
+ */
+export async function orderAwaiting(store, device, template) {
+  const isOwn = ({ assigneeId }) => assigneeId === store.user.id;
   const orders = await store.list("WorkOrder", {
-    where: { liveEquipmentId: equipmentId, templateId, finishedAt: null },
+    where: { liveEquipmentId: device.id, finishedAt: null },
     orderBy: ["dueDate"],
   });
-  return (orders.find(({ assigneeId }) => assigneeId === store.user.id) ?? orders[0])?.id ?? null;
+  orders.sort((a, b) => isOwn(b) - isOwn(a));
+  const order =
+    orders.find(({ templateId }) => templateId === template.id) ??
+    orders.find(({ templateId, type }) => !templateId && type === template.kind) ??
+    orders.find((other) => isOwn(other) && other.status === "in_progress");
+  return order?.id ?? null;
 }

@@ -11,14 +11,23 @@ const ownActions = ({ actions }, userId) =>
 const mayWorkAt = (user, siteId) =>
   siteId ? mayBeAssigned(user, siteId) : user.active && user.role !== "requester";
 
+const orderLines = (order) => [dotted(order.number, deviceOf(order))];
+
 const KINDS = [
   {
     entity: "WorkOrder",
     label: phrase("Work orders"),
     where: (assigneeId) => ({ isLive: true, assigneeId, finishedAt: null }),
-    linesOf: (order) => [dotted(order.number, deviceOf(order))],
+    linesOf: orderLines,
     mayDo: mayWorkAt,
     handOver: (_, __, assigneeId) => ({ assigneeId }),
+  },
+  {
+    entity: "WorkOrder",
+    label: phrase("Finished orders, whose signature a coordinator can take"),
+    where: (assigneeId) => ({ isLive: true, assigneeId, status: "awaiting_signature" }),
+    linesOf: orderLines,
+    mayDo: mayWorkAt,
   },
   {
     entity: "NonConformity",
@@ -50,7 +59,7 @@ export async function readDuties(store, userId) {
     for (const record of await store.list(kind.entity, { where: kind.where(userId) })) {
       const lines = kind.linesOf(record, userId);
       if (lines.length === 0) continue;
-      const key = `${kind.entity}/${record.siteId}`;
+      const key = `${kind.label}/${record.siteId}`;
       if (!groups.has(key))
         groups.set(key, { key, kind, siteId: record.siteId, records: [], lines: [] });
       groups.get(key).records.push(record);

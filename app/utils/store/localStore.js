@@ -31,8 +31,8 @@ async function resetCopy(tx, userId) {
   return copy;
 }
 
-/** A measurement that an earlier server held back is offered again, since it may count by itself. */
-async function resendHeldMeasurements(queue) {
+/** A run or report that an earlier server held back is offered again, since it may count by itself. */
+async function resendHeldFacts(queue) {
   const refused = await queue.inStates(["rejected"]);
   const held = refused.filter((change) => change.rejection.heldBy && standsAlone(change));
   if (held.length > 0) await queue.requeue(held.map(({ id }) => id));
@@ -45,7 +45,7 @@ export async function openLocalStore({ db, user, newId, clock = Date.now }) {
   const opened = await db.transaction(async (tx) => {
     const deviceId = (await readFact(tx, "deviceId")) ?? newId();
     await writeFact(tx, "deviceId", deviceId);
-    await resendHeldMeasurements(changeQueue(tx, user.id));
+    await resendHeldFacts(changeQueue(tx, user.id));
     const copy = await readFact(tx, "copy");
     return { deviceId, copy: copy?.userId === user.id ? copy : await resetCopy(tx, user.id) };
   });

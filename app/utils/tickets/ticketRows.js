@@ -2,6 +2,7 @@ import { wallTime } from "../../../core/calendar.js";
 import { minutesDown } from "../../../core/cycle/figures.js";
 import { ticketAt } from "../../../core/cycle/ticketRecord.js";
 import { CRITICALITY, PRIORITY, TICKET_STATUS } from "../../constants/labels.js";
+import { dotted } from "../dotted.js";
 import { tableOf } from "../files/tableOf.js";
 
 /** Tickets as spreadsheet rows, header first, with times in the organization's zone. */
@@ -19,7 +20,7 @@ export function ticketRows(tickets, { t, sites, timeZone, now }) {
     [t("Criticality"), (ticket) => t(CRITICALITY[ticket.criticality].label)],
     [t("Site"), (ticket) => siteNames.get(ticket.siteId)],
     [t("Sector"), (ticket) => ticket.sector],
-    [t("Description"), (ticket) => ticket.description],
+    [t("Description"), (ticket) => dotted(ticket.newFault, ticket.description)],
     [t("Can it still be used?"), (ticket) => answer(ticket.usable)],
     [t("Patient affected"), (ticket) => answer(ticket.patientAffected)],
     [t("Opened by"), (ticket) => ticket.openedByName],

@@ -1,0 +1,16 @@
+import { addedFaults } from "../../../core/cycle/reports.js";
+import { useRecord } from "../../hooks/useLive.js";
+import useWording from "../../hooks/useWording.js";
+import Notice from "../common/Notice";
+
+/** Faults added to the order's ticket, which finishing the work answers too. */
+export default function AddedFaults({ order }) {
+  const { t } = useWording();
+  const ticket = useRecord("Ticket", order.ticketId);
+  const texts = (ticket ? addedFaults(ticket) : [])
+    .map(({ text }) => text)
+    .filter((text) => text !== order.description);
+  return texts.length > 0 ? (
+    <Notice tone="warning" title={t("Also reported")} message={texts.join("\n")} />
+  ) : null;
+}

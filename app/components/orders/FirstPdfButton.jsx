@@ -1,0 +1,28 @@
+import { workedOrderId } from "../../../core/cycle/signedContent.js";
+import { readableNumber } from "../../../core/ids.js";
+import useGo from "../../hooks/useGo.js";
+import useLive from "../../hooks/useLive.js";
+import useWording from "../../hooks/useWording.js";
+import { readPdfContent } from "../../utils/orders/pdfContent.js";
+import Button from "../common/Button";
+
+/** The way to a done order's first PDF, where Open PDF now gives a fuller one. */
+export default function FirstPdfButton({ order }) {
+  const wording = useWording();
+  const go = useGo();
+  const { data } = useLive(
+    ["WorkOrder", "Ticket", "ProcedureRun"],
+    order.pdfUrl && ((store) => readPdfContent(store, order, wording)),
+    order.pdfVersion,
+  );
+  const url = order.latePdfUrl ?? (data?.isOutdated && order.pdfUrl);
+  if (!url) return null;
+  const name = readableNumber("OS", workedOrderId(order));
+  return (
+    <Button
+      label={wording.t("PDF made at the signing")}
+      kind="plain"
+      onPress={() => go("PdfPreview", { url, name })}
+    />
+  );
+}

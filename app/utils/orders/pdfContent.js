@@ -1,0 +1,44 @@
+// What an order's PDF holds beyond the signed content. More of it can arrive after the PDF was filed.
+import { runsOf } from "../../../core/cycle/orderRuns.js";
+import { ticketsBehind, unseenFaults } from "../../../core/cycle/reports.js";
+import { hashContent } from "../../../core/hash.js";
+import { reportsIn } from "../tickets/reportsIn.js";
+import { failuresOf, unsignedRuns } from "./failures.js";
+
+/** What the work was asked to put right, on the order's tickets and their duplicates. */
+async function readRequest(store, order) {
+  const isEarlier = ({ at }) => at <= order.finishedAt;
+  const tickets = await ticketsBehind(store, order);
+  const unseen = tickets.flatMap((ticket) => unseenFaults(order, ticket));
+  const reports = tickets.flatMap((ticket) =>
+    reportsIn(ticket)
+      .filter((report) => isEarlier(report) && !unseen.includes(report))
+      .map((report) => ({ ...report, number: ticket.number })),
+  );
+  return {
+    reports,
+    photoUrls: [...new Set(reports.flatMap(({ photoUrls }) => photoUrls))],
+    patientAffected: tickets.some(({ timeline }) =>
+      timeline.some((step) => step.kind === "incident" && isEarlier(step)),
+    ),
+  };
+}
+
+/**
+ * The `request` and `otherRuns` to print, their `pdfVersion`, and whether the PDF on file
+ * `isOutdated`. One filed with no version is trusted only where all went as planned.
+ */
+export async function readPdfContent(store, order, wording) {
+  const request = await readRequest(store, order);
+  const runs = await runsOf(store, order);
+  const otherRuns = unsignedRuns(order, runs);
+  const replaced = order.replacedWork ?? [];
+  const totals = [request.reports, request.photoUrls, otherRuns, replaced].map(
+    ({ length }) => length,
+  );
+  const pdfVersion = hashContent([totals, request.patientAffected]).slice(0, 16);
+  const isOutdated = order.pdfVersion
+    ? order.pdfVersion !== pdfVersion
+    : runs.length + replaced.length > 0 || Boolean(failuresOf(order, runs, wording));
+  return { request, otherRuns, pdfVersion, isOutdated };
+}
