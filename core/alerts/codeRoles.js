@@ -4,6 +4,7 @@ import { compact, serialKey } from "./serialKeys.js";
 import { rangeBeyond } from "./serialRanges.js";
 import { sentencesOf, tokensOf } from "./serialTokens.js";
 import * as WORDS from "./serialWords.js";
+import { widensTheList } from "./widening.js";
 
 const NO_TOKEN = { text: "", plain: "", kind: "separator" };
 const WORDS_IN_A_NAME = 3;
@@ -120,6 +121,8 @@ const isUpperLimit = ({ role, isExcepted }, at, tokens) =>
   ((tokens[at - 1]?.plain === "ate" && tokens[at - 2]?.kind !== "code") ||
     /^(?:anterior|inferior|abaixo)/.test(tokens[at + 2]?.plain));
 
+const isMask = ({ role, text }) => role === "unit" && WORDS.WILDCARD.test(text);
+
 /** The sentence with only the `wanted` codes, and the words that join them into serials or ranges. */
 function textWith(tokens, isWanted, isList) {
   const isKept = (token, before = NO_TOKEN, next = NO_TOKEN) => {
@@ -157,17 +160,17 @@ export function sortCodes(text, { isList, models, productWords }) {
   };
   let isUnderHeading = false;
   for (const sentence of sentencesOf(text)) {
-    if (!isList && !MAY_HAVE_A_CODE.test(sentence)) continue;
-    const tokens = tokensOf(sentence);
+    const tokens = isList || MAY_HAVE_A_CODE.test(sentence) ? tokensOf(sentence) : [];
     markUnits(tokens, { isList, isModel, isProduct });
     markOpeningCodes(tokens);
+    sorted.hasOpenEnd ||= !tokens.some(isUnit) && widensTheList(sentence);
     if (!isList && !tokens.some(isAboutUnits)) continue;
     markLimits(tokens);
     isUnderHeading = markExceptions(tokens, isUnderHeading) && isList;
     sorted.hasException ||= tokens.some(({ isExcepted }) => isExcepted);
     sorted.units += textWith(tokens, isUnit, isList);
     sorted.excepted += textWith(tokens, isSpared, false);
-    sorted.hasOpenEnd ||= tokens.some(isUpperLimit);
+    sorted.hasOpenEnd ||= tokens.some(isUpperLimit) || tokens.some(isMask);
     for (const { text: code, role, isExcepted } of tokens) {
       if (!OPEN_ENDS.includes(role)) continue;
       sorted.hasOpenEnd ||= !isExcepted;

@@ -4,7 +4,6 @@ import * as WORDS from "./serialWords.js";
 
 const QUANTITY = /\(\d{1,5} ?(?:un|und|unid|unidades?|p[çc]s?|pe[çc]as?|cxs?|caixas?|kits?)\.?\)/gi;
 const SEGMENT_END = /([;,:|\n()[\]•]|\.(?= |\n|$))/;
-const WILDCARD = /x{2,}|[*?#<>≤≥+…]|\.\.|-$|\dat[ée]\d|^\d{3,}a\d{3,}$/i;
 const WORDS_IN_A_SERIAL = 4;
 const WORDS_IN_A_LABEL = 12;
 const TELLING_PIECE = 3;
@@ -69,7 +68,7 @@ const joinCodes = (words) =>
 
 function readCode(code, found) {
   found.codes.push(code);
-  if (WILDCARD.test(code)) found.isClear = false;
+  if (WORDS.WILDCARD.test(code)) found.isClear = false;
   for (const piece of code.split("/")) {
     if (!hasDigit(piece) && WORDS.QUALIFIES.test(compact(piece))) found.isClear = false;
     if (!piece.includes("-")) continue;
@@ -92,7 +91,7 @@ function readSegment(segment, found) {
       if (WORDS.NAMES_A_MODEL.test(plain[at]) && !WORDS.QUALIFIES.test(next)) at++;
       else if (words.length === 1 && /^[A-Z]+$/.test(word) && !isKnown(word))
         found.lettered.push(word);
-      else if (!WORDS.FILLER.test(plain[at]) || WILDCARD.test(word)) found.isClear = false;
+      else if (!WORDS.FILLER.test(plain[at]) || WORDS.WILDCARD.test(word)) found.isClear = false;
     } else if (WORDS.JOINS_A_RANGE.test(next) || (next === "e" && /\bentre\b/.test(before))) {
       const range = isCode(words[at + 2]) && rangeBetween(word, words[at + 2]);
       readCode(word, found);

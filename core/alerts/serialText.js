@@ -2,21 +2,23 @@ import { sortCodes } from "./codeRoles.js";
 import { readSerialList } from "./serialList.js";
 import { rangeFinder } from "./serialRanges.js";
 
-const nothing = () => false;
-const finderIn = (text) => (text ? readSerialList(text).lists : nothing);
+const NO_LIST = { lists: () => false, resembles: () => false };
+const listIn = (text) => (text ? readSerialList(text) : NO_LIST);
 
 /**
- * What a list or prose says of a unit's serial: that it is affected (`names`), or that it is not
- * (`excepts`). See `sortCodes` for the `context`.
+ * What a list or prose says of a unit's serial: that it is affected (`names`), that it `resembles`
+ * one that is, or that it is not (`excepts`). See `sortCodes` for the `context`.
  */
 export function readSerialText(text, context) {
   const { units, excepted, exceptedRanges, hasException, hasOpenEnd } = sortCodes(text, context);
-  const isExcepted = finderIn(excepted);
+  const { lists: names, resembles } = listIn(units);
+  const isExcepted = listIn(excepted).lists;
   const isBeyondLimit = rangeFinder(exceptedRanges);
   return {
     hasException,
     hasOpenEnd,
-    names: finderIn(units),
+    names,
+    resembles,
     excepts: (serial) => hasException && (isExcepted(serial) || serial.keys.some(isBeyondLimit)),
   };
 }

@@ -35,6 +35,9 @@ export const BESIDE_ALL = anyOf(`
 export const NOT_A_SERIAL =
   /^v?\d\d?\.\d\d?(?:\.\d+)*[a-z]?$|^v?\d\.\d+\.\d|^v\d\d?$|^\d\d?[/.-](?:\d\d?[/.-])?(?:19|20)\d\d$|^\d\d\/\d\d\/\d\d$|^(?:19|20)\d\d-\d\d-\d\d$/i;
 
+/** A code that stands for many. */
+export const WILDCARD = /x{2,}|[*?#<>≤≥+…]|\.\.|-$|\dat[ée]\d|^\d{3,}a\d{3,}$/i;
+
 export const UPWARD_AFTER =
   /^(?:(?:e|ou) (?:acima|superior|posterior|maior|subsequente)|em diante)/;
 export const UPWARD_BEFORE = /\ba partir d[eoa](?: (?:numero|serie|de|n|no))*$/;

@@ -106,10 +106,14 @@ function readList(written, context) {
 function readProse({ alert, notice }, context) {
   const textOf = (parts) => parts.map((part) => notice?.[part]).join(" .\n");
   const text = notice ? textOf(PROSE_PARTS) : alert.summary;
-  const { names, excepts, hasOpenEnd } = readSerialText(text, { ...context, isList: false });
+  const { names, resembles, excepts, hasOpenEnd } = readSerialText(text, {
+    ...context,
+    isList: false,
+  });
   const codes = once(() => codesInProse(`${textOf(NAME_PARTS)}\n${text}`));
   return {
     names,
+    resembles,
     excepts,
     // A device's own serial says nothing of its accessory's.
     leavesListOpen: hasOpenEnd || /acess[óo]rio/i.test(notice?.models),
@@ -155,7 +159,8 @@ export function prepareJudgement(entry) {
     if (!isKnown || prose.leavesListOpen || !own.every((list) => list.isComplete))
       return answer("check", "unclear_list");
     if (!serial.isUsable) return answer("check", "no_serial");
-    if (own.some((list) => list.resembles(serial))) return answer("check", "similar");
+    if (prose.resembles(serial) || own.some((list) => list.resembles(serial)))
+      return answer("check", "similar");
     if (!own.some((list) => list.hasFormOf(serial, prose.slack))) return answer("check", "unlike");
     return answer("not_listed", "not_listed");
   };

@@ -202,3 +202,25 @@ test("a label on each serial, and what runs on after a list, are no obstacle", (
     { affected: ["07000123"], not_listed: ["61002"], check: ["9001"] },
   );
 });
+
+test("prose that widens the alert keeps its list from ruling anything out", () => {
+  for (const text of [
+    "Atualização: todos os números de série são afetados.",
+    "Todas as bombas vendidas no país podem estar afetadas.",
+    "A falha afeta todos os equipamentos.",
+    "Troque o cabo, independentemente do número de série.",
+    "A ação de campo foi ampliada.",
+    "A empresa estendeu o recolhimento.",
+    "Foram incluídos novos números de série.",
+    "A lista completa de séries está no anexo.",
+    "Também as séries KT88xxx.",
+    "Também as séries que começam com KT.",
+    "Também as unidades fabricadas até 2020.",
+    "Inclui a série KT88O12.",
+    "Inclui a série 88012.",
+    "Inclui as séries KT88011/12.",
+  ])
+    expectVerdicts(inProse(text, "KT50100"), { affected: ["KT50100"], check: ["KT88012"] });
+  for (const text of ["Separe todas as unidades afetadas.", "Os outros lotes não são afetados."])
+    expectVerdicts(inProse(text, "KT50100"), { not_listed: ["KT88012"] });
+});

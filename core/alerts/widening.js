@@ -1,0 +1,26 @@
+// An update often widens an alert in its prose, and leaves the list of serials as it was.
+import { fold } from "../text.js";
+
+const SERIALS = "(?:numeros de (?:serie|lote)s?|series|seriais|lotes)";
+const UNITS = `(?:${SERIALS}|unidades|equipamentos|aparelhos|dispositivos|produtos|sistemas)`;
+const SCOPE = "(?:acao|alerta|recolhimento|recall|escopo|lista)";
+const WIDEN = "(?:ampli(?:ad[oa]|ou|a|ando|acao)|e(?:stend|xpand)\\w+|ex(?:ten|pan)sao)";
+const NEAR = "(?: \\S+){0,5} \\(?";
+
+const WIDENS = new RegExp(
+  `\\b(?:${[
+    `tod[oa]s [oa]s \\w+${NEAR}(?:sao|estao|foram|podem (?:ser|estar)) (?:potencialmente )?(?:afetad|impactad|envolvid|incluid)`,
+    `(?:afeta[mr]?|abrange|inclui|aplica(?:-se)? a|vale para) tod[oa]s [oa]s ${UNITS}`,
+    `independente(?:mente)? d[eo]s? (?:numeros? de )?(?:serie|lote)`,
+    `${SCOPE}${NEAR}${WIDEN}\\b`,
+    `${WIDEN}${NEAR}${SCOPE}\\b`,
+    `(?:inclu|acrescent|adicion)\\w+ (?:de )?(?:nov[oa]s|outr[oa]s|mais) (?:\\w+ )?${UNITS}`,
+    `${SERIALS} adicionais`,
+    `${SERIALS},?${NEAR}(?:anex[oa]|apendice|mapa de distribuicao)`,
+    `(?:tambem|inclui) [oa]s ${UNITS} (?:fabricad|produzid)`,
+    `${SERIALS} (?:que )?(?:comec|inici|termin)\\w+ (?:com|por|em)\\b`,
+  ].join("|")})`,
+);
+
+/** Whether a sentence that names no unit says that there are more than the list has. */
+export const widensTheList = (sentence) => WIDENS.test(fold(sentence));
