@@ -48,6 +48,12 @@ export function readHyphenated(code) {
   return { maybes: maybes.concat(range ?? (completed && rangeBetween(from, completed)) ?? []) };
 }
 
+/** Equal for codes, or ranges of them, that begin alike and have letters and digits in the same places. */
+export function familyOf(code) {
+  const key = serialKey(readHyphenated(code).from ?? code);
+  return key.slice(0, 2) + patternOf(key.slice(2));
+}
+
 /** Ranges sorted and merged by series, so that looking a serial up does not depend on how many there are. */
 export function rangeFinder(ranges, seriesOf = ({ prefix, suffix }) => `${prefix} ${suffix}`) {
   const series = new Map();

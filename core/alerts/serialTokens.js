@@ -10,6 +10,12 @@ const MARKS = { ":": "colon", "<": "below", ">": "above" };
 const WORDS_IN_A_PHRASE = 4;
 const WORDS_REMEMBERED = 10_000;
 
+export const NO_TOKEN = { text: "", plain: "", kind: "separator" };
+export const OPEN_ENDS = ["above", "below", "pattern"];
+
+export const isPrefix = (token, next) => /^[A-Z]{1,3}$/.test(token.text) && next.kind === "code";
+export const isBoundary = ({ kind }) => ["separator", "filler", "serial", "colon"].includes(kind);
+
 function kindOf(text, plain) {
   if (/\d/.test(text)) return "code";
   if (plain) return WORD_KINDS.find(([, words]) => words.test(plain))?.[0] ?? "word";
@@ -26,7 +32,7 @@ function tokenOf(text) {
     knownWords.set(text, { plain, kind: kindOf(text, plain) });
   }
   const { plain, kind } = knownWords.get(text);
-  return { text, plain, kind, role: null, isExcepted: false };
+  return { text, plain, kind, role: null, isName: false, isExcepted: false };
 }
 
 /** A sentence's tokens, whose `kind` is "code", "word", a mark's, or one from `serialWords.js`. */

@@ -47,6 +47,14 @@ export const MEASURES = anyOf(`
   un und unid unidades pecas caixas kits testes frascos lotes digitos ultimos primeiros
   ml mm cm mg kg horas dias meses anos minutos segundos`);
 
+/** "500ml" and "551/2021". */
+export const AMOUNT_OR_DOCUMENT = /^[\d.-]{1,5}[a-z°º%/]+$|^[a-z]{3,}\/|\/(?:19|20)\d\d\b/i;
+
+/** What is said of affected units, before or after their serials. */
+export const BEFALLS_UNITS = anyOf(`
+  (?:afetad|impactad|recolhid|devolvid|segregad|descartad|estendid|ampliad)[oa]s?
+  recolh(?:a|er) devolv(?:a|er) segreg(?:ue|ar)`);
+
 /** The same for "bomba" and "bombas", and for "monitor" and "monitores". */
 export const singularOf = (word) => word.replace(/e?s?$/, "");
 
@@ -57,7 +65,8 @@ export const WORD_KINDS = Object.entries({
     unidades? equipamentos? aparelhos? dispositivos? maquinas? units? afeta afetam abrange
     (?:inclu|acrescent|adicion)(?:[ai]|[ai]r|[ai]ndo|[ai]d[oa]s?|iu|ou|em)(?:se)?`),
   name: anyOf(`
-    modelo model catalogo cat codigo cod code otcode ref referencia pn alerta rdc
+    modelo model catalogo cat codigo cod code otcode ref referencia pn ln alerta rdc
+    erro formulario boletim laudo fsca
     janeiro fevereiro marco abril maio junho julho agosto setembro outubro novembro dezembro`),
   names: anyOf(`
     modelos models catalogos codigos codes referencias vers(?:ao|oes) versions? software firmware
@@ -67,7 +76,7 @@ export const WORD_KINDS = Object.entries({
   rest: anyOf("demais outr[oa]s? restantes? mas porem"),
   pattern: anyOf("comec\\w+ prefixos? sufixos?"),
   phrase: anyOf(`
-    nao not ja menos fora acima abaixo antes depois apos before after above below prior
+    lista nao not ja menos fora acima abaixo antes depois apos before after above below prior
     (?:anterior|posterior|superior|inferior|maior|menor)(?:es)? inici\\w+ termin\\w+ substitu\\w+ troc\\w+`),
   filler: new RegExp(
     `${FILLER.source}|${JOINS_A_RANGE.source}|^(?:[a-z]|partir|que|em|igua(?:l|is)|tambem|impactad[oa]s?|sob|risco)$`,
@@ -81,10 +90,13 @@ export const PHRASE_KINDS = Object.entries({
   except:
     /@nao (?:se )?(?:afet|inclu|abrang|aplica|envolv|impact|ating)|(?<!(?:pelo|ao|ou) )@menos (?!de\b|que\b)/,
   filler: /igua(?:l|is) ou @|@\w+ ou igua|@(?:acima|abaixo)(?! d[aeo]s?\b)/,
+  // "Antes de usar" and "Após inspeção" open a sentence with a time, not with a limit.
+  word: /(?:^|[,:]) @(?:antes|apos|depois) (?:d?[aeo]s? )?(?:[a-z]+(?:[aei]r|cao|coes|ise)|uso)\b/,
   above:
     /@(?:apos|after|above)|@(?:acima|depois|posterior|superior|maior)\w* (?:aos?|as?|d[aeo]s?|que)\b/,
   below:
     /@(?:before|below|prior)|@(?:abaixo|antes|anterior|inferior|menor)\w* (?:aos?|as?|d[aeo]s?|que)\b/,
+  name: /numero d[ae] @lista/,
   pattern: /@(?:inici|termin)\w+ (?:com|por|pel[oa]s?|em)\b/,
   replacement: /@(?:substitu|troc)\w+ (?:por|pel[oa]s?)\b/,
 });

@@ -3,6 +3,7 @@ import { once } from "./once.js";
 import { registrationKey } from "./registration.js";
 import { readSerial, serialKey } from "./serialKeys.js";
 import { readSerialList } from "./serialList.js";
+import { familyOf } from "./serialRanges.js";
 import { readSerialText } from "./serialText.js";
 import { singularOf } from "./serialWords.js";
 
@@ -16,6 +17,7 @@ const PROSE_PARTS = ["description", "models", "problem", "action", "recommendati
 const AFTER_THE_LIST =
   /classe d[eo] risco do produto: [IV]+\b|Acesse o conte[úu]do integral do Alerta \d+[^\d\n(]{0,80}(?:\(\S{1,200}\))?/gi;
 const SPEAKS_OF_LOTS = /\b(?:lotes?|acess[óo]rios?)\b/i;
+const FIELD_ACTION = /a[çc][ãa]o de campo (.{1,80}?) sob responsabilidade/i;
 const HAS_A_WORD = /[a-z]{4}/i;
 const LENGTH_SLACK = 2;
 
@@ -73,12 +75,15 @@ function readUnit({ registration, serial: typed }) {
   return lastUnit;
 }
 
-/** What tells this alert's models and product from its serials. See `sortCodes`. */
+/** What tells this alert's models, product and field action from its serials. See `sortCodes`. */
 function contextOf({ alert, notice }, isList) {
   const names = `${alert.product};${notice?.technicalName ?? ""}`.split(";");
+  const fieldAction = notice?.action.match(FIELD_ACTION)?.[1];
   return {
     isList,
-    models: codesInProse(`${notice?.models ?? ""}\n${notice?.productName ?? ""}`),
+    models: codesInProse([notice?.models, notice?.productName, fieldAction].join("\n")),
+    modelWords: new Set(wordsOf(notice?.models ?? "")),
+    listedFamilies: once(() => new Set(notice?.serials.match(/\w[\w-]*/g)?.map(familyOf))),
     productWords: new Set(names.map((name) => singularOf(wordsOf(name)[0] ?? ""))),
   };
 }

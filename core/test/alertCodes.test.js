@@ -54,12 +54,16 @@ test("a field action, model, document, date or registration is not an affected s
       serials: "61001; 61002",
       acao: "Ação de Campo Código FMX 55123 sob responsabilidade da empresa Exemplo Ltda.",
       problema: "A bomba QZ4040 mostra o erro 88012 com o software 14.11.20. Visto em 25/10/2023.",
+      informacoes_complementares:
+        "As bombas afetadas pela FMX 55123 são de 220Vac, número de lista 07K44-010.",
       recomendacoes: "Devolva o formulário 12999-QA. Veja https://example.org/lote/341000897.",
     },
     {
       check: [
         "55123",
         "FMX 55123",
+        "220Vac",
+        "07K44-010",
         "QZ4040",
         "QZ3900",
         "700G",
@@ -223,4 +227,62 @@ test("prose that widens the alert keeps its list from ruling anything out", () =
     expectVerdicts(inProse(text, "KT50100"), { affected: ["KT50100"], check: ["KT88012"] });
   for (const text of ["Separe todas as unidades afetadas.", "Os outros lotes não são afetados."])
     expectVerdicts(inProse(text, "KT50100"), { not_listed: ["KT88012"] });
+});
+
+test("a serial in prose is affected when words stand between it and what announces it", () => {
+  for (const text of [
+    "O número de série afetado no Brasil é KT88012.",
+    "Os números de série envolvidos foram KT88011 e KT88012.",
+    "As unidades afetadas no Brasil são KT88011 e KT88012.",
+    "Os equipamentos distribuídos no Brasil (KT88011, KT88012) têm a falha.",
+    "A bomba de infusão KT88012 tem a falha.",
+    "Equipamentos com software 2.1: KT88011, KT88012.",
+    "Produtos afetados: KT88011, KT88012.",
+    "Devem ser recolhidos: KT88011, KT88012.",
+    "O recolhimento foi estendido para KT88000 a KT88100.",
+    "Atualização: KT88012 também deve ser recolhido.",
+    "O erro afeta as unidades KT88012 e KT88013.",
+    "Este alerta inclui a bomba KT88012.",
+    "Serial numbers KT88011, KT88012",
+  ])
+    for (const serials of ["Ver anexo", "61001"])
+      expectVerdicts(inProse(text, serials), { affected: ["KT88012"] });
+});
+
+test("a code in prose that is of the list's series needs no word to announce it", () => {
+  for (const text of [
+    "A empresa viu que KT88012 tem a mesma falha.",
+    "Vale também de KT88000 em diante.",
+    "Atualização: KT88000-KT88100.",
+    "Produtos entre KT88000 e KT88100 também.",
+  ])
+    for (const serials of ["KT50100", "KT50100-KT50200"])
+      expectVerdicts(inProse(text, serials), { affected: ["KT88012"], not_listed: ["KT70000"] });
+  expectVerdicts(inProse("Vale para os anteriores a KT89000.", "KT50100"), {
+    check: ["KT88012", "KT89000"],
+  });
+});
+
+test("a model or version beside a listed serial does not hide it", () => {
+  for (const serials of [
+    "Modelos Aurora e Brisa: KT88011, KT88012",
+    "Todos os modelos: KT88011; KT88012",
+    "KT88011 (software 2.1), KT88012 (software 2.2)",
+    "KT88011 versão 2; KT88012 versão 3",
+    "KT88011 (modelo Brisa) KT88012",
+    "Modelo Aurora (KT88011, KT88012)",
+    "Modelo Aurora - KT88011; KT88012",
+  ])
+    expectVerdicts(serials, { affected: ["KT88011", "KT88012"] });
+});
+
+test("'before' and 'after' an event set no limit", () => {
+  for (const text of [
+    "Após inspeção foram incluídas as séries KT88012 e KT88013.",
+    "Antes de usar o equipamento KT88012 verifique o cabo.",
+  ])
+    expectVerdicts(inProse(text), { affected: ["KT88012"] });
+  expectVerdicts(inProse("Unidades montadas antes da produção da série KT88012."), {
+    check: ["KT88012"],
+  });
 });
