@@ -71,12 +71,14 @@ export const WORD_KINDS = Object.entries({
   names: anyOf(`
     modelos models catalogos codigos codes referencias vers(?:ao|oes) versions? software firmware
     udi udidi gtin ean`),
-  except: anyOf("exceto excetuando(?:se)? excecao excecoes excluindo(?:se)? exclui salvo except"),
+  except: anyOf(
+    "exceto excetuando(?:se)? excecao excecoes excluindo(?:se)? exclui exclusao salvo ressalvad[oa]s? except excluding",
+  ),
   spared: anyOf("excluid[oa]s? excetuad[oa]s? isent[oa]s?"),
   rest: anyOf("demais outr[oa]s? restantes? mas porem"),
   pattern: anyOf("comec\\w+ prefixos? sufixos?"),
   phrase: anyOf(`
-    lista nao not ja menos fora acima abaixo antes depois apos before after above below prior
+    lista corrigid[oa]s? nao not ja menos fora acima abaixo antes depois apos before after above below prior
     (?:anterior|posterior|superior|inferior|maior|menor)(?:es)? inici\\w+ termin\\w+ substitu\\w+ troc\\w+`),
   filler: new RegExp(
     `${FILLER.source}|${JOINS_A_RANGE.source}|^(?:[a-z]|partir|que|em|igua(?:l|is)|tambem|impactad[oa]s?|sob|risco)$`,
@@ -86,9 +88,9 @@ export const WORD_KINDS = Object.entries({
 /** The same for a word of the kind "phrase", which is marked with @ among its neighbours. */
 export const PHRASE_KINDS = Object.entries({
   spared:
-    /@(?:nao|not) (?:(?:e|sao|estao?|foi|foram|serao?|faz|fazem|sendo) )?(?:(?:afetad|impactad|envolvid|incluid|abrangid|atingid)[oa]|affected|parte\b)|@ja (?:[a-z]+ )?(?:corrigid|reparad|atualizad)|@fora d\w+ (?:escopo|acao|alerta|recolh)/,
+    /@(?:nao|not) (?:(?:e|sao|estao?|foi|foram|serao?|faz|fazem|sendo) )?(?:mais )?(?:(?:afetad|impactad|envolvid|incluid|abrangid|atingid|sujeit)[oa]|affected|parte\b)|@nao (?:precisam?|necessitam?|requer(?:em)?) (?:ser |de )?(?:recolh|devol|corr[ei])|@nao apresentam? (?:[oa]|es[st][ea]) (?:problema|falha|defeito)|@ja (?:[a-z]+ )?(?:corrigid|reparad|atualizad)|@fora d\w+ (?:escopo|acao|alerta|recolh)/,
   except:
-    /@nao (?:se )?(?:afet|inclu|abrang|aplica|envolv|impact|ating)|(?<!(?:pelo|ao|ou) )@menos (?!de\b|que\b)/,
+    /@corrigid\w+ a partir|@nao (?:se )?(?:afet|inclu|abrang|aplica|envolv|impact|ating)|(?<!(?:pelo|ao|ou) )@menos (?!de\b|que\b)/,
   filler: /igua(?:l|is) ou @|@\w+ ou igua|@(?:acima|abaixo)(?! d[aeo]s?\b)/,
   // "Antes de usar" and "Após inspeção" open a sentence with a time, not with a limit.
   word: /(?:^|[,:]) @(?:antes|apos|depois) (?:d?[aeo]s? )?(?:[a-z]+(?:[aei]r|cao|coes|ise)|uso)\b/,

@@ -129,6 +129,13 @@ test("a serial that the text excepts needs a check, and the others stay affected
     "com exceção das séries A0199 e A0200",
     "salvo A0190 a A0210",
     "menos A0200",
+    "com exclusão de A0200",
+    "ressalvada a série A0200",
+    "a série A0200 não está mais afetada",
+    "a série A0200 não está sujeita à ação",
+    "a série A0200 não apresenta o problema",
+    "a unidade A0200 não precisa ser recolhida",
+    "a unidade A0200 não requer correção",
     "excluindo: A0199; A0200",
     "não inclui a série A0200",
     "séries não afetadas: A0199; A0200",
@@ -142,6 +149,9 @@ test("a serial that the text excepts needs a check, and the others stay affected
     for (const serials of ["A0100-A0450", "Todos", "A0100; A0200; A0300"])
       expectVerdicts(inProse(`Atualização: ${exception}.`, serials), expected);
   }
+  expectVerdicts(inProse("O defeito foi corrigido a partir da série A0500."), {
+    check: ["A0500", "A0501"],
+  });
   expectVerdicts(inProse("Unidades com série acima de A0500 não são afetadas.", "Todos"), {
     affected: ["A0500"],
     check: ["A0501"],
