@@ -8,7 +8,7 @@ const REMOVES = [
   /retorn(?:e|em|ar) (?:tod[oa]s )?[oa]s? (?:produtos?|unidades?|lotes?|estoque)(?! (?:ao?|para o) (?:uso|servico|operacao))/,
 ];
 const NOT_THE_PRODUCT =
-  "(?:formulario|carta|cartao|ficha|resposta|confirmacao|assinatura|resultado|amostra|hipotese|possibilidade|manua[li]|versao|instruc(?:ao|oe))s?\\b";
+  "(?:formulario|carta|cartao|ficha|resposta|confirmacao|assinatura|resultado|amostra|hipotese|possibilidade|risco|manua[li]|versao|instruc(?:ao|oe))s?\\b";
 const REMOVAL = new RegExp(
   `\\b(?:${REMOVES.map(({ source }) => source).join("|")})\\b(?! (?:d?[oa]s? |est[ea] )?${NOT_THE_PRODUCT}|(?: [a-z]+){0,2} apos (?:o |cada )?uso)`,
   "g",
@@ -20,6 +20,9 @@ const OF_SOMETHING_ELSE = new RegExp(
 // "Preencha o cartão de resposta e devolva-o".
 const BEFORE_ITS_PRONOUN = new RegExp(`\\b${NOT_THE_PRODUCT}(?: anexo)? e $`);
 const DENIAL = /\b(?:nao|sem|nem|nenhum|nenhuma)\b(?: [a-z]+){0,5} $/;
+// "Não use e devolva", "produtos sem uso devem ser devolvidos".
+const DENIES_SOMETHING_ELSE =
+  /\bnao (?:us|utiliz|conform)|\b(?:nao [a-z]+(?:d|ert)[oa]s?|sem [a-z]+) deve[a-z]{0,3} ser $/;
 const DENIAL_AFTER = /^(?: [a-z]+){0,3} nao (?:e|sera|se faz) necessari/;
 
 /** A recall collects, returns or destroys the product. Any other action makes an alert. */
@@ -28,7 +31,7 @@ export function typeOfAction(action) {
   for (const { 0: word, index } of text.matchAll(REMOVAL)) {
     const before = text.slice(Math.max(0, index - 80), index);
     const after = text.slice(index + word.length, index + word.length + 80);
-    const isDenied = DENIAL.test(before) && !/\bnao (?:us|utiliz|conform)/.test(before);
+    const isDenied = DENIAL.test(before) && !DENIES_SOMETHING_ELSE.test(before);
     const isOfAnother =
       OF_SOMETHING_ELSE.test(before) || (after[0] === "-" && BEFORE_ITS_PRONOUN.test(before));
     if (!isDenied && !DENIAL_AFTER.test(after) && !isOfAnother) return "recall";
