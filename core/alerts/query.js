@@ -7,10 +7,11 @@ export const LONGEST_TEXT = 200;
 
 const TELLS_NOTHING = /^(?:e|and|d[aeo]|anvisa|alertas?|tecnovigilancia)$/;
 
-const NAMES_AN_ALERT = /^(?:alerta?s?|tecnovigilancia|recall|dossie|dossier)$/;
+const NAMES_AN_ALERT =
+  /^(?:alerta?s?|tecnovigilancia|recall|recolhimento|comunicado|dossie|dossier)$/;
 const NAMES_A_REGISTRATION = /^(?:reg|registros?|registration|cadastro|notificacao|rms)$/;
 const BESIDE_A_NUMBER =
-  /^(?:anvisa|ms?|s|min|ministerio|saude|sanitario|n[aor]?|nro|num|numero|number|d[aeo]|sob|o)$/;
+  /^(?:anvisa|ms?|s|min|ministerio|saude|sanitario|seguranca|safety|n[aor]?|nro|num|numero|number|d[aeo]|sob|o)$/;
 const ALERT_DIGITS = 4;
 const LONGEST_ALERT_NUMBER = 7;
 
