@@ -2,9 +2,9 @@
 import { VERDICTS } from "../alerts/verdict.js";
 import { failureOf, isRemedy, repairsFor } from "./review.js";
 
-/** A decision that kept no verdict is doubted only when the alert lists the unit. */
+/** A decision that kept no verdict may have rested on "not listed". */
 const isGraverNow = (match, decision) =>
-  VERDICTS.indexOf(match.verdict) < VERDICTS.indexOf(decision.verdict ?? "check");
+  VERDICTS.indexOf(match.verdict) < VERDICTS.indexOf(decision.verdict ?? "not_listed");
 
 /** What confirming the last decision would record, or null when the unit needs a decision of its own. */
 export function confirmationOf(match) {

@@ -61,7 +61,8 @@ function reviewCause(match) {
     return match.lapse === "withdrawn" && isHeld ? "still_held" : null;
   }
   const decision = standingDecision(match);
-  if (decision) return failureOf(match, decision);
+  // "Not affected" does not outweigh a fault that someone found later, on another text or identity.
+  if (decision) return failureOf(match, FINDS_FAULT.includes(decision.kind) ? decision : last);
   if (!last) return "new";
   return last.revision === match.revision ? "device_changed" : "revised";
 }

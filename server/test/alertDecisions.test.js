@@ -171,3 +171,24 @@ test("a late confirmation settles no newer text, and displaces no newer decision
   const match = await alert.matchOf(id);
   assert.deepEqual([stateOf(match), match.decisions.at(-1).kind], ["done", "out_of_use"]);
 });
+
+test("a late hold that is released unrepaired is not settled by an earlier 'not affected'", async () => {
+  const { alert, id, state } = await matchedUnit();
+  const seen = seenOf(await alert.matchOf(id));
+  await alert.publish(REWORDED);
+  await alert.decide(id, NOT_OURS);
+  await alert.decide(id, { ...HOLD, ...seen }, admin);
+  await release(id);
+  assert.equal(await state(), "review: released");
+  await alert.decide(id, NOT_OURS);
+  assert.equal(await state(), "done");
+});
+
+test("a late 'not affected' is not confirmed once the list no longer rules the unit out", async () => {
+  const { alert, id, state } = await matchedUnit("AU7777");
+  const seen = seenOf(await alert.matchOf(id));
+  await alert.publish({ serials: "Ver anexo" });
+  await alert.decide(id, { ...NOT_OURS, ...seen });
+  assert.equal((await alert.decide(id, CONFIRM)).reason, "status_regression");
+  assert.equal(await state(), "review: revised");
+});
