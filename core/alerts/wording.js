@@ -151,3 +151,9 @@ export function hasSameWords(stored, next) {
     withoutTypedName(next, stored),
   );
 }
+
+/** Whether two copies under one number have nothing in common, as after a slip in typing it. */
+export const isAnotherAlert = (one, other) =>
+  one.alert.product !== other.alert.product &&
+  one.notice.problem !== other.notice.problem &&
+  !one.alert.registrationNumbers.some((number) => other.alert.registrationNumbers.includes(number));

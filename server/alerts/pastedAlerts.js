@@ -1,6 +1,7 @@
 // What an operator does with the alerts that they paste. No stored row is edited or removed.
 import { daysBetween } from "../../core/alerts/dates.js";
 import { entryFromFields, fieldsFromEntry, pastedAlertSchema } from "../../core/alerts/pasted.js";
+import { isAnotherAlert } from "../../core/alerts/wording.js";
 import { invalid } from "../../core/change/rejection.js";
 import { validate } from "../../core/change/validate.js";
 import { notFound } from "../errors.js";
@@ -15,11 +16,6 @@ function entryOf(services, typed) {
     throw invalid("An alert cannot be dated in the future", { field: "publishedAt" });
   return entryFromFields(fields);
 }
-
-const isAnotherAlert = (one, other) =>
-  one.alert.product !== other.alert.product &&
-  one.notice.problem !== other.notice.problem &&
-  !one.alert.registrationNumbers.some((number) => other.alert.registrationNumbers.includes(number));
 
 /** An alert's `pasted` copy, and what that `replaced`: an imported copy, or another alert with its number. */
 async function needPasted({ db }, id) {

@@ -1,7 +1,12 @@
 // A revision names one wording of an alert, and decisions rest on it. A copy with the words of an
 // earlier one takes that one's revision, whatever was read from them this time.
 import { unique } from "../../core/alerts/plainText.js";
-import { changesBetween, hasSameWords, sourceWords } from "../../core/alerts/wording.js";
+import {
+  changesBetween,
+  hasSameWords,
+  isAnotherAlert,
+  sourceWords,
+} from "../../core/alerts/wording.js";
 import { digestOf, storedCopies } from "./rows.js";
 
 const REVISIONS_COMPARED = 5;
@@ -35,6 +40,10 @@ function addedByHand(entry, previous, isSame) {
   return (added ?? []).filter((number) => !entry.alert.registrationNumbers.includes(number));
 }
 
+/** Whether the `present` copy is an update that an operator pasted over the words of an `earlier` one. */
+const wasPastedOver = (earlier, present) =>
+  present.isPasted && present.revision !== earlier.revision && !isAnotherAlert(earlier, present);
+
 function rowOf({ id, digest, entry, sourceText }, history) {
   const previous = history.findLast(({ alert }) => alert.id === id);
   const alike = lastOfEachRevision(history).find((copy) =>
@@ -43,6 +52,7 @@ function rowOf({ id, digest, entry, sourceText }, history) {
   const revision = alike?.revision ?? digest;
   const isNew = !previous || previous.withdrawal;
   const isSame = revision === previous?.revision;
+  if (sourceText && alike && !isNew && wasPastedOver(alike, previous)) return null;
   const { notice, ...data } = {
     revision,
     formerIds: isNew ? undefined : previous.formerIds,
@@ -71,7 +81,7 @@ export async function alertRows(db, staged) {
     db,
     staged.map(({ entry }) => entry),
   );
-  return staged.map((one) => rowOf(one, histories.get(one.id)));
+  return staged.flatMap((one) => rowOf(one, histories.get(one.id)) ?? []);
 }
 
 /** By id, each entry's latest other revisions as `{revision, storedAt, changes}`, latest first. */

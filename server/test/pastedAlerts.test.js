@@ -183,6 +183,19 @@ test("an imported alert is neither corrected nor withdrawn", async () => {
   assert.equal((await withdraw("anvisa-1")).code, "not_found");
 });
 
+test("importing the same archive again keeps an update that was pasted since", async () => {
+  const alert = newAlert();
+  await alert.publish();
+  await paste(alert.record({ serials: "AU1001; AU1002; AU7777" }));
+  const id = await alert.unit("AU7777");
+  await alert.decide(id, { decision: "out_of_use" });
+  await alert.publish();
+  const { verdict, state } = await alert.matchOf(id);
+  assert.deepEqual([verdict, state], ["affected", "done"]);
+  await withdraw(alert.alertId);
+  assert.equal((await alert.matchOf(id)).verdict, "not_listed");
+});
+
 realDataTest(
   "every real alert, pasted with other line breaks, equals its archive copy",
   async () => {
