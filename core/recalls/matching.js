@@ -53,8 +53,13 @@ export const unitFacts = (device) => ({
 export function judgesOf(entries) {
   const judgeOf = (entry) => {
     let judge;
-    const { revision, version } = entry;
-    return { revision, version, judge: (unit) => (judge ??= prepareJudgement(entry))(unit) };
+    const { revision, twinRevisions = [], version } = entry;
+    return {
+      revision,
+      twinRevisions,
+      version,
+      judge: (unit) => (judge ??= prepareJudgement(entry))(unit),
+    };
   };
   return new Map(entries.map((entry) => [entry.alert.id, judgeOf(entry)]));
 }
@@ -128,7 +133,8 @@ export function matchesOf({
   [...found.named, ...found.alike].forEach((alertId, index) => {
     const alert = judges.get(alertId);
     if (!alert) return;
-    const known = left.get(alertId);
+    // What was decided under a mistyped number is not about the alert that gets that number later.
+    const known = left.get(alertId)?.lapse === "renumbered" ? undefined : left.get(alertId);
     const judged = () => (stillHolds(known, alert) ? known : alert.judge(unit));
     add(alertId, known, index < found.named.length ? judged() : BY_LOOKS, alert.revision, lapse);
     left.delete(alertId);
@@ -136,7 +142,8 @@ export function matchesOf({
   for (const match of left.values()) {
     const withdrawal = withdrawals.get(match.alertId);
     const heir = matches.findIndex(({ alertId }) => alertId === withdrawal?.replacedBy);
-    if (heir >= 0) matches[heir] = takeOver(matches[heir], match, device);
+    if (heir >= 0)
+      matches[heir] = takeOver(matches[heir], match, device, judges.get(withdrawal.replacedBy));
     add(match.alertId, match, match, match.revision, lapseOf(match, withdrawal, heir >= 0));
   }
   return matches;

@@ -2,7 +2,7 @@
 import { netOutcomeOf } from "../cycle/deviceFollowsOrder.js";
 import { isFrozen, LIVE_ORDER_STATUSES } from "../cycle/states.js";
 import { deriveId } from "../ids.js";
-import { alertIdsOf, holdOf } from "./holds.js";
+import { holdOf } from "./holds.js";
 
 export const matchIdOf = (alertId, equipmentId) => deriveId("alert match", alertId, equipmentId);
 
@@ -108,8 +108,9 @@ export function withOrder(match, whole) {
 /** An alert's order shows on the match that opened it, and on one that took that match over. */
 export async function matchesFollowOrder(rule, order) {
   if (order.origin?.kind !== "alert") return;
+  const isThisOrder = ({ id }) => id === order.id || id === order.adoptedFrom;
   for (const match of await rule.find("AlertMatch", "equipmentId", order.equipmentId))
-    if (alertIdsOf(match).includes(order.origin.ref))
+    if (match.alertId === order.origin.ref || match.orders.some(isThisOrder))
       rule.put("AlertMatch", withOrder(match, order));
 }
 

@@ -61,7 +61,10 @@ export async function correctPasted(services, id, typed) {
     services,
     entry.alert.id === id
       ? [{ ...entry, formerIds }]
-      : [{ ...entry, formerIds: [...formerIds, id] }, undoing(copies, withdrawal)],
+      : [
+          { ...entry, formerIds: [...formerIds, id].filter((former) => former !== entry.alert.id) },
+          undoing(copies, withdrawal),
+        ],
   );
   return { id: entry.alert.id };
 }

@@ -46,7 +46,8 @@ const wasPastedOver = (earlier, present) =>
 
 function rowOf({ id, digest, entry, sourceText }, history) {
   const previous = history.findLast(({ alert }) => alert.id === id);
-  const alike = lastOfEachRevision(history).find((copy) =>
+  // The same words have two revisions when they were stored under a mistyped number and the right one.
+  const [alike, ...twins] = lastOfEachRevision(history).filter((copy) =>
     hasSameWords(copy, { sourceText, ...entry }),
   );
   const revision = alike?.revision ?? digest;
@@ -55,6 +56,7 @@ function rowOf({ id, digest, entry, sourceText }, history) {
   if (sourceText && alike && !isNew && wasPastedOver(alike, previous)) return null;
   const { notice, ...data } = {
     revision,
+    twinRevisions: twins.length > 0 ? twins.map((twin) => twin.revision) : undefined,
     formerIds: isNew ? undefined : previous.formerIds,
     ...entry,
   };
@@ -90,7 +92,9 @@ export async function earlierRevisions(db, entries) {
   function earlierThan(entry) {
     const history = histories.get(entry.alert.id);
     return lastOfEachRevision(history)
-      .filter(({ revision }) => revision !== entry.revision)
+      .filter(
+        ({ revision }) => revision !== entry.revision && !entry.twinRevisions?.includes(revision),
+      )
       .slice(0, REVISIONS_COMPARED)
       .map((copy) => ({
         revision: copy.revision,

@@ -196,6 +196,47 @@ test("importing the same archive again keeps an update that was pasted since", a
   assert.equal((await alert.matchOf(id)).verdict, "not_listed");
 });
 
+/** A unit that is held for an alert which was pasted under the number of a `coming` one. */
+async function heldUnderWrongNumber() {
+  const [alert, coming] = [newAlert(), newAlert()];
+  const [number, wrong] = [alert, coming].map(({ record }) => record().numero_alerta);
+  await paste(alert.record(), { number: wrong });
+  const id = await alert.unit("AU1001");
+  await coming.decide(id, { decision: "out_of_use" });
+  return { alert, coming, number, wrong, id };
+}
+
+test("a number corrected after the archive brought the same words reopens nothing", async () => {
+  const { alert, coming, number, id } = await heldUnderWrongNumber();
+  await alert.publish();
+  const other = await alert.unit("AU1002");
+  await alert.decide(other, NOT_OURS);
+  await correct(coming.alertId, { number });
+  assert.deepEqual(await statesOf(alert.alertId, [id, other]), ["done", "done"]);
+  assert.deepEqual((await admin.get("AlertRecord", alert.alertId)).earlier, []);
+  await alert.publish();
+  assert.deepEqual(await statesOf(alert.alertId, [id, other]), ["done", "done"]);
+});
+
+test("the alert that later gets a mistyped number shares no decision or order with the first", async () => {
+  const { alert, coming, number, id } = await heldUnderWrongNumber();
+  await correct(coming.alertId, { number });
+  await coming.publish({ registrations: [alert.regRegistration], problema: "Congela." });
+  assert.equal(stateOf(await coming.matchOf(id)), "review: new");
+  await finish(await coming.openOrder(id));
+  assert.deepEqual((await alert.matchOf(id)).orders, []);
+});
+
+test("a number that is corrected and then put back keeps its decisions", async () => {
+  const { alert, coming, number, wrong, id } = await heldUnderWrongNumber();
+  await correct(coming.alertId, { number });
+  await correct(alert.alertId, { number: wrong });
+  assert.equal(stateOf(await coming.matchOf(id)), "done");
+  assert.deepEqual((await admin.get("AlertRecord", coming.alertId)).formerIds, [alert.alertId]);
+  await coordinator.update("Equipment", id, RELEASE);
+  assert.equal(stateOf(await coming.matchOf(id)), "review: released");
+});
+
 realDataTest(
   "every real alert, pasted with other line breaks, equals its archive copy",
   async () => {
