@@ -92,17 +92,19 @@ function textWith(tokens, isWanted, isList) {
 
 /**
  * Parts a text into one that has only the codes of affected `units`, and one that has only the
- * `excepted`, with the `exceptedRanges` of "exceto os posteriores a 5200". See `markUnits` for the
- * `context`.
+ * `excepted`, with the `exceptedRanges` of "exceto os posteriores a 5200". A third has the codes
+ * that stand `unannounced` in prose. See `markUnits` for the `context`.
  */
 export function sortCodes(text, context) {
   const { isList } = context;
   const isTelling = (code) => isList || compact(code.text).length >= TELLING_LENGTH;
   const isUnit = (code) => code.role === "unit" && !code.isExcepted && isTelling(code);
+  const isUnannounced = (code) => code.role === "unknown" && isTelling(code);
   const isSpared = (code) =>
     code.isExcepted && ["unit", "unknown"].includes(code.role) && isTelling(code);
   const sorted = {
     units: "",
+    unannounced: "",
     excepted: "",
     exceptedRanges: [],
     hasException: false,
@@ -113,6 +115,7 @@ export function sortCodes(text, context) {
     const tokens = isList || MAY_HAVE_A_CODE.test(sentence) ? tokensOf(sentence) : [];
     markUnits(tokens, context);
     sorted.hasOpenEnd ||= !tokens.some(isUnit) && widensTheList(sentence);
+    sorted.unannounced += textWith(tokens, isUnannounced, false);
     if (!isList && !tokens.some(isAboutUnits)) continue;
     markLimits(tokens);
     isUnderHeading = markExceptions(tokens, isUnderHeading) && isList;

@@ -1,4 +1,5 @@
 import { sortCodes } from "./codeRoles.js";
+import { once } from "./once.js";
 import { readSerialList } from "./serialList.js";
 import { rangeFinder } from "./serialRanges.js";
 
@@ -10,8 +11,12 @@ const listIn = (text) => (text ? readSerialList(text) : NO_LIST);
  * one that is, or that it is not (`excepts`). See `sortCodes` for the `context`.
  */
 export function readSerialText(text, context) {
-  const { units, excepted, exceptedRanges, hasException, hasOpenEnd } = sortCodes(text, context);
+  const { units, unannounced, excepted, exceptedRanges, hasException, hasOpenEnd } = sortCodes(
+    text,
+    context,
+  );
   const { lists: names, resembles } = listIn(units);
+  const others = once(() => listIn(unannounced));
   const isExcepted = listIn(excepted).lists;
   const isBeyondLimit = rangeFinder(exceptedRanges);
   return {
@@ -19,6 +24,7 @@ export function readSerialText(text, context) {
     hasOpenEnd,
     names,
     resembles,
+    mayName: (serial) => others().lists(serial),
     excepts: (serial) => hasException && (isExcepted(serial) || serial.keys.some(isBeyondLimit)),
   };
 }

@@ -62,11 +62,11 @@ export const singularOf = (word) => word.replace(/e?s?$/, "");
 export const WORD_KINDS = Object.entries({
   serial: anyOf("(?:series?|lotes?){1,2} seria(?:l|ls|is) sns? ns lots? batch"),
   unit: anyOf(`
-    unidades? equipamentos? aparelhos? dispositivos? maquinas? units? afeta afetam abrange
+    unidades? equipamentos? aparelhos? dispositivos? maquinas? units? afeta afetam atinge abrange
     (?:inclu|acrescent|adicion)(?:[ai]|[ai]r|[ai]ndo|[ai]d[oa]s?|iu|ou|em)(?:se)?`),
   name: anyOf(`
     modelo model catalogo cat codigo cod code otcode ref referencia pn ln alerta rdc
-    erro formulario boletim laudo fsca
+    erro mensagem protocolo formulario boletim laudo fsca
     janeiro fevereiro marco abril maio junho julho agosto setembro outubro novembro dezembro`),
   names: anyOf(`
     modelos models catalogos codigos codes referencias vers(?:ao|oes) versions? software firmware

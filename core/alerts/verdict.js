@@ -111,7 +111,7 @@ function readList(written, context) {
 function readProse({ alert, notice }, context) {
   const textOf = (parts) => parts.map((part) => notice?.[part]).join(" .\n");
   const text = notice ? textOf(PROSE_PARTS) : alert.summary;
-  const { names, resembles, excepts, hasOpenEnd } = readSerialText(text, {
+  const { names, mayName, resembles, excepts, hasOpenEnd } = readSerialText(text, {
     ...context,
     isList: false,
   });
@@ -122,7 +122,8 @@ function readProse({ alert, notice }, context) {
     excepts,
     // A device's own serial says nothing of its accessory's.
     leavesListOpen: hasOpenEnd || /acess[óo]rio/i.test(notice?.models),
-    mentions: ({ keys }) => keys.some((code) => code.length >= 3 && codes().has(code)),
+    mentions: (serial) =>
+      serial.keys.some((code) => code.length >= 3 && codes().has(code)) || mayName(serial),
     // Lots, and the codes of accessories, are often published under the label of serials.
     slack: SPEAKS_OF_LOTS.test(text) ? 0 : LENGTH_SLACK,
   };

@@ -5,18 +5,24 @@ const SERIALS = "(?:numeros de (?:serie|lote)s?|series|seriais|lotes)";
 const UNITS = `(?:${SERIALS}|unidades|equipamentos|aparelhos|dispositivos|produtos|sistemas)`;
 const SCOPE = "(?:acao|alerta|recolhimento|recall|escopo|lista)";
 const WIDEN = "(?:ampli(?:ad[oa]|ou|a|ando|acao)|e(?:stend|xpand)\\w+|ex(?:ten|pan)sao)";
+const ARE_AFFECTED =
+  "(?:sao|estao|foram|podem (?:ser|estar)) (?:potencialmente )?(?:afetad|impactad|envolvid|incluid)";
+const ANNEX = "(?:anex[oa]|apendice|mapa de distribuicao)";
 const NEAR = "(?: \\S+){0,5} \\(?";
 
 const WIDENS = new RegExp(
   `\\b(?:${[
-    `tod[oa]s [oa]s \\w+${NEAR}(?:sao|estao|foram|podem (?:ser|estar)) (?:potencialmente )?(?:afetad|impactad|envolvid|incluid)`,
+    `tod[oa]s [oa]s \\w+${NEAR}${ARE_AFFECTED}`,
     `(?:afeta[mr]?|abrange|inclui|aplica(?:-se)? a|vale para) tod[oa]s [oa]s ${UNITS}`,
-    `independente(?:mente)? d[eo]s? (?:numeros? de )?(?:serie|lote)`,
+    `(?:independente(?:mente)? d[eo]s?|(?:para|a|de|afeta) qualquer) (?:numeros? de )?(?:serie|lote)`,
+    `outr[oa]s ${UNITS} (?:tambem )?${ARE_AFFECTED}`,
+    `lista${NEAR}(?:parcial|incompleta|nao (?:e )?exaustiva)`,
+    `(?:consulte|ver|vide|veja)${NEAR}${ANNEX}${NEAR}${SERIALS}`,
     `${SCOPE}${NEAR}${WIDEN}\\b`,
     `${WIDEN}${NEAR}${SCOPE}\\b`,
     `(?:inclu|acrescent|adicion)\\w+ (?:de )?(?:nov[oa]s|outr[oa]s|mais) (?:\\w+ )?${UNITS}`,
     `${SERIALS} adicionais`,
-    `${SERIALS},?${NEAR}(?:anex[oa]|apendice|mapa de distribuicao)`,
+    `${SERIALS},?${NEAR}${ANNEX}`,
     `(?:tambem|inclui) [oa]s ${UNITS} (?:fabricad|produzid)`,
     `${SERIALS} (?:que )?(?:comec|inici|termin)\\w+ (?:com|por|em)\\b`,
   ].join("|")})`,

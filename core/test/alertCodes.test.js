@@ -55,7 +55,7 @@ test("a field action, model, document, date or registration is not an affected s
       acao: "Ação de Campo Código FMX 55123 sob responsabilidade da empresa Exemplo Ltda.",
       problema: "A bomba QZ4040 mostra o erro 88012 com o software 14.11.20. Visto em 25/10/2023.",
       informacoes_complementares:
-        "As bombas afetadas pela FMX 55123 são de 220Vac, número de lista 07K44-010.",
+        "As bombas afetadas pela FMX 55123 são de 220Vac, número de lista 07K44-010. A bomba exibe a mensagem 77345.",
       recomendacoes: "Devolva o formulário 12999-QA. Veja https://example.org/lote/341000897.",
     },
     {
@@ -63,6 +63,7 @@ test("a field action, model, document, date or registration is not an affected s
         "55123",
         "FMX 55123",
         "220Vac",
+        "77345",
         "07K44-010",
         "QZ4040",
         "QZ3900",
@@ -232,6 +233,10 @@ test("prose that widens the alert keeps its list from ruling anything out", () =
     "Também as unidades fabricadas até 2020.",
     "Inclui a série KT88O12.",
     "Inclui a série 88012.",
+    "A ação vale para qualquer número de série.",
+    "Outros lotes podem estar afetados.",
+    "A lista não é exaustiva.",
+    "Consulte no anexo os números de série afetados.",
     "Inclui as séries KT88011/12.",
   ])
     expectVerdicts(inProse(text, "KT50100"), { affected: ["KT50100"], check: ["KT88012"] });
@@ -295,4 +300,9 @@ test("'before' and 'after' an event set no limit", () => {
   expectVerdicts(inProse("Unidades montadas antes da produção da série KT88012."), {
     check: ["KT88012"],
   });
+});
+
+test("a range that nothing announces still keeps its serials from being ruled out", () => {
+  for (const text of ["Atualização: 77000-77900.", "Vale de 77000 a 77900.", "De 77000 em diante."])
+    expectVerdicts(inProse(text, "61001"), { check: ["77500"], not_listed: ["76500"] });
 });
