@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { readFile } from "node:fs/promises";
 import { test } from "node:test";
+import { readPastedAlert } from "../../core/alerts/pasted.js";
 import { readTable } from "../../core/tables/readTable.js";
 import { textPdf } from "../../server/demo/drawings.js";
 import { pageOf } from "../../server/test/support/alerts.js";
@@ -172,4 +173,20 @@ test("a mistyped number is questioned, and the alert can be corrected and withdr
   await carla.sees("Reason: A draft, never published");
   await carla.sees(/^The alert was withdrawn, but the unit is still held/);
   assert.match((await audit()).pdf, /ANVISA 9003.*Withdrawn, Reason: A draft.*Taken out of use/);
+});
+
+test("a pasted alert opens when the server answers before the device's database", async () => {
+  const record = newAlert({ product: "Monitor Lento" }).record();
+  await admin.request("POST", "/operator/alerts", readPastedAlert(pageOf(record)));
+  const operator = await browser.signedIn(admin);
+  await operator.open("/alert-data");
+  await operator.sees("Monitor Lento");
+  await operator.page.evaluate(() => {
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = function slowly(...message) {
+      setTimeout(() => postMessage.apply(this, message), 300);
+    };
+  });
+  await operator.tap(/Monitor Lento/);
+  await operator.sees("Withdraw this alert");
 });

@@ -8,7 +8,7 @@ import Row from "../common/Row";
 /** Stands in for a `useAnswer` that has no data yet. */
 export default function NoAnswerYet({ answer: { error, isLoading, retry } }) {
   const { t } = useWording();
-  if (isLoading) return <Loading />;
+  if (isLoading || !error) return <Loading />;
   return (
     <Notice tone="danger" message={describeError(error)}>
       <Row>
