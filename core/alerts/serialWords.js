@@ -35,6 +35,9 @@ export const BESIDE_ALL = anyOf(`
 export const NOT_A_SERIAL =
   /^v?\d\d?\.\d\d?(?:\.\d+)*[a-z]?$|^v?\d\.\d+\.\d|^v\d\d?$|^\d\d?[/.-](?:\d\d?[/.-])?(?:19|20)\d\d$|^\d\d\/\d\d\/\d\d$|^(?:19|20)\d\d-\d\d-\d\d$/i;
 
+/** A code that stands for many. */
+export const WILDCARD = /x{2,}|[*?#<>≤≥+…]|\.\.|-$|\dat[ée]\d|^\d{3,}a\d{3,}$/i;
+
 export const UPWARD_AFTER =
   /^(?:(?:e|ou) (?:acima|superior|posterior|maior|subsequente)|em diante)/;
 export const UPWARD_BEFORE = /\ba partir d[eoa](?: (?:numero|serie|de|n|no))*$/;
@@ -44,6 +47,14 @@ export const MEASURES = anyOf(`
   un und unid unidades pecas caixas kits testes frascos lotes digitos ultimos primeiros
   ml mm cm mg kg horas dias meses anos minutos segundos`);
 
+/** "500ml" and "551/2021". */
+export const AMOUNT_OR_DOCUMENT = /^[\d.-]{1,5}[a-z°º%/]+$|^[a-z]{3,}\/|\/(?:19|20)\d\d\b/i;
+
+/** What is said of affected units, before or after their serials. */
+export const BEFALLS_UNITS = anyOf(`
+  (?:afetad|impactad|recolhid|devolvid|segregad|descartad|estendid|ampliad)[oa]s?
+  recolh(?:a|er) devolv(?:a|er) segreg(?:ue|ar)`);
+
 /** The same for "bomba" and "bombas", and for "monitor" and "monitores". */
 export const singularOf = (word) => word.replace(/e?s?$/, "");
 
@@ -51,20 +62,23 @@ export const singularOf = (word) => word.replace(/e?s?$/, "");
 export const WORD_KINDS = Object.entries({
   serial: anyOf("(?:series?|lotes?){1,2} seria(?:l|ls|is) sns? ns lots? batch"),
   unit: anyOf(`
-    unidades? equipamentos? aparelhos? dispositivos? maquinas? units? afeta afetam abrange
+    unidades? equipamentos? aparelhos? dispositivos? maquinas? units? afeta afetam atinge abrange
     (?:inclu|acrescent|adicion)(?:[ai]|[ai]r|[ai]ndo|[ai]d[oa]s?|iu|ou|em)(?:se)?`),
   name: anyOf(`
-    modelo model catalogo cat codigo cod code otcode ref referencia pn alerta rdc
+    modelo model catalogo cat codigo cod code otcode ref referencia pn ln alerta rdc
+    erro mensagem protocolo formulario boletim laudo fsca
     janeiro fevereiro marco abril maio junho julho agosto setembro outubro novembro dezembro`),
   names: anyOf(`
     modelos models catalogos codigos codes referencias vers(?:ao|oes) versions? software firmware
     udi udidi gtin ean`),
-  except: anyOf("exceto excetuando(?:se)? excecao excecoes excluindo(?:se)? exclui salvo except"),
+  except: anyOf(
+    "exceto excetuando(?:se)? excecao excecoes excluindo(?:se)? exclui exclusao salvo ressalvad[oa]s? except excluding",
+  ),
   spared: anyOf("excluid[oa]s? excetuad[oa]s? isent[oa]s?"),
   rest: anyOf("demais outr[oa]s? restantes? mas porem"),
   pattern: anyOf("comec\\w+ prefixos? sufixos?"),
   phrase: anyOf(`
-    nao not ja menos fora acima abaixo antes depois apos before after above below prior
+    lista corrigid[oa]s? nao not ja menos fora acima abaixo antes depois apos before after above below prior
     (?:anterior|posterior|superior|inferior|maior|menor)(?:es)? inici\\w+ termin\\w+ substitu\\w+ troc\\w+`),
   filler: new RegExp(
     `${FILLER.source}|${JOINS_A_RANGE.source}|^(?:[a-z]|partir|que|em|igua(?:l|is)|tambem|impactad[oa]s?|sob|risco)$`,
@@ -74,14 +88,17 @@ export const WORD_KINDS = Object.entries({
 /** The same for a word of the kind "phrase", which is marked with @ among its neighbours. */
 export const PHRASE_KINDS = Object.entries({
   spared:
-    /@(?:nao|not) (?:(?:e|sao|estao?|foi|foram|serao?|faz|fazem|sendo) )?(?:(?:afetad|impactad|envolvid|incluid|abrangid|atingid)[oa]|affected|parte\b)|@ja (?:[a-z]+ )?(?:corrigid|reparad|atualizad)|@fora d\w+ (?:escopo|acao|alerta|recolh)/,
+    /@(?:nao|not) (?:(?:e|sao|estao?|foi|foram|serao?|faz|fazem|sendo) )?(?:mais )?(?:(?:afetad|impactad|envolvid|incluid|abrangid|atingid|sujeit)[oa]|affected|parte\b)|@nao (?:precisam?|necessitam?|requer(?:em)?) (?:ser |de )?(?:recolh|devol|corr[ei])|@nao apresentam? (?:[oa]|es[st][ea]) (?:problema|falha|defeito)|@ja (?:[a-z]+ )?(?:corrigid|reparad|atualizad)|@fora d\w+ (?:escopo|acao|alerta|recolh)/,
   except:
-    /@nao (?:se )?(?:afet|inclu|abrang|aplica|envolv|impact|ating)|(?<!(?:pelo|ao|ou) )@menos (?!de\b|que\b)/,
+    /@corrigid\w+ a partir|@nao (?:se )?(?:afet|inclu|abrang|aplica|envolv|impact|ating)|(?<!(?:pelo|ao|ou) )@menos (?!de\b|que\b)/,
   filler: /igua(?:l|is) ou @|@\w+ ou igua|@(?:acima|abaixo)(?! d[aeo]s?\b)/,
+  // "Antes de usar" and "Após inspeção" open a sentence with a time, not with a limit.
+  word: /(?:^|[,:]) @(?:antes|apos|depois) (?:d?[aeo]s? )?(?:[a-z]+(?:[aei]r|cao|coes|ise)|uso)\b/,
   above:
     /@(?:apos|after|above)|@(?:acima|depois|posterior|superior|maior)\w* (?:aos?|as?|d[aeo]s?|que)\b/,
   below:
     /@(?:before|below|prior)|@(?:abaixo|antes|anterior|inferior|menor)\w* (?:aos?|as?|d[aeo]s?|que)\b/,
+  name: /numero d[ae] @lista/,
   pattern: /@(?:inici|termin)\w+ (?:com|por|pel[oa]s?|em)\b/,
   replacement: /@(?:substitu|troc)\w+ (?:por|pel[oa]s?)\b/,
 });

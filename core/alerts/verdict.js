@@ -3,6 +3,7 @@ import { once } from "./once.js";
 import { registrationKey } from "./registration.js";
 import { readSerial, serialKey } from "./serialKeys.js";
 import { readSerialList } from "./serialList.js";
+import { familyOf } from "./serialRanges.js";
 import { readSerialText } from "./serialText.js";
 import { singularOf } from "./serialWords.js";
 
@@ -16,6 +17,7 @@ const PROSE_PARTS = ["description", "models", "problem", "action", "recommendati
 const AFTER_THE_LIST =
   /classe d[eo] risco do produto: [IV]+\b|Acesse o conte[úu]do integral do Alerta \d+[^\d\n(]{0,80}(?:\(\S{1,200}\))?/gi;
 const SPEAKS_OF_LOTS = /\b(?:lotes?|acess[óo]rios?)\b/i;
+const FIELD_ACTION = /a[çc][ãa]o de campo (.{1,80}?) sob responsabilidade/i;
 const HAS_A_WORD = /[a-z]{4}/i;
 const LENGTH_SLACK = 2;
 
@@ -73,12 +75,15 @@ function readUnit({ registration, serial: typed }) {
   return lastUnit;
 }
 
-/** What tells this alert's models and product from its serials. See `sortCodes`. */
+/** What tells this alert's models, product and field action from its serials. See `sortCodes`. */
 function contextOf({ alert, notice }, isList) {
   const names = `${alert.product};${notice?.technicalName ?? ""}`.split(";");
+  const fieldAction = notice?.action.match(FIELD_ACTION)?.[1];
   return {
     isList,
-    models: codesInProse(`${notice?.models ?? ""}\n${notice?.productName ?? ""}`),
+    models: codesInProse([notice?.models, notice?.productName, fieldAction].join("\n")),
+    modelWords: new Set(wordsOf(notice?.models ?? "")),
+    listedFamilies: once(() => new Set(notice?.serials.match(/\w[\w-]*/g)?.map(familyOf))),
     productWords: new Set(names.map((name) => singularOf(wordsOf(name)[0] ?? ""))),
   };
 }
@@ -106,14 +111,19 @@ function readList(written, context) {
 function readProse({ alert, notice }, context) {
   const textOf = (parts) => parts.map((part) => notice?.[part]).join(" .\n");
   const text = notice ? textOf(PROSE_PARTS) : alert.summary;
-  const { names, excepts, hasOpenEnd } = readSerialText(text, { ...context, isList: false });
+  const { names, mayName, resembles, excepts, hasOpenEnd } = readSerialText(text, {
+    ...context,
+    isList: false,
+  });
   const codes = once(() => codesInProse(`${textOf(NAME_PARTS)}\n${text}`));
   return {
     names,
+    resembles,
     excepts,
     // A device's own serial says nothing of its accessory's.
     leavesListOpen: hasOpenEnd || /acess[óo]rio/i.test(notice?.models),
-    mentions: ({ keys }) => keys.some((code) => code.length >= 3 && codes().has(code)),
+    mentions: (serial) =>
+      serial.keys.some((code) => code.length >= 3 && codes().has(code)) || mayName(serial),
     // Lots, and the codes of accessories, are often published under the label of serials.
     slack: SPEAKS_OF_LOTS.test(text) ? 0 : LENGTH_SLACK,
   };
@@ -155,7 +165,8 @@ export function prepareJudgement(entry) {
     if (!isKnown || prose.leavesListOpen || !own.every((list) => list.isComplete))
       return answer("check", "unclear_list");
     if (!serial.isUsable) return answer("check", "no_serial");
-    if (own.some((list) => list.resembles(serial))) return answer("check", "similar");
+    if (prose.resembles(serial) || own.some((list) => list.resembles(serial)))
+      return answer("check", "similar");
     if (!own.some((list) => list.hasFormOf(serial, prose.slack))) return answer("check", "unlike");
     return answer("not_listed", "not_listed");
   };

@@ -54,12 +54,17 @@ test("a field action, model, document, date or registration is not an affected s
       serials: "61001; 61002",
       acao: "Ação de Campo Código FMX 55123 sob responsabilidade da empresa Exemplo Ltda.",
       problema: "A bomba QZ4040 mostra o erro 88012 com o software 14.11.20. Visto em 25/10/2023.",
+      informacoes_complementares:
+        "As bombas afetadas pela FMX 55123 são de 220Vac, número de lista 07K44-010. A bomba exibe a mensagem 77345.",
       recomendacoes: "Devolva o formulário 12999-QA. Veja https://example.org/lote/341000897.",
     },
     {
       check: [
         "55123",
         "FMX 55123",
+        "220Vac",
+        "77345",
+        "07K44-010",
         "QZ4040",
         "QZ3900",
         "700G",
@@ -125,6 +130,13 @@ test("a serial that the text excepts needs a check, and the others stay affected
     "com exceção das séries A0199 e A0200",
     "salvo A0190 a A0210",
     "menos A0200",
+    "com exclusão de A0200",
+    "ressalvada a série A0200",
+    "a série A0200 não está mais afetada",
+    "a série A0200 não está sujeita à ação",
+    "a série A0200 não apresenta o problema",
+    "a unidade A0200 não precisa ser recolhida",
+    "a unidade A0200 não requer correção",
     "excluindo: A0199; A0200",
     "não inclui a série A0200",
     "séries não afetadas: A0199; A0200",
@@ -138,6 +150,9 @@ test("a serial that the text excepts needs a check, and the others stay affected
     for (const serials of ["A0100-A0450", "Todos", "A0100; A0200; A0300"])
       expectVerdicts(inProse(`Atualização: ${exception}.`, serials), expected);
   }
+  expectVerdicts(inProse("O defeito foi corrigido a partir da série A0500."), {
+    check: ["A0500", "A0501"],
+  });
   expectVerdicts(inProse("Unidades com série acima de A0500 não são afetadas.", "Todos"), {
     affected: ["A0500"],
     check: ["A0501"],
@@ -201,4 +216,93 @@ test("a label on each serial, and what runs on after a list, are no obstacle", (
     "4261/SN07000123, 61001.\nAcesse o conteúdo integral do Alerta 9001 no site (https://example.org/a)",
     { affected: ["07000123"], not_listed: ["61002"], check: ["9001"] },
   );
+});
+
+test("prose that widens the alert keeps its list from ruling anything out", () => {
+  for (const text of [
+    "Atualização: todos os números de série são afetados.",
+    "Todas as bombas vendidas no país podem estar afetadas.",
+    "A falha afeta todos os equipamentos.",
+    "Troque o cabo, independentemente do número de série.",
+    "A ação de campo foi ampliada.",
+    "A empresa estendeu o recolhimento.",
+    "Foram incluídos novos números de série.",
+    "A lista completa de séries está no anexo.",
+    "Também as séries KT88xxx.",
+    "Também as séries que começam com KT.",
+    "Também as unidades fabricadas até 2020.",
+    "Inclui a série KT88O12.",
+    "Inclui a série 88012.",
+    "A ação vale para qualquer número de série.",
+    "Outros lotes podem estar afetados.",
+    "A lista não é exaustiva.",
+    "Consulte no anexo os números de série afetados.",
+    "Inclui as séries KT88011/12.",
+  ])
+    expectVerdicts(inProse(text, "KT50100"), { affected: ["KT50100"], check: ["KT88012"] });
+  for (const text of ["Separe todas as unidades afetadas.", "Os outros lotes não são afetados."])
+    expectVerdicts(inProse(text, "KT50100"), { not_listed: ["KT88012"] });
+});
+
+test("a serial in prose is affected when words stand between it and what announces it", () => {
+  for (const text of [
+    "O número de série afetado no Brasil é KT88012.",
+    "Os números de série envolvidos foram KT88011 e KT88012.",
+    "As unidades afetadas no Brasil são KT88011 e KT88012.",
+    "Os equipamentos distribuídos no Brasil (KT88011, KT88012) têm a falha.",
+    "A bomba de infusão KT88012 tem a falha.",
+    "Equipamentos com software 2.1: KT88011, KT88012.",
+    "Produtos afetados: KT88011, KT88012.",
+    "Devem ser recolhidos: KT88011, KT88012.",
+    "O recolhimento foi estendido para KT88000 a KT88100.",
+    "Atualização: KT88012 também deve ser recolhido.",
+    "O erro afeta as unidades KT88012 e KT88013.",
+    "Este alerta inclui a bomba KT88012.",
+    "Serial numbers KT88011, KT88012",
+  ])
+    for (const serials of ["Ver anexo", "61001"])
+      expectVerdicts(inProse(text, serials), { affected: ["KT88012"] });
+});
+
+test("a code in prose that is of the list's series needs no word to announce it", () => {
+  for (const text of [
+    "A empresa viu que KT88012 tem a mesma falha.",
+    "Vale também de KT88000 em diante.",
+    "Atualização: KT88000-KT88100.",
+    "Produtos entre KT88000 e KT88100 também.",
+  ])
+    for (const serials of ["KT50100", "KT50100-KT50200"])
+      expectVerdicts(inProse(text, serials), { affected: ["KT88012"], not_listed: ["KT70000"] });
+  expectVerdicts(inProse("Vale para os anteriores a KT89000.", "KT50100"), {
+    check: ["KT88012", "KT89000"],
+  });
+});
+
+test("a model or version beside a listed serial does not hide it", () => {
+  for (const serials of [
+    "Modelos Aurora e Brisa: KT88011, KT88012",
+    "Todos os modelos: KT88011; KT88012",
+    "KT88011 (software 2.1), KT88012 (software 2.2)",
+    "KT88011 versão 2; KT88012 versão 3",
+    "KT88011 (modelo Brisa) KT88012",
+    "Modelo Aurora (KT88011, KT88012)",
+    "Modelo Aurora - KT88011; KT88012",
+  ])
+    expectVerdicts(serials, { affected: ["KT88011", "KT88012"] });
+});
+
+test("'before' and 'after' an event set no limit", () => {
+  for (const text of [
+    "Após inspeção foram incluídas as séries KT88012 e KT88013.",
+    "Antes de usar o equipamento KT88012 verifique o cabo.",
+  ])
+    expectVerdicts(inProse(text), { affected: ["KT88012"] });
+  expectVerdicts(inProse("Unidades montadas antes da produção da série KT88012."), {
+    check: ["KT88012"],
+  });
+});
+
+test("a range that nothing announces still keeps its serials from being ruled out", () => {
+  for (const text of ["Atualização: 77000-77900.", "Vale de 77000 a 77900.", "De 77000 em diante."])
+    expectVerdicts(inProse(text, "61001"), { check: ["77500"], not_listed: ["76500"] });
 });

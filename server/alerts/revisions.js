@@ -1,7 +1,12 @@
 // A revision names one wording of an alert, and decisions rest on it. A copy with the words of an
 // earlier one takes that one's revision, whatever was read from them this time.
 import { unique } from "../../core/alerts/plainText.js";
-import { changesBetween, hasSameWords, sourceWords } from "../../core/alerts/wording.js";
+import {
+  changesBetween,
+  hasSameWords,
+  isAnotherAlert,
+  sourceWords,
+} from "../../core/alerts/wording.js";
 import { digestOf, storedCopies } from "./rows.js";
 
 const REVISIONS_COMPARED = 5;
@@ -35,16 +40,23 @@ function addedByHand(entry, previous, isSame) {
   return (added ?? []).filter((number) => !entry.alert.registrationNumbers.includes(number));
 }
 
+/** Whether the `present` copy is an update that an operator pasted over the words of an `earlier` one. */
+const wasPastedOver = (earlier, present) =>
+  present.isPasted && present.revision !== earlier.revision && !isAnotherAlert(earlier, present);
+
 function rowOf({ id, digest, entry, sourceText }, history) {
   const previous = history.findLast(({ alert }) => alert.id === id);
-  const alike = lastOfEachRevision(history).find((copy) =>
+  // The same words have two revisions when they were stored under a mistyped number and the right one.
+  const [alike, ...twins] = lastOfEachRevision(history).filter((copy) =>
     hasSameWords(copy, { sourceText, ...entry }),
   );
   const revision = alike?.revision ?? digest;
   const isNew = !previous || previous.withdrawal;
   const isSame = revision === previous?.revision;
+  if (sourceText && alike && !isNew && wasPastedOver(alike, previous)) return null;
   const { notice, ...data } = {
     revision,
+    twinRevisions: twins.length > 0 ? twins.map((twin) => twin.revision) : undefined,
     formerIds: isNew ? undefined : previous.formerIds,
     ...entry,
   };
@@ -71,7 +83,7 @@ export async function alertRows(db, staged) {
     db,
     staged.map(({ entry }) => entry),
   );
-  return staged.map((one) => rowOf(one, histories.get(one.id)));
+  return staged.flatMap((one) => rowOf(one, histories.get(one.id)) ?? []);
 }
 
 /** By id, each entry's latest other revisions as `{revision, storedAt, changes}`, latest first. */
@@ -80,7 +92,9 @@ export async function earlierRevisions(db, entries) {
   function earlierThan(entry) {
     const history = histories.get(entry.alert.id);
     return lastOfEachRevision(history)
-      .filter(({ revision }) => revision !== entry.revision)
+      .filter(
+        ({ revision }) => revision !== entry.revision && !entry.twinRevisions?.includes(revision),
+      )
       .slice(0, REVISIONS_COMPARED)
       .map((copy) => ({
         revision: copy.revision,
