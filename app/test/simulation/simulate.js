@@ -1,5 +1,6 @@
 // Several phones, running the app's own store and engine, against the real server over a bad network.
 import { Rejection } from "../../../core/change/rejection.js";
+import matchAlerts from "../../../server/jobs/matchAlerts.js";
 import { archiveRecord, loadAlerts } from "../../../server/test/support/alerts.js";
 import { call } from "../../../server/test/support/client.js";
 import { createHospital, PASSWORD } from "../../../server/test/support/hospital.js";
@@ -149,6 +150,8 @@ export async function simulate(server, seed) {
   await loadAlerts(server.services, [archiveRecord({ registrations: [RECALLED] })]);
   for (const siteId of [siteA, siteA, siteB])
     await hospital.addDevice({ siteId, regRegistration: RECALLED });
+  // Now, or its timer could write after the last phone has synced.
+  await matchAlerts.run(server.services);
 
   const world = {
     server,
