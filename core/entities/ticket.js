@@ -42,11 +42,12 @@ const takesDown = ({ usable, patientAffected }) => usable === false || Boolean(p
 export const startingPriority = (device, answers) =>
   takesDown(answers) || device?.criticality === "high" ? "urgent" : "normal";
 
-/** A retired device takes only a report that was written before the retirement, and only for the record. */
-function retirementOf({ at }, device) {
-  if (device?.status !== "retired") return null;
-  if (!(at < device.retirement?.at)) throw isRetired();
-  return { at: device.retirement.at, by: null, byName: device.retirement.byName };
+/** Saves a ticket into the queue. A retired device takes only a report written earlier, for the record. */
+async function enqueue(rule, ticket, device) {
+  if (device?.status !== "retired") return saveTicket(rule, ticket);
+  const { at, byName } = device.retirement ?? {};
+  if (!(rule.at < at)) throw isRetired();
+  await cancelTicket(rule, ticket, { kind: "retired", stamp: { at, by: null, byName } });
 }
 
 async function followsRecentRepair(rule, equipmentId) {
@@ -167,10 +168,7 @@ export default defineEntity({
     const isChosen = rule.payload.priority && !fields.patientAffected;
     const priority = isChosen ? fields.priority : startingPriority(device, fields);
     const ticket = await withReport(rule, logged(rule, blank, "opened"), fields);
-    const opened = withDeadlines(rule, { ...ticket, priority });
-    const stamp = retirementOf(rule, device);
-    if (stamp) await cancelTicket(rule, opened, { kind: "retired", stamp });
-    else saveTicket(rule, opened);
+    await enqueue(rule, withDeadlines(rule, { ...ticket, priority }), device);
   },
 
   async update(rule) {
@@ -190,10 +188,10 @@ export default defineEntity({
     if (isReported)
       ticket = { ...ticket, otherOrders: ticket.otherOrders.filter((order) => !isFrozen(order)) };
     const isMoved = status && status !== record.status;
-    const isLate = isReported && hasEnded(record) && !isMoved;
-    if (isLate && !retirementOf(rule, await rule.get("Equipment", record.equipmentId))) {
+    if (isReported && hasEnded(record) && !isMoved) {
       // However early it was written, whoever ended the ticket's work has not seen this report.
-      return saveTicket(rule, await reportedAgain(rule, ticket, { at: rule.now, isDown }));
+      const again = await reportedAgain(rule, ticket, { reportedAt: rule.now, isDown });
+      return enqueue(rule, again, await rule.get("Equipment", record.equipmentId));
     }
     saveTicket(rule, ticket);
     if (isReworded || isReranked)

@@ -244,6 +244,10 @@ test("merging two tickets that one repair answers keeps that repair", async () =
 
 test("an added fault brings no retired device's ticket back to the queue", async () => {
   const { ticketId, equipmentId } = await unsigned();
+  const earlier = madeOffline();
   await coordinator.update("Equipment", equipmentId, { status: "retired" });
   assert.equal(await refusal(requester, ticketId, NEW_FAULT), "validation");
+  await requester.update("Ticket", ticketId, NEW_FAULT, earlier);
+  const { status, timeline } = await ticket(ticketId);
+  assert.deepEqual([status, timeline.at(-1).kind], ["cancelled", "retired"]);
 });
