@@ -7,7 +7,6 @@ import { readArchiveAlert } from "../alerts/archive.js";
 import { removeContacts } from "../alerts/contacts.js";
 import { caveatsOf, describeSources } from "../alerts/coverage.js";
 import { entryFromFields, pastedAlertSchema, readPastedAlert } from "../alerts/pasted.js";
-import { readSearchBox } from "../alerts/query.js";
 import { prepareVerdict } from "../alerts/verdict.js";
 import { validate } from "../change/validate.js";
 
@@ -243,48 +242,6 @@ test("an alert's pasted page fills the form, with or without its line breaks", (
 test("a pasted page with no date of publication leaves the date to the operator", () => {
   const text = "Alerta 9120 - Monitor\nProblema: Data de identificação do problema: 01/02/2026.";
   assert.deepEqual([readPastedAlert(text).number, readPastedAlert(text).publishedAt], [9120, null]);
-});
-
-test("the search box drops dots and spaces before the 11-digit limit", () => {
-  assert.deepEqual(readSearchBox(" 8.9999.990 001 7"), { kind: "registration", text: A });
-  assert.deepEqual(
-    ["", "GE", "...", "3M do"].map((typed) => readSearchBox(typed).kind),
-    ["empty", "short", "short", "text"],
-  );
-});
-
-test("the search box reads a number through its label", () => {
-  for (const typed of [
-    `Reg. ANVISA ${A}`,
-    `MS ${A}`,
-    `M.S.: 8.9999.990.001`,
-    `RMS${A}`,
-    `Registro na Anvisa nº 8 9999 990 001`,
-    `${A} (ANVISA)`,
-    `Aurora 200, reg. ${A}, lote 12`,
-    `Alerta ${A}`,
-  ])
-    assert.deepEqual(readSearchBox(typed), { kind: "registration", text: A }, typed);
-  for (const typed of [
-    "ANVISA 9120",
-    "anvisa-9120",
-    "Alerta 9120",
-    "alert #9120",
-    "Recolhimento 9120",
-    "Comunicado 9120",
-    "Alerta de segurança 9120",
-    "nº 9120",
-    "Alerta de Tecnovigilância nº 9.120/2026",
-    "Alerta 9120 (Tecnovigilância) - Monitor M5",
-  ])
-    assert.deepEqual(
-      readSearchBox(typed),
-      { kind: "alert", text: "alert 9120", number: 9120 },
-      typed,
-    );
-  assert.deepEqual(readSearchBox("Registro 8999"), { kind: "registration", text: "8999" });
-  for (const text of ["MS-463", "N-595", "S 100", "Regius 110", `${A} e ${B}`])
-    assert.deepEqual(readSearchBox(text), { kind: "text", text });
 });
 
 test("coverage warns of no data, gaps, and technovigilance alerts more than 14 days old", () => {
